@@ -6,6 +6,7 @@ const DEVICE_LIBRARIES = [
   'react-native-bootsplash',
   'react-native-fs',
   'react-native-keychain',
+  'react-native-localize',
   'react-native-nitro-*',
   'react-native-permissions',
   'react-native-share',

@@ -1,0 +1,20 @@
+import { createContext, useContext } from 'react';
+
+export interface ToastOptions {
+  message: string;
+  isError?: boolean;
+  /** For example Undo. */
+  action?: { label: string; onPress: () => void };
+}
+
+export type ShowToast = (options: ToastOptions) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (showToast === null) {
+    throw new Error('useToast requires a ToastHost ancestor.');
+  }
+  return showToast;
+}

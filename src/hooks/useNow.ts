@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../contexts/ServicesContext';
+
+const MINUTE_MS = 60_000;
+
+/** Returns epoch milliseconds, updated at each minute boundary and on foreground. */
+export function useNow(): number {
+  const { clock, lifecycle } = useServices();
+  const [now, setNow] = useState(clock.getNow);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const scheduleUpdate = () => {
+      timer = setTimeout(updateNow, MINUTE_MS - (clock.getNow() % MINUTE_MS));
+    };
+    const updateNow = () => {
+      clearTimeout(timer);
+      setNow(clock.getNow());
+      scheduleUpdate();
+    };
+
+    scheduleUpdate();
+    const unsubscribe = lifecycle.subscribeToForeground(updateNow);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [clock, lifecycle]);
+
+  return now;
+}

@@ -1,0 +1,17 @@
+import { CachesDirectoryPath, exists, unlink, writeFile } from 'react-native-fs';
+
+import type { Files } from '../services/files';
+
+export const nativeFiles: Files = {
+  async writeTemporaryFile(fileName, text) {
+    const path = `${CachesDirectoryPath}/${fileName}`;
+    await writeFile(path, text, 'utf8');
+    return `file://${path}`;
+  },
+  async deleteFile(uri) {
+    // `unlink` rejects for a missing file. Both functions accept a file:// URI.
+    if (await exists(uri)) {
+      await unlink(uri);
+    }
+  },
+};

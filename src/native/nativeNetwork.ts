@@ -1,0 +1,22 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { createEmitter } from '../services/emitter';
+import type { Network } from '../services/network';
+
+export function createNativeNetwork(): Network {
+  // The default reachability probe sends requests to a Google host.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  const changes = createEmitter();
+  let isOnline = true;
+  NetInfo.addEventListener(state => {
+    // `isConnected` is null while the state is unknown; requests are attempted then.
+    const isConnected = state.isConnected !== false;
+    if (isConnected !== isOnline) {
+      isOnline = isConnected;
+      changes.emit();
+    }
+  });
+
+  return { isOnline: () => isOnline, subscribe: changes.subscribe };
+}

@@ -1,0 +1,20 @@
+import type { Files } from '../../src/services/files';
+
+export interface FakeFiles extends Files {
+  textByUri: Map<string, string>;
+}
+
+export function createFakeFiles(): FakeFiles {
+  const textByUri = new Map<string, string>();
+  return {
+    textByUri,
+    writeTemporaryFile: async (fileName, text) => {
+      const uri = `file:///cache/${fileName}`;
+      textByUri.set(uri, text);
+      return uri;
+    },
+    deleteFile: async uri => {
+      textByUri.delete(uri);
+    },
+  };
+}
