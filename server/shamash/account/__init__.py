@@ -1,0 +1,1 @@
+"""The user record: profile, export and deletion."""

@@ -1,0 +1,1 @@
+"""Sessions, tokens and e-mail sign-in."""

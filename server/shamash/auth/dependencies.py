@@ -1,0 +1,53 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import select
+
+from shamash.account.models import User
+from shamash.auth.access_tokens import decode_access_token
+from shamash.auth.errors import InvalidAccessTokenError
+from shamash.auth.models import AuthSession
+from shamash.core.dependencies import DatabaseSession
+from shamash.core.rate_limits import RateLimit, enforce_rate_limit
+from shamash.core.settings import get_settings
+
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_bearer_token(credentials: Credentials) -> str:
+    if credentials is None:
+        raise InvalidAccessTokenError
+    return credentials.credentials
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+
+
+async def get_current_user(token: BearerToken, session: DatabaseSession) -> User:
+    claims = decode_access_token(token)
+    user = await session.scalar(
+        select(User).join(AuthSession).where(AuthSession.id == claims.auth_session_id)
+    )
+    if user is None:
+        raise InvalidAccessTokenError
+    # Ending the read transaction frees the connection during an upload or a model call.
+    await session.commit()
+    return user
+
+
+async def get_optional_user(credentials: Credentials, session: DatabaseSession) -> User | None:
+    """Return None without a token. An invalid token is still an error."""
+    if credentials is None:
+        return None
+    return await get_current_user(credentials.credentials, session)
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+OptionalUser = Annotated[User | None, Depends(get_optional_user)]
+
+
+async def limit_model_calls(user: CurrentUser) -> None:
+    """The dependency of every route that calls the model. They share one limit per user."""
+    limit = RateLimit("model-call", get_settings().model_calls_per_hour)
+    await enforce_rate_limit(limit, str(user.id))

@@ -1,0 +1,50 @@
+import asyncio
+
+from celery import Celery, Task
+from kombu.exceptions import OperationalError
+from redis.exceptions import RedisError
+
+from shamash.core.errors import ServiceUnavailableError
+from shamash.core.redis import REDIS_TIMEOUT_SECONDS
+from shamash.core.settings import get_settings
+
+
+def build_celery_configuration() -> dict[str, object]:
+    return {
+        "broker_url": str(get_settings().redis_url),
+        "broker_connection_retry_on_startup": True,
+        "broker_connection_max_retries": None,
+        # A task whose worker dies is delivered again, so every task must be idempotent.
+        "task_acks_late": True,
+        "task_reject_on_worker_lost": True,
+        "task_ignore_result": True,
+        "worker_prefetch_multiplier": 1,
+        "worker_cancel_long_running_tasks_on_connection_loss": False,
+        "worker_enable_remote_control": False,
+    }
+
+
+celery_app = Celery("shamash")
+celery_app.add_defaults(build_celery_configuration)
+
+
+def publish_task(task: Task, arguments: tuple[str | int, ...]) -> None:
+    transport_options = {
+        "max_retries": 0,
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    }
+    with celery_app.connection_for_write(transport_options=transport_options) as connection:
+        task.apply_async(arguments, connection=connection, retry=False)
+
+
+async def enqueue_task(task: Task, *arguments: str | int) -> None:
+    """Queue `task`, or raise ServiceUnavailableError when Redis is down.
+
+    Redis stores `arguments` unencrypted: pass record ids, never content. Commit those records
+    first, because a worker can start the task before this function returns.
+    """
+    try:
+        await asyncio.to_thread(publish_task, task, arguments)
+    except (OperationalError, RedisError) as error:
+        raise ServiceUnavailableError from error
