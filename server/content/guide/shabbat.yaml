@@ -494,3 +494,260 @@
       en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
       fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
       he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
+
+- id: instruments-on-shabbat
+  title:
+    en: Musical instruments on Shabbat
+    fr: Instruments de musique le Chabbat
+    he: כלי נגינה בשבת
+  terms:
+    en: [music on shabbat, instruments, guitar, organ in synagogue, clapping, dancing on shabbos]
+    fr: [musique le chabbat, instruments, guitare, orgue, applaudir]
+    he: [כלי נגינה בשבת, מוזיקה בשבת, גיטרה, עוגב, מחיאות כפיים]
+  summary:
+    en: Instruments were played in the Temple on Shabbat, but the sages forbade them elsewhere lest one repair them. The Mishnah also restricts clapping and dancing, which many communities now allow. Singing is encouraged everywhere.
+    fr: On jouait des instruments au Temple le Chabbat, mais les sages les ont interdits ailleurs, de peur qu’on ne les répare. La Michna restreint aussi les applaudissements et la danse, que bien des communautés tolèrent. Le chant est partout encouragé.
+    he: במקדש ניגנו בשבת, אך מחוצה לו אסרו חכמים שמא יתקן כלי שיר. המשנה מגבילה גם מחיאת כף וריקוד, וקהילות רבות מקלות בכך. שירה רצויה לכל הדעות.
+  isPracticalRuling: true
+  references:
+    - Shulchan Arukh, Orach Chayim 338:1
+    - Mishneh Torah, Sabbath 23:4
+    - Mishnah Beitzah 5:2
+    - Shulchan Arukh, Orach Chayim 339:3
+  positions:
+    orthodox:
+      en: Instruments are not played on Shabbat or festivals.
+      fr: On ne joue d’aucun instrument le Chabbat ni les jours de fête.
+      he: אין מנגנים בשבת וביום טוב.
+    conservative:
+      en: Some congregations use instruments in services and others do not.
+      fr: Certaines communautés utilisent des instruments à l’office, d’autres non.
+      he: יש קהילות המנגנות בתפילה ויש שאינן מנגנות.
+    reform:
+      en: Instruments are a common part of Shabbat services.
+      fr: Les instruments accompagnent couramment les offices.
+      he: כלי נגינה מקובלים בתפילות השבת.
+    reconstructionist:
+      en: Instruments are a common part of Shabbat services.
+      fr: Les instruments accompagnent couramment les offices.
+      he: כלי נגינה מקובלים בתפילות השבת.
+
+- id: streaming-on-shabbat
+  title:
+    en: Streaming services on Shabbat
+    fr: Offices en ligne le Chabbat
+    he: שידור תפילות בשבת
+  terms:
+    en: [livestream shabbat, zoom on shabbat, streaming services, watch services online, zoom seder]
+    fr: [office en direct, zoom le chabbat, diffusion en ligne, office à distance, seder par zoom]
+    he: [שידור חי בשבת, זום בשבת, תפילה מקוונת, סדר בזום, צפייה בתפילה]
+  summary:
+    en: Streaming raises the questions of operating devices, of recording, and of equipment left running from before Shabbat. The classical codes discuss only the underlying principles, and the movements apply them differently.
+    fr: La diffusion en ligne pose la question de l’usage d’appareils, de l’enregistrement et du matériel mis en marche avant Chabbat. Les codes classiques n’en traitent que les principes, que les courants appliquent diversement.
+    he: שידור תפילה מעורר שאלות של הפעלת מכשירים, הקלטה וציוד שהופעל לפני שבת. המקורות הקלאסיים דנים רק בעקרונות, והזרמים מיישמים אותם בדרכים שונות.
+  isPracticalRuling: true
+  references:
+    - Shulchan Arukh, Orach Chayim 252:5
+    - Mishneh Torah, Sabbath 3:1
+    - Shulchan Arukh, Orach Chayim 338:1
+  positions:
+    orthodox:
+      en: Services are not streamed on Shabbat or festivals.
+      fr: Les offices ne sont pas diffusés le Chabbat ni les jours de fête.
+      he: אין משדרים תפילות בשבת וביום טוב.
+    conservative:
+      en: Many congregations stream, under guidelines that limit handling the equipment.
+      fr: Beaucoup de communautés diffusent, en limitant la manipulation du matériel.
+      he: קהילות רבות משדרות, בכפוף להנחיות המצמצמות את הפעלת הציוד.
+    reform:
+      en: Streaming is a common way to include those who cannot attend.
+      fr: La diffusion est un moyen courant d’inclure les absents.
+      he: השידור הוא דרך מקובלת לשתף את מי שאינו יכול להגיע.
+    reconstructionist:
+      en: Streaming is a common way to include those who cannot attend.
+      fr: La diffusion est un moyen courant d’inclure les absents.
+      he: השידור הוא דרך מקובלת לשתף את מי שאינו יכול להגיע.
+  rulings:
+    - id: streaming-services-2020
+      movement: conservative
+      title: Streaming Services on Shabbat and Yom Tov
+      issuer: Rabbi Joshua Heller, Committee on Jewish Law and Standards
+      year: 2020
+      url: https://docslib.org/doc/5830750/oh-340-3-2020a-streaming-services-on-shabbat-and-yom-tov-rabbi-joshua-heller
+      summary:
+        en: Sets out guidance for congregations that stream services on Shabbat and festivals.
+        fr: Donne des directives aux communautés qui diffusent leurs offices le Chabbat et les fêtes.
+        he: מפרטת הנחיות לקהילות המשדרות תפילות בשבת וביום טוב.
+
+- id: preparing-food-on-shabbat
+  title:
+    en: Sorting, grinding and squeezing on Shabbat
+    fr: Trier, moudre et presser le Chabbat
+    he: בורר, טוחן וסוחט בשבת
+  terms:
+    en: [borer, sorting on shabbat, salad on shabbat, squeeze lemon, peeling, mashing, juice]
+    fr: [borer, trier le chabbat, salade, presser un citron, éplucher]
+    he: [בורר, טוחן, סחיטת לימון, סלט בשבת, קילוף בשבת]
+  summary:
+    en: From a mixture one takes what is wanted, by hand and for immediate use, rather than removing what is not wanted. Vegetables are cut small only just before the meal. Fruit that is normally pressed for juice is not squeezed into a drink, but may be squeezed onto solid food.
+    fr: Dans un mélange, on prend ce que l’on veut, à la main et pour un usage immédiat, au lieu d’en retirer le déchet. On ne coupe les légumes finement que juste avant le repas. Un fruit à jus ne se presse pas pour en faire une boisson, mais peut l’être sur un aliment solide.
+    he: מתערובת נוטלים את האוכל ולא את הפסולת, ביד ולשימוש מיידי. ירקות חותכים דק רק סמוך לסעודה. פרי שרגילים לסחוט אין סוחטים למשקה, אך מותר לסחטו על אוכל מוצק.
+  isPracticalRuling: true
+  references:
+    - Shulchan Arukh, Orach Chayim 319:1
+    - Mishneh Torah, Sabbath 8:12
+    - Shulchan Arukh, Orach Chayim 320:4
+    - Shulchan Arukh, Orach Chayim 321:12
+    - Kitzur Shulchan Arukh 80:12
+  positions:
+    orthodox:
+      en: These rules are binding law.
+      fr: Ces règles ont force de loi.
+      he: הלכות אלה מחייבות.
+    conservative:
+      en: These rules are binding, as applied by the local rabbi.
+      fr: Ces règles s’imposent, telles que le rabbin local les applique.
+      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+    reform:
+      en: Each person decides, after study, how far to take on this practice.
+      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
+      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+    reconstructionist:
+      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
+      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
+      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
+
+- id: writing-and-tearing-on-shabbat
+  title:
+    en: Writing, tearing and tying on Shabbat
+    fr: Écrire, déchirer et nouer le Chabbat
+    he: כתיבה, קריעה וקשירה בשבת
+  terms:
+    en: [writing on shabbat, erasing, tearing, open packages, tie a knot, shoelaces, letters on a cake]
+    fr: [écrire le chabbat, effacer, déchirer, ouvrir un emballage, faire un nœud]
+    he: [כתיבה בשבת, מוחק, קורע, פתיחת אריזות, קשירה בשבת]
+  summary:
+    en: Writing, erasing, constructive tearing and tying lasting knots are among the 39 labors. A bow or a simple knot meant to be undone the same day is allowed. Food packages are best opened before Shabbat, or else in a way that does not make a useful container.
+    fr: Écrire, effacer, déchirer dans un but constructif et faire un nœud durable comptent parmi les 39 travaux. Une boucle ou un nœud simple défait le jour même est permis. Mieux vaut ouvrir les emballages avant Chabbat, sinon sans en faire un récipient utile.
+    he: כתיבה, מחיקה, קריעה לצורך תיקון וקשר של קיימא הן מל״ט המלאכות. עניבה וקשר פשוט העומד להיפתח בו ביום מותרים. אריזות מזון עדיף לפתוח לפני שבת, ואם לא, בדרך שאינה יוצרת כלי.
+  isPracticalRuling: true
+  references:
+    - Mishneh Torah, Sabbath 11:9
+    - Shulchan Arukh, Orach Chayim 340:3
+    - Shulchan Arukh, Orach Chayim 317:1
+    - Shulchan Arukh, Orach Chayim 314:1
+    - Mishnah Shabbat 12:3
+  positions:
+    orthodox:
+      en: These rules are binding law.
+      fr: Ces règles ont force de loi.
+      he: הלכות אלה מחייבות.
+    conservative:
+      en: These rules are binding, as applied by the local rabbi.
+      fr: Ces règles s’imposent, telles que le rabbin local les applique.
+      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+    reform:
+      en: Each person decides, after study, how far to take on this practice.
+      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
+      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+    reconstructionist:
+      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
+      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
+      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
+
+- id: animals-and-plants-on-shabbat
+  title:
+    en: Pets and plants on Shabbat
+    fr: Animaux et plantes le Chabbat
+    he: בעלי חיים וצמחים בשבת
+  terms:
+    en: [pets on shabbat, walk the dog, feed animals, water plants, flowers in a vase, kill insects]
+    fr: [chien le chabbat, nourrir un animal, arroser, fleurs, insectes]
+    he: [כלב בשבת, האכלת בעלי חיים, השקיה בשבת, פרחים באגרטל, צידה בשבת]
+  summary:
+    en: Animals rest on Shabbat too, and those that depend on you must be fed. Trapping or killing creatures is forbidden unless they are dangerous. Watering plants, picking from them and climbing trees are forbidden, but walking on grass is allowed.
+    fr: Les animaux aussi se reposent le Chabbat, et l’on doit nourrir ceux dont on a la charge. Capturer ou tuer une bête est interdit, sauf si elle est dangereuse. Arroser, cueillir et grimper aux arbres sont interdits, mais marcher sur l’herbe est permis.
+    he: גם בעלי החיים שובתים, ויש להאכיל את אלה שמזונותיהם עליך. אסור לצוד או להרוג בעל חיים, אלא אם הוא מסוכן. אסור להשקות, לקטוף ולטפס על עץ, אך מותר ללכת על דשא.
+  isPracticalRuling: true
+  references:
+    - Kitzur Shulchan Arukh 87:1
+    - Shulchan Arukh, Orach Chayim 324:11
+    - Shulchan Arukh, Orach Chayim 336:3
+    - Shulchan Arukh, Orach Chayim 316:10
+    - Shulchan Arukh, Orach Chayim 336:1
+  positions:
+    orthodox:
+      en: These rules are binding law.
+      fr: Ces règles ont force de loi.
+      he: הלכות אלה מחייבות.
+    conservative:
+      en: These rules are binding, as applied by the local rabbi.
+      fr: Ces règles s’imposent, telles que le rabbin local les applique.
+      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+    reform:
+      en: Each person decides, after study, how far to take on this practice.
+      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
+      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+    reconstructionist:
+      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
+      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
+      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
+
+- id: travel-and-shabbat
+  title:
+    en: Travel and the Shabbat boundary
+    fr: Voyages et limite du Chabbat
+    he: מסעות ותחום שבת
+  terms:
+    en: [techum, how far can i walk, flying on shabbat, cruise, travel on friday, 2000 cubits]
+    fr: [tehoum, distance de marche, avion le chabbat, croisière, voyager le vendredi]
+    he: [תחום שבת, אלפיים אמה, טיסה בשבת, הפלגה, עירוב תחומין]
+  summary:
+    en: One may walk any distance within a town on Shabbat, and 2,000 cubits, about a kilometer, beyond its edge. Friday journeys are planned to end well before sunset. One may stay aboard a ship that sailed earlier in the week.
+    fr: Le Chabbat, on peut marcher sans limite dans la ville et jusqu’à 2 000 coudées, environ un kilomètre, au-delà. On prévoit ses trajets du vendredi pour arriver bien avant le coucher du soleil. On peut rester à bord d’un navire parti plus tôt dans la semaine.
+    he: מותר ללכת בשבת בכל העיר, ועוד אלפיים אמה, כקילומטר, מחוצה לה. ביום שישי מתכננים להגיע זמן רב לפני השקיעה. מותר לשהות באונייה שהפליגה מוקדם יותר בשבוע.
+  isPracticalRuling: true
+  references:
+    - Kitzur Shulchan Arukh 95:1
+    - Shulchan Arukh, Orach Chayim 397:1
+    - Mishneh Torah, Sabbath 27:1
+    - Shulchan Arukh, Orach Chayim 248:1
+    - Shulchan Arukh, Orach Chayim 249:1
+  positions:
+    orthodox:
+      en: These rules are binding law.
+      fr: Ces règles ont force de loi.
+      he: הלכות אלה מחייבות.
+    conservative:
+      en: These rules are binding, as applied by the local rabbi.
+      fr: Ces règles s’imposent, telles que le rabbin local les applique.
+      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+    reform:
+      en: Each person decides, after study, how far to take on this practice.
+      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
+      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+    reconstructionist:
+      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
+      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
+      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
+
+- id: preparing-for-shabbat
+  title:
+    en: Preparing for Shabbat and starting early
+    fr: Préparer le Chabbat et l’accueillir tôt
+    he: הכנות לשבת וקבלת שבת מוקדמת
+  terms:
+    en: [erev shabbat, prepare for shabbat, early shabbat, kabbalat shabbat, plag hamincha, tosefet shabbat]
+    fr: [veille de chabbat, préparer chabbat, faire entrer chabbat plus tôt, kabbalat chabbat, plag haminha]
+    he: [ערב שבת, הכנות לשבת, קבלת שבת, תוספת שבת, פלג המנחה]
+  summary:
+    en: Shopping, cooking, washing and dressing well on Friday are part of honoring Shabbat, and everyone should do something in person. A little weekday time is added before sunset. Shabbat may be accepted as early as plag haminchah, one and a quarter seasonal hours before the day ends.
+    fr: Faire les courses, cuisiner, se laver et bien s’habiller le vendredi honorent le Chabbat, et chacun y prend part en personne. On l’avance un peu sur le coucher du soleil. On peut l’accueillir dès le plag haminha, une heure et quart proportionnelle avant la fin du jour.
+    he: קניות, בישול, רחצה ולבוש נאה ביום שישי הם מכבוד השבת, וראוי שכל אדם יכין דבר בעצמו. מוסיפים מעט מן החול על הקודש לפני השקיעה. אפשר לקבל שבת כבר מפלג המנחה, שעה ורבע זמנית לפני סוף היום.
+  isPracticalRuling: true
+  references:
+    - Shulchan Arukh, Orach Chayim 250:1
+    - Kitzur Shulchan Arukh 72:4
+    - Shulchan Arukh, Orach Chayim 261:2
+    - Mishneh Torah, Sabbath 30:2
+    - Shulchan Arukh, Orach Chayim 267:2
