@@ -1,4 +1,5 @@
 const { COLORS_BY_SCHEME } = require('./src/theme/colors');
+const fontSize = require('./src/theme/fontSizes.json');
 
 // ThemeScope assigns these variables for the active color scheme.
 const colors = Object.fromEntries(
@@ -11,15 +12,7 @@ module.exports = {
   presets: [require('nativewind/preset')],
   theme: {
     colors: { ...colors, transparent: 'transparent' },
-    fontSize: {
-      display: ['56px', '64px'],
-      title: ['30px', '36px'],
-      heading: ['20px', '26px'],
-      body: ['15px', '22px'],
-      caption: ['13px', '18px'],
-      label: ['12px', '16px'],
-      micro: ['11px', '14px'],
-    },
+    fontSize,
     extend: {
       borderRadius: { card: '20px', field: '16px', tile: '13px', sheet: '28px' },
       letterSpacing: { overline: '0.5px' },

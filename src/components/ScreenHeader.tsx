@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+/** The header of a pushed screen: back button, title and `actions` at the end. */
+export function ScreenHeader({ title, actions }: { title?: string; actions?: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View className="flex-row items-center gap-3 px-5 pb-3 pt-2">
+      <IconButton
+        icon={ChevronLeft}
+        label={t('actions.back')}
+        isDirectional
+        onPress={() => navigation.goBack()}
+      />
+      <View className="flex-1">
+        {title !== undefined && (
+          <AppText role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      {actions && <View className="flex-row items-center gap-2">{actions}</View>}
+    </View>
+  );
+}

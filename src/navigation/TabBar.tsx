@@ -1,0 +1,103 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Layers from 'lucide-react-native/icons/layers';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { useDirection } from '../contexts/LanguageContext';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { TAB_BAR_HEIGHT } from '../theme/layout';
+import type { TabParamList } from './routes';
+
+const TABS = {
+  AskTab: { icon: MessageCircle, labelKey: 'tabs.ask', firstScreen: 'Ask' },
+  ScanTab: { icon: ScanBarcode, labelKey: 'tabs.scan', firstScreen: 'Scan' },
+  CalendarTab: { icon: CalendarDays, labelKey: 'tabs.calendar', firstScreen: 'Calendar' },
+  LearnTab: { icon: Layers, labelKey: 'tabs.learn', firstScreen: 'Learn' },
+  MoreTab: { icon: Ellipsis, labelKey: 'tabs.more', firstScreen: 'More' },
+} as const;
+
+const NARROW_WINDOW_WIDTH = 360;
+const BAR_PADDING = 5;
+
+type TabRoute = BottomTabBarProps['state']['routes'][number];
+
+const getTab = (route: TabRoute) => TABS[route.name as keyof TabParamList];
+
+function showsFirstScreen(route: TabRoute): boolean {
+  const { firstScreen } = getTab(route);
+  return (getFocusedRouteNameFromRoute(route) ?? firstScreen) === firstScreen;
+}
+
+/** Floats above the first screen of each tab and is hidden on pushed screens. */
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const windowWidth = useWindowDimensions().width;
+  const margin = windowWidth < NARROW_WINDOW_WIDTH ? 6 : 16;
+  const tabWidth = (windowWidth - 2 * (margin + BAR_PADDING + 1)) / state.routes.length;
+  const pillOffset = state.index * tabWidth * (useDirection() === 'rtl' ? -1 : 1);
+  const pillStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateX: withTiming(pillOffset, { duration: 180 }) }] }),
+    [pillOffset],
+  );
+
+  const focusedRoute = state.routes[state.index];
+  if (focusedRoute && !showsFirstScreen(focusedRoute)) {
+    return null;
+  }
+
+  function selectTab(route: TabRoute) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) {
+      navigation.navigate(route.name);
+    }
+  }
+
+  return (
+    <View
+      className="absolute inset-x-0 flex-row rounded-full border border-border bg-surface"
+      style={{
+        bottom: bottomInset,
+        height: TAB_BAR_HEIGHT,
+        marginHorizontal: margin,
+        padding: BAR_PADDING,
+        boxShadow: '0 8px 24px rgba(15, 20, 36, 0.14)',
+      }}
+    >
+      <View role="tablist" className="flex-1 flex-row">
+        <View className="absolute inset-0 flex-row">
+          <Animated.View style={[{ width: tabWidth }, pillStyle]}>
+            <View className="flex-1 rounded-full bg-primary" />
+          </Animated.View>
+        </View>
+        {state.routes.map(route => {
+          const { icon, labelKey } = getTab(route);
+          const color = route === focusedRoute ? 'onPrimary' : 'textMuted';
+          return (
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-label={t(labelKey)}
+              aria-selected={route === focusedRoute}
+              onPress={() => selectTab(route)}
+              className="flex-1 items-center justify-center gap-0.5 active:opacity-70"
+            >
+              <Icon icon={icon} color={color} />
+              <AppText variant="micro" color={color} numberOfLines={1} adjustsFontSizeToFit>
+                {t(labelKey)}
+              </AppText>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { AskStackParamList } from './AskStack';
+import type { CalendarStackParamList } from './CalendarStack';
+import type { LearnStackParamList } from './LearnStack';
+import type { MoreStackParamList } from './MoreStack';
+import type { ScanStackParamList } from './ScanStack';
+
+export type TabParamList = {
+  AskTab: NavigatorScreenParams<AskStackParamList> | undefined;
+  ScanTab: NavigatorScreenParams<ScanStackParamList> | undefined;
+  CalendarTab: NavigatorScreenParams<CalendarStackParamList> | undefined;
+  LearnTab: NavigatorScreenParams<LearnStackParamList> | undefined;
+  MoreTab: NavigatorScreenParams<MoreStackParamList> | undefined;
+};
+
+/** The tabs, and the screens that open from more than one tab. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+/** Props of a screen in a tab's stack, which can also navigate to root screens. */
+export type TabScreenProps<
+  ParamList extends Record<string, object | undefined>,
+  Name extends keyof ParamList & string,
+> = CompositeScreenProps<NativeStackScreenProps<ParamList, Name>, RootScreenProps<'Tabs'>>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
