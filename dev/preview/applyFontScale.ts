@@ -1,0 +1,18 @@
+import tailwindFontSizes from '../../src/theme/fontSizes.json';
+import { TEXT_VARIANTS } from '../../src/theme/typography';
+
+const styleElement = document.head.appendChild(document.createElement('style'));
+
+/** Imitates the system's text size setting, including each variant's upper limit. */
+export function applyFontScale(fontScale: number): void {
+  styleElement.textContent = Object.entries(tailwindFontSizes)
+    .map(([name, [fontSize, lineHeight]]) => {
+      const { maxScale } = TEXT_VARIANTS[name as keyof typeof tailwindFontSizes];
+      const scale = Math.min(fontScale, maxScale);
+      return `body .text-${name} {
+        font-size: calc(${fontSize} * ${scale});
+        line-height: calc(${lineHeight} * ${scale});
+      }`;
+    })
+    .join('\n');
+}

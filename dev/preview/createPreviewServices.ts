@@ -1,0 +1,39 @@
+import type { AppServices } from '../../src/services/appServices';
+import { createFakeClipboard } from '../../test/fakes/fakeClipboard';
+import { createFakeFiles } from '../../test/fakes/fakeFiles';
+import { createFakeLifecycle } from '../../test/fakes/fakeLifecycle';
+import { createFakeNetwork } from '../../test/fakes/fakeNetwork';
+import { createFakeSharing } from '../../test/fakes/fakeSharing';
+import { getDeviceState, subscribeToDeviceState } from './deviceState';
+import { previewPermissions } from './services/previewPermissions';
+
+export function createPreviewServices() {
+  const files = createFakeFiles();
+  const lifecycle = createFakeLifecycle();
+  const network = createFakeNetwork();
+
+  // On a phone, the app learns of a changed setting when the user returns from Settings.
+  network.setOnline(getDeviceState().isOnline);
+  subscribeToDeviceState(() => {
+    network.setOnline(getDeviceState().isOnline);
+    lifecycle.enterForeground();
+  });
+
+  return {
+    apiBaseUrl: `${window.location.origin}/api`,
+    clipboard: createFakeClipboard(),
+    clock: { getNow: () => Date.now() + getDeviceState().clockOffsetMs },
+    deviceSettings: {
+      getLanguageCodes: () => navigator.languages.map(tag => new Intl.Locale(tag).language),
+      getTimezone: () => getDeviceState().timezone,
+      uses24HourClock: () => getDeviceState().is24HourClock,
+    },
+    files,
+    lifecycle,
+    network,
+    permissions: previewPermissions,
+    sharing: createFakeSharing(files),
+  } satisfies AppServices;
+}
+
+export type PreviewServices = ReturnType<typeof createPreviewServices>;

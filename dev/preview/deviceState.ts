@@ -1,0 +1,44 @@
+import { createEmitter } from '../../src/services/emitter';
+import type { PermissionKind, PermissionStatus } from '../../src/services/permissions';
+
+/** The simulated phone's state, which the panel and the end-to-end tests control. */
+export interface DeviceState extends Record<PermissionKind, PermissionStatus> {
+  isOnline: boolean;
+  /** The user's answer to the system prompt of an undetermined permission. */
+  promptAnswer: 'granted' | 'denied';
+  /** The simulated clock minus the real clock. */
+  clockOffsetMs: number;
+  timezone: string;
+  is24HourClock: boolean;
+  fontScale: number;
+}
+
+export const DEVICE_STATE_KEY = 'preview.deviceState';
+
+const changes = createEmitter();
+let state: DeviceState | undefined;
+
+export function getDeviceState(): DeviceState {
+  state ??= {
+    camera: 'undetermined',
+    location: 'undetermined',
+    microphone: 'undetermined',
+    notifications: 'undetermined',
+    isOnline: true,
+    promptAnswer: 'granted',
+    clockOffsetMs: 0,
+    timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    is24HourClock: true,
+    fontScale: 1,
+    ...(JSON.parse(localStorage.getItem(DEVICE_STATE_KEY) ?? '{}') as Partial<DeviceState>),
+  };
+  return state;
+}
+
+export function updateDeviceState(update: Partial<DeviceState>): void {
+  state = { ...getDeviceState(), ...update };
+  localStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(state));
+  changes.emit();
+}
+
+export const subscribeToDeviceState = changes.subscribe;

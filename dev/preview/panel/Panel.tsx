@@ -1,0 +1,22 @@
+import type { PreviewServices } from '../createPreviewServices';
+import { DeviceSection } from './DeviceSection';
+import { MailSection } from './MailSection';
+import { PermissionsSection } from './PermissionsSection';
+import { SharedTextSection } from './SharedTextSection';
+
+declare const USES_FAKE_MODEL: boolean;
+
+export function Panel({ services }: { services: PreviewServices }) {
+  return (
+    <>
+      <h1>Shamash preview</h1>
+      {USES_FAKE_MODEL && (
+        <p>A fake model is answering. Set MODEL_BASE_URL and MODEL_NAME to use a real one.</p>
+      )}
+      <DeviceSection />
+      <PermissionsSection />
+      <MailSection />
+      <SharedTextSection services={services} />
+    </>
+  );
+}

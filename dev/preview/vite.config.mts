@@ -1,0 +1,48 @@
+import path from 'node:path';
+
+import tailwindcss from 'tailwindcss';
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+import { getPorts } from '../stack/ports';
+
+const previewDirectory = import.meta.dirname;
+const rootDirectory = path.resolve(previewDirectory, '../..');
+const ports = getPorts();
+
+// The proxy keeps the API on the preview's origin, so the server needs no CORS configuration.
+const server = {
+  host: '127.0.0.1',
+  port: ports.preview,
+  strictPort: true,
+  proxy: {
+    '/api/': { target: `http://127.0.0.1:${ports.api}`, rewrite: (url: string) => url.slice(4) },
+    '/mail/': {
+      target: `http://127.0.0.1:${ports.mailHttp}`,
+      rewrite: (url: string) => url.slice(5),
+    },
+  },
+};
+
+export default defineConfig({
+  root: previewDirectory,
+  cacheDir: path.join(rootDirectory, '.data/vite'),
+  plugins: [
+    rnw({ jsxImportSource: 'nativewind', babel: { plugins: ['react-native-worklets/plugin'] } }),
+  ],
+  css: { postcss: { plugins: [tailwindcss(path.join(rootDirectory, 'tailwind.config.js'))] } },
+  define: { USES_FAKE_MODEL: JSON.stringify((process.env.MODEL_NAME ?? 'fake') === 'fake') },
+  server,
+  preview: server,
+  build: {
+    outDir: path.join(rootDirectory, '.data/preview'),
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rollupOptions: {
+      treeshake: false,
+      input: ['index.html', 'app.html'].map(name => path.join(previewDirectory, name)),
+    },
+  },
+});

@@ -1,0 +1,58 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { DEVICE_STATE_KEY, type DeviceState } from '../../dev/preview/deviceState';
+
+/** A Thursday morning in Paris. */
+const DEFAULT_NOW = '2027-02-04T08:41:00Z';
+
+export interface LaunchOptions extends Partial<DeviceState> {
+  /** The ISO instant at which the simulated clock starts. */
+  now?: string;
+}
+
+const getClockOffset = (isoInstant: string) => Date.parse(isoInstant) - Date.now();
+
+/** Drives the simulated phone that the preview runs on. */
+export class Phone {
+  constructor(readonly page: Page) {}
+
+  /** Opens the app. Stored data is kept, so a fresh install needs a new test. */
+  async launchApp({ now = DEFAULT_NOW, ...deviceState }: LaunchOptions = {}): Promise<void> {
+    const initialState = JSON.stringify({ clockOffsetMs: getClockOffset(now), ...deviceState });
+    await this.page.addInitScript(
+      ({ key, value }) => localStorage.getItem(key) ?? localStorage.setItem(key, value),
+      { key: DEVICE_STATE_KEY, value: initialState },
+    );
+    await this.page.goto('/app.html');
+  }
+
+  async restartApp(): Promise<void> {
+    await this.page.reload();
+  }
+
+  /** Changes a device setting, then returns the app to the foreground. */
+  async updateDevice(update: Partial<DeviceState>): Promise<void> {
+    await this.page.evaluate(values => window.preview.updateDeviceState(values), update);
+  }
+
+  async setClock(isoInstant: string): Promise<void> {
+    await this.updateDevice({ clockOffsetMs: getClockOffset(isoInstant) });
+  }
+
+  /** Screens lower in a stack stay in the document, so hidden matches are excluded. */
+  findText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  findButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name }).first();
+  }
+
+  async pressButton(name: string | RegExp): Promise<void> {
+    await this.findButton(name).click();
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', { name }).click();
+  }
+}
