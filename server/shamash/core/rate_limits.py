@@ -37,7 +37,9 @@ async def enforce_rate_limit(limit: RateLimit, subject: str) -> None:
     subject_hash = compute_keyed_hash("rate-limit", f"{limit.name}:{window_index}:{subject}")
     key = f"rate-limit:{subject_hash}"
     try:
-        pipeline = get_redis().pipeline().incr(key).expire(key, remaining_seconds)
+        pipeline = get_redis().pipeline()
+        pipeline.incr(key)
+        pipeline.expire(key, remaining_seconds)
         request_count, _ = await pipeline.execute()
     except RedisError as error:
         if limit.requires_redis:
