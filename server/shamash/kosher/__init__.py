@@ -1,0 +1,1 @@
+"""Kosher lists: the editors' importer, dataset versions and the download endpoint."""

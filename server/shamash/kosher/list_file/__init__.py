@@ -1,0 +1,1 @@
+"""Reads an authority's CSV or XLSX list without a database."""
