@@ -32,7 +32,9 @@ class ListChanges:
 async def compare_with_stored_list(
     session: AsyncSession, authority: Authority, listings: list[Listing]
 ) -> ListChanges:
-    stored_by_id = {stored.product_id: stored for stored in await fetch_listings(session, authority)}
+    stored_by_id = {
+        stored.product_id: stored for stored in await fetch_listings(session, authority)
+    }
     added, changed = [], []
     for listing in listings:
         stored = stored_by_id.pop(listing.product_id, None)

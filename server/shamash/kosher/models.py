@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import JSON, BigInteger, DateTime, Text
+from sqlalchemy import JSON, BigInteger, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shamash.core.models import NO_OWNER, Base
@@ -17,7 +17,7 @@ class KosherList(Base):
     __table_args__ = ({"info": NO_OWNER},)
 
     authority: Mapped[str] = mapped_column(Text, primary_key=True)
-    imported_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    imported_at: Mapped[datetime]
     is_published: Mapped[bool]
 
 

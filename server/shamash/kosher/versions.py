@@ -74,7 +74,11 @@ async def write_revisions(session: AsyncSession, number: int) -> None:
     superseded_ids = [product_id for product_id, *_ in revisions if product_id in published_hashes]
     await session.execute(
         update(ProductRevision)
-        .where(ProductRevision.product_id.in_(select(func.unnest(literal(superseded_ids, ARRAY(Text))))))
+        .where(
+            ProductRevision.product_id.in_(
+                select(func.unnest(literal(superseded_ids, ARRAY(Text))))
+            )
+        )
         .where(is_current)
         .values(valid_until=number)
         .execution_options(synchronize_session=False)

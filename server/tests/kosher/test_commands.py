@@ -5,9 +5,9 @@ import pytest
 from typer.testing import CliRunner
 
 from shamash.cli import cli
+from shamash.kosher import tasks
 from shamash.kosher.listings import Authority
 from shamash.kosher.repository import fetch_listings
-from shamash.kosher.tasks import build_kosher_dataset
 from tests.support.kosher import fetch_page
 
 HEADER = "barcode,name,brand,category,status,note"
@@ -62,7 +62,12 @@ async def test_one_rejected_row_prevents_the_import(import_rows, session):
 
 @pytest.mark.parametrize(
     ("options", "answer", "expected_names"),
-    [([], None, ["Jam", "Tea"]), ([], "n", ["Jam", "Tea"]), ([], "y", ["Tea"]), (["--yes"], None, ["Tea"])],
+    [
+        ([], None, ["Jam", "Tea"]),
+        ([], "n", ["Jam", "Tea"]),
+        ([], "y", ["Tea"]),
+        (["--yes"], None, ["Tea"]),
+    ],
 )
 async def test_large_removal_needs_confirmation(
     import_rows, session, options, answer, expected_names
@@ -77,6 +82,6 @@ async def test_large_removal_needs_confirmation(
 async def test_build_task_publishes_the_import(import_rows, client):
     await import_rows([TEA])
 
-    await asyncio.to_thread(build_kosher_dataset)
+    await asyncio.to_thread(tasks.build_kosher_dataset)
 
     assert [product["name"] for product in (await fetch_page(client))["products"]] == ["Tea"]

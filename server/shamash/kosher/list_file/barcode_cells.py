@@ -31,7 +31,7 @@ def parse_barcode_cell(cell: str) -> list[str]:
 def split_codes(text: str) -> list[str]:
     if THOUSANDS_FORMAT.fullmatch(text):
         return [re.sub(r"\D", "", text)]
-    codes = []
+    codes: list[str] = []
     for part in CODE_SEPARATORS.split(text):
         groups = part.replace("-", "").split()
         # A space separates two whole codes, or the printed digit groups of one code.
