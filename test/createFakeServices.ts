@@ -5,6 +5,7 @@ import { createFakeDeviceSettings } from './fakes/fakeDeviceSettings';
 import { createFakeFiles } from './fakes/fakeFiles';
 import { createFakeLifecycle } from './fakes/fakeLifecycle';
 import { createFakeNetwork } from './fakes/fakeNetwork';
+import { FakeNotifier } from './fakes/fakeNotifier';
 import { createFakePermissions } from './fakes/fakePermissions';
 import { createFakeSharing } from './fakes/fakeSharing';
 
@@ -18,6 +19,7 @@ export function createFakeServices() {
     files,
     lifecycle: createFakeLifecycle(),
     network: createFakeNetwork(),
+    notifier: new FakeNotifier(),
     permissions: createFakePermissions(),
     sharing: createFakeSharing(files),
   } satisfies AppServices;

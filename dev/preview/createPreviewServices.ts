@@ -5,6 +5,7 @@ import { createFakeLifecycle } from '../../test/fakes/fakeLifecycle';
 import { createFakeNetwork } from '../../test/fakes/fakeNetwork';
 import { createFakeSharing } from '../../test/fakes/fakeSharing';
 import { getDeviceState, subscribeToDeviceState } from './deviceState';
+import { PreviewNotifier } from './services/previewNotifier';
 import { previewPermissions } from './services/previewPermissions';
 
 export function createPreviewServices() {
@@ -31,6 +32,7 @@ export function createPreviewServices() {
     files,
     lifecycle,
     network,
+    notifier: new PreviewNotifier(),
     permissions: previewPermissions,
     sharing: createFakeSharing(files),
   } satisfies AppServices;

@@ -4,6 +4,7 @@ import { nativeDeviceSettings } from './nativeDeviceSettings';
 import { nativeFiles } from './nativeFiles';
 import { nativeLifecycle } from './nativeLifecycle';
 import { createNativeNetwork } from './nativeNetwork';
+import { createNativeNotifier } from './nativeNotifier';
 import { createNativePermissions } from './nativePermissions';
 import { nativeSharing } from './nativeSharing';
 
@@ -16,6 +17,7 @@ export function createNativeServices(): AppServices {
     files: nativeFiles,
     lifecycle: nativeLifecycle,
     network: createNativeNetwork(),
+    notifier: createNativeNotifier(),
     permissions: createNativePermissions(),
     sharing: nativeSharing,
   };

@@ -4,6 +4,7 @@ import type { DeviceSettings } from './deviceSettings';
 import type { Files } from './files';
 import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
+import type { Notifier } from './notifications/notifier';
 import type { Permissions } from './permissions';
 import type { Sharing } from './sharing';
 
@@ -16,6 +17,7 @@ export interface AppServices {
   files: Files;
   lifecycle: Lifecycle;
   network: Network;
+  notifier: Notifier;
   permissions: Permissions;
   sharing: Sharing;
 }

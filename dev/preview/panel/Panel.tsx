@@ -1,6 +1,7 @@
 import type { PreviewServices } from '../createPreviewServices';
 import { DeviceSection } from './DeviceSection';
 import { MailSection } from './MailSection';
+import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
 import { SharedTextSection } from './SharedTextSection';
 
@@ -15,6 +16,7 @@ export function Panel({ services }: { services: PreviewServices }) {
       )}
       <DeviceSection />
       <PermissionsSection />
+      <NotificationsSection services={services} />
       <MailSection />
       <SharedTextSection services={services} />
     </>

@@ -1,0 +1,154 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AndroidStyle,
+  EventType,
+  TriggerType,
+  type Notification,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import {
+  notificationRequestSchema,
+  type NotificationRequest,
+} from '../domain/notifications/notificationRequest';
+import type { Notifier } from '../services/notifications/notifier';
+
+function toNotification(request: NotificationRequest): Notification {
+  return {
+    id: request.id,
+    title: request.title,
+    body: request.body,
+    // A JSON string comes back unchanged from both platforms' storage.
+    data: { request: JSON.stringify(request) },
+    android: {
+      channelId: request.channelId,
+      smallIcon: 'ic_notification',
+      // Without a press action, a tap does not open the app.
+      pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: request.body },
+      importance: getImportance(request),
+      ...getSound(request),
+    },
+    ios: {
+      interruptionLevel: request.isTimeSensitive ? 'timeSensitive' : 'active',
+      ...getSound(request),
+    },
+  };
+}
+
+/** notifee plays no sound unless one is named, and rejects `sound: undefined`. */
+function getSound(request: NotificationRequest): { sound?: string } {
+  return request.isSilent ? {} : { sound: 'default' };
+}
+
+function getImportance(request: NotificationRequest): AndroidImportance {
+  return request.isSilent ? AndroidImportance.LOW : AndroidImportance.HIGH;
+}
+
+/** Returns undefined for a notification that this adapter did not schedule. */
+function readRequest(notification: Notification | undefined): NotificationRequest | undefined {
+  const json = notification?.data?.request;
+  return typeof json === 'string'
+    ? notificationRequestSchema.safeParse(JSON.parse(json)).data
+    : undefined;
+}
+
+async function canUseExactAlarms(): Promise<boolean> {
+  const settings = await notifee.getNotificationSettings();
+  return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
+async function scheduleRequest(request: NotificationRequest): Promise<void> {
+  // Creating a channel that exists only updates its name. On iOS the call does nothing.
+  await notifee.createChannel({
+    id: request.channelId,
+    name: request.channelName,
+    importance: getImportance(request),
+    vibration: !request.isSilent,
+    ...getSound(request),
+  });
+  await notifee.createTriggerNotification(toNotification(request), {
+    type: TriggerType.TIMESTAMP,
+    timestamp: request.fireAt,
+    // Without the permission, notifee drops an exact alarm and reports no error.
+    alarmManager: {
+      type: request.isExact
+        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+        : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+    },
+  });
+}
+
+async function listPendingRequests(): Promise<NotificationRequest[]> {
+  const triggers = await notifee.getTriggerNotifications();
+  return triggers.flatMap(({ notification }) => readRequest(notification) ?? []);
+}
+
+/** Call it once, from the entry point: notifee keeps a single background event handler. */
+export function createNativeNotifier(): Notifier {
+  let tapListener: ((request: NotificationRequest) => void) | undefined;
+  let unreportedTap: NotificationRequest | undefined;
+  let handleBackgroundDelivery: (() => Promise<void>) | undefined;
+
+  function reportTap(notification: Notification | undefined): void {
+    const request = readRequest(notification);
+    if (request && tapListener) {
+      tapListener(request);
+    } else if (request) {
+      unreportedTap = request;
+    }
+  }
+
+  notifee.onForegroundEvent(({ type, detail }) => {
+    if (type === EventType.PRESS) {
+      reportTap(detail.notification);
+    }
+  });
+  notifee.onBackgroundEvent(async ({ type, detail }) => {
+    if (type === EventType.PRESS) {
+      reportTap(detail.notification);
+    } else if (type === EventType.DELIVERED && readRequest(detail.notification)) {
+      await handleBackgroundDelivery?.();
+    }
+  });
+
+  return {
+    schedule: scheduleRequest,
+    cancel: id => notifee.cancelTriggerNotification(id),
+    pending: listPendingRequests,
+    cancelAll: () => notifee.cancelAllNotifications(),
+    canUseExactAlarms,
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+
+    // A force stop on Android removes the app's alarms, while notifee's database still lists them.
+    async restoreAlarms() {
+      const requests = Platform.OS === 'android' ? await listPendingRequests() : [];
+      for (const request of requests) {
+        if (request.fireAt > Date.now()) {
+          await scheduleRequest(request);
+        }
+      }
+    },
+
+    subscribeToTaps(listener) {
+      tapListener = listener;
+      if (unreportedTap) {
+        listener(unreportedTap);
+        unreportedTap = undefined;
+      }
+      // iOS reports the tap that launched the app as an event; Android keeps it for this call.
+      if (Platform.OS === 'android') {
+        notifee.getInitialNotification().then(initial => reportTap(initial?.notification));
+      }
+      return () => {
+        tapListener = undefined;
+      };
+    },
+
+    setBackgroundDeliveryHandler(handler) {
+      handleBackgroundDelivery = handler;
+    },
+  };
+}
