@@ -1,0 +1,1 @@
+"""The guide, the imported primary texts, and retrieval over both."""

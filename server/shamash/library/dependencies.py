@@ -3,14 +3,14 @@ from typing import Annotated
 
 from fastapi import Depends
 
+from shamash.library.paths import get_library_directory
 from shamash.library.service import Library
-from shamash.library.settings import LibrarySettings
 
 
 @cache
 def get_library() -> Library:
-    """Return the process's library, loading the guide on the first call."""
-    return Library(LibrarySettings().library_directory)
+    """Return the process's library, loading it on the first call."""
+    return Library(get_library_directory())
 
 
 LibraryDependency = Annotated[Library, Depends(get_library)]

@@ -7,12 +7,15 @@ import yaml
 from pydantic import BaseModel, ConfigDict, Field, TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel
 
-from shamash.library.sources import Community, GuideMovement, Language
+from shamash.account.movement import Movement
+from shamash.core.command_errors import CommandError
+from shamash.core.language import Language, LocalizedText
+from shamash.library.sources import Community
 
 ID_PATTERN = r"^[a-z0-9]+(-[a-z0-9]+)*$"
 
 
-class GuideError(Exception):
+class GuideError(CommandError):
     """A guide file does not follow the topic schema."""
 
 
@@ -20,18 +23,9 @@ class GuideModel(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, extra="forbid", frozen=True)
 
 
-class LocalizedText(GuideModel):
-    en: str
-    fr: str
-    he: str
-
-    def get_text(self, language: Language) -> str:
-        return {"en": self.en, "fr": self.fr, "he": self.he}[language]
-
-
 class Ruling(GuideModel):
     id: str = Field(pattern=ID_PATTERN)
-    movement: GuideMovement
+    movement: Movement
     title: str
     issuer: str
     year: int | None = None
@@ -46,7 +40,7 @@ class Topic(GuideModel):
     summary: LocalizedText
     is_practical_ruling: bool
     references: list[str]
-    positions: dict[GuideMovement, LocalizedText] = {}
+    positions: dict[Movement, LocalizedText] = {}
     customs: dict[Community, LocalizedText] = {}
     rulings: list[Ruling] = []
 

@@ -1,7 +1,8 @@
 """Converts the guide's topics and rulings to citable sources."""
 
-from shamash.library.guide import LocalizedText, Ruling, Topic
-from shamash.library.sources import Language, Source
+from shamash.core.language import Language, LocalizedText
+from shamash.library.guide import Ruling, Topic
+from shamash.library.sources import Source
 
 GUIDE_LABEL = LocalizedText(
     en="Shamash guide · written by AI",
@@ -15,12 +16,12 @@ def create_topic_source(topic: Topic, language: Language) -> Source:
         id=f"guide:{topic.id}",
         kind="guide",
         reference=f"Shamash guide: {topic.title.en}",
-        title=topic.title.get_text(language),
-        subtitle=GUIDE_LABEL.get_text(language),
-        text=topic.summary.get_text(language),
+        title=topic.title.translate(language),
+        subtitle=GUIDE_LABEL.translate(language),
+        text=topic.summary.translate(language),
         is_practical_ruling=topic.is_practical_ruling,
-        positions={name: text.get_text(language) for name, text in topic.positions.items()},
-        customs={name: text.get_text(language) for name, text in topic.customs.items()},
+        positions={name: text.translate(language) for name, text in topic.positions.items()},
+        customs={name: text.translate(language) for name, text in topic.customs.items()},
     )
 
 
@@ -32,7 +33,7 @@ def create_ruling_source(ruling: Ruling, language: Language) -> Source:
         reference=f"{ruling.title} ({attribution})",
         title=ruling.title,
         subtitle=attribution,
-        text=ruling.summary.get_text(language),
+        text=ruling.summary.translate(language),
         url=ruling.url,
         movement=ruling.movement,
     )

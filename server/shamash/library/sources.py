@@ -3,8 +3,8 @@
 from dataclasses import dataclass, field
 from typing import Literal
 
-Language = Literal["en", "fr", "he"]
-GuideMovement = Literal["orthodox", "conservative", "reform", "reconstructionist"]
+from shamash.account.movement import Movement
+
 Community = Literal["ashkenazi", "sephardi"]
 SourceKind = Literal["guide", "ruling", "passage"]
 
@@ -20,7 +20,7 @@ class Source:
     subtitle: str
     text: str
     url: str | None = None
-    movement: GuideMovement | None = None
+    movement: Movement | None = None
     is_practical_ruling: bool = False
-    positions: dict[GuideMovement, str] = field(default_factory=dict)
+    positions: dict[Movement, str] = field(default_factory=dict)
     customs: dict[Community, str] = field(default_factory=dict)

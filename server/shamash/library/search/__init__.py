@@ -1,0 +1,1 @@
+"""Ranking of guide topics and passages."""
