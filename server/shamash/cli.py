@@ -59,6 +59,17 @@ def migrate_database() -> None:
     typer.echo("The database is up to date.")
 
 
+@cli.command("rotate-keys")
+def rotate_keys() -> None:
+    """Re-encrypt the database with the first key of ENCRYPTION_KEYS."""
+    from shamash.core.key_rotation import rotate_columns
+    from shamash.core.runtime import run_async
+
+    import_feature_modules("models")
+    for column_name, rotated_count in run_async(rotate_columns()).items():
+        typer.echo(f"{column_name}: {rotated_count} re-encrypted")
+
+
 @cli.command("export-openapi")
 def export_openapi(path: Path) -> None:
     """Write the API's OpenAPI document to PATH."""

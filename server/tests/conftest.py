@@ -15,6 +15,7 @@ from shamash.core.models import Base
 from shamash.core.redis import get_redis
 from shamash.core.settings import Settings, get_settings
 from tests.support.environment import build_environment, recreate_database
+from tests.support.smtp import run_smtp_server
 
 
 @pytest.fixture(scope="session")
@@ -90,6 +91,14 @@ def create_client(app, database):
         )
 
     return create
+
+
+@pytest.fixture
+async def mailbox(override_settings):
+    """The messages that the server sends over SMTP."""
+    async with run_smtp_server() as (port, messages):
+        override_settings(SMTP_PORT=port)
+        yield messages
 
 
 async def create_user():

@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shamash.auth.errors import ExpiredCodeError, IncorrectCodeError
 from shamash.auth.models import EmailCode
 from shamash.core.clock import get_current_time
+from shamash.core.database import open_session
 from shamash.core.hashing import compute_keyed_hash
 
 logger = structlog.get_logger()
@@ -74,3 +75,8 @@ async def consume_code(session: AsyncSession, email_hash: str, code: str) -> Non
     )
     if deleted_hash is None:
         raise ExpiredCodeError
+
+
+async def delete_expired_codes() -> None:
+    async with open_session() as session:
+        await session.execute(delete(EmailCode).where(EmailCode.expires_at <= get_current_time()))

@@ -8,24 +8,22 @@ from shamash.core.errors import ServiceUnavailableError
 from shamash.core.redis import REDIS_TIMEOUT_SECONDS
 from shamash.core.settings import get_settings
 
+REDELIVERY_DELAY_SECONDS = 15 * 60
 
-def build_celery_configuration() -> dict[str, object]:
-    return {
-        "broker_url": str(get_settings().redis_url),
-        "broker_connection_retry_on_startup": True,
-        "broker_connection_max_retries": None,
-        # A task whose worker dies is delivered again, so every task must be idempotent.
-        "task_acks_late": True,
-        "task_reject_on_worker_lost": True,
-        "task_ignore_result": True,
-        "worker_prefetch_multiplier": 1,
-        "worker_cancel_long_running_tasks_on_connection_loss": False,
-        "worker_enable_remote_control": False,
-    }
-
-
+# The broker's URL is given on connection, so that importing a task requires no setting.
 celery_app = Celery("shamash")
-celery_app.add_defaults(build_celery_configuration)
+celery_app.conf.update(
+    broker_connection_retry_on_startup=True,
+    broker_connection_max_retries=None,
+    broker_transport_options={"visibility_timeout": REDELIVERY_DELAY_SECONDS},
+    # A task whose worker dies is delivered again, so every task must be idempotent.
+    task_acks_late=True,
+    task_reject_on_worker_lost=True,
+    task_ignore_result=True,
+    worker_prefetch_multiplier=1,
+    worker_cancel_long_running_tasks_on_connection_loss=False,
+    worker_enable_remote_control=False,
+)
 
 
 def publish_task(task: Task, arguments: tuple[str | int, ...]) -> None:
@@ -34,7 +32,8 @@ def publish_task(task: Task, arguments: tuple[str | int, ...]) -> None:
         "socket_timeout": REDIS_TIMEOUT_SECONDS,
         "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     }
-    with celery_app.connection_for_write(transport_options=transport_options) as connection:
+    url = str(get_settings().redis_url)
+    with celery_app.connection_for_write(url, transport_options=transport_options) as connection:
         task.apply_async(arguments, connection=connection, retry=False)
 
 

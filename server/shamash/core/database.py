@@ -9,6 +9,7 @@ from shamash.core.settings import DatabaseSettings, load_settings
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 15
+UNACKNOWLEDGED_DATA_TIMEOUT_MILLISECONDS = 10_000
 
 # A connection pool works only on the event loop that created it.
 _engines: dict[asyncio.AbstractEventLoop, AsyncEngine] = {}
@@ -29,7 +30,10 @@ def get_engine() -> AsyncEngine:
             pool_timeout=POOL_TIMEOUT_SECONDS,
             pool_pre_ping=True,
             hide_parameters=True,
-            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+            connect_args={
+                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                "tcp_user_timeout": UNACKNOWLEDGED_DATA_TIMEOUT_MILLISECONDS,
+            },
         )
     return _engines[loop]
 

@@ -13,6 +13,7 @@ from cryptography.exceptions import InvalidTag
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from cryptography.hazmat.primitives.padding import PKCS7
 
+from shamash.core.command_errors import CommandError
 from shamash.core.settings import EncryptionSettings, load_settings
 
 FORMAT_VERSION = 1
@@ -21,7 +22,7 @@ NONCE_SIZE = 12
 PADDING = PKCS7(block_size=32 * 8)
 
 
-class DecryptionError(Exception):
+class DecryptionError(CommandError):
     """A value is corrupt, or its key is not in ENCRYPTION_KEYS."""
 
 
@@ -42,14 +43,15 @@ class Keyring:
 
     def decrypt(self, encrypted: bytes) -> bytes:
         header, payload = encrypted[: HEADER.size], encrypted[HEADER.size :]
+        key_id = int.from_bytes(header[1:])
         if header not in self._ciphers:
-            raise DecryptionError(f"ENCRYPTION_KEYS has no key for header 0x{header.hex()}")
+            raise DecryptionError(f"ENCRYPTION_KEYS has no key with id {key_id}")
         try:
             padded = self._ciphers[header].decrypt(
                 payload[:NONCE_SIZE], payload[NONCE_SIZE:], header
             )
         except (InvalidTag, ValueError) as error:
-            raise DecryptionError(f"Authentication failed for header 0x{header.hex()}") from error
+            raise DecryptionError(f"Key {key_id} is wrong, or the value is corrupt") from error
         unpadder = PADDING.unpadder()
         return unpadder.update(padded) + unpadder.finalize()
 

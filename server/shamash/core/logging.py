@@ -40,7 +40,7 @@ def replace_exception_info(_logger: WrappedLogger, _method: str, event: EventDic
 def keep_message_template(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
     record: logging.LogRecord = event["_record"]
     template = record.msg if isinstance(record.msg, str) else type(record.msg).__name__
-    # asyncio appends the failed task's repr, with its exception message, on further lines.
+    # asyncio and pydantic append the values involved on further lines.
     event["event"] = template.strip().partition("\n")[0]
     event["logger"] = record.name
     return event
@@ -68,4 +68,5 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
     logging.getLogger("shamash").setLevel(logging.INFO)

@@ -74,7 +74,7 @@ class Settings(DatabaseSettings, EncryptionSettings, ModelSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
-    smtp_sender: str
+    smtp_sender: str = Field(pattern=r"^([^<>@]*<[^<>@ ]+@[^<>@ ]+>|[^<>@ ]+@[^<>@ ]+)$")
 
     trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode] = []
     sign_ups_per_hour: int = Field(default=1000, ge=1)

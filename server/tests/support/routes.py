@@ -1,0 +1,111 @@
+"""The operations in the OpenAPI document, and requests built from their schemas."""
+
+import json
+from dataclasses import dataclass
+from urllib.parse import quote, urlencode
+
+from hypothesis import strategies as st
+
+from shamash.app import create_app
+from tests.support.json_schema import build_strategy, find_simplest_example, resolve_schema
+
+DOCUMENT = create_app().openapi()
+
+PUBLIC_OPERATIONS = {
+    "GET /health",
+    "GET /ready",
+    "POST /auth/anonymous",
+    "POST /auth/email/start",
+    "POST /auth/email/verify",
+    "POST /auth/refresh",
+    "POST /auth/sign-out",
+}
+
+
+def encode_url_component(value):
+    text = value if isinstance(value, str) else json.dumps(value)
+    # The HTTP client refuses a URL that is longer than 64 KB.
+    return text.encode(errors="surrogatepass")[:5000]
+
+
+@dataclass(frozen=True)
+class Operation:
+    method: str
+    path: str
+    definition: dict
+
+    def __str__(self):
+        return f"{self.method} {self.path}"
+
+    def get_parameters_schema(self, location):
+        parameters = [
+            item for item in self.definition.get("parameters", []) if item["in"] == location
+        ]
+        return {
+            "type": "object",
+            "properties": {item["name"]: item["schema"] for item in parameters},
+            "required": [item["name"] for item in parameters if item["required"]],
+        }
+
+    def get_body(self):
+        """Return the content type and the schema of the request body."""
+        content = self.definition.get("requestBody", {}).get("content", {"application/json": {}})
+        content_type, media = next(iter(content.items()))
+        return content_type, resolve_schema(media.get("schema", {}), DOCUMENT)
+
+    def get_input_schemas(self):
+        return {
+            "path": self.get_parameters_schema("path"),
+            "query": self.get_parameters_schema("query"),
+            "body": self.get_body()[1],
+        }
+
+    def get_id_fields(self):
+        """Return the location and the name of each input that holds a record id."""
+        return [
+            (location, name)
+            for location, schema in self.get_input_schemas().items()
+            for name, field in schema.get("properties", {}).items()
+            if '"format": "uuid' in json.dumps(field)
+        ]
+
+    def build_input_strategy(self, **options):
+        return st.fixed_dictionaries(
+            {
+                location: build_strategy(schema, DOCUMENT, **options)
+                for location, schema in self.get_input_schemas().items()
+            }
+        )
+
+    def build_valid_input(self, record_id, text="Sample text"):
+        """Return input with `record_id` in every id field and `text` in every text field."""
+        strategy = self.build_input_strategy(text=text, uuids=st.just(str(record_id)))
+        request_input = find_simplest_example(strategy)
+        request_input["query"].pop("cursor", None)
+        return request_input
+
+    async def send(self, client, request_input, raw_body=None):
+        path = self.path
+        for name, value in request_input["path"].items():
+            path = path.replace(f"{{{name}}}", quote(encode_url_component(value), safe=""))
+        query = {
+            name: encode_url_component(value)
+            for name, value in request_input["query"].items()
+            if value is not None
+        }
+        if raw_body is None and request_input["body"] is not None:
+            raw_body = json.dumps(request_input["body"])
+        return await client.request(
+            self.method,
+            f"{path}?{urlencode(query)}",
+            content=raw_body,
+            headers={"Content-Type": self.get_body()[0]},
+        )
+
+
+OPERATIONS = [
+    Operation(method.upper(), path, definition)
+    for path, definitions in DOCUMENT["paths"].items()
+    for method, definition in definitions.items()
+]
+PROTECTED_OPERATIONS = [item for item in OPERATIONS if str(item) not in PUBLIC_OPERATIONS]
