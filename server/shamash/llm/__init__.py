@@ -1,0 +1,1 @@
+"""The only package that calls a model. It redacts every text that it sends."""

@@ -1,0 +1,78 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from shamash.llm.redaction import redact_json, redact_text
+
+
+@pytest.mark.parametrize(
+    "number",
+    [
+        "(212) 555-0134",
+        "+1 212 555 0134",
+        "212.555.0134",
+        "555-0134",
+        "+44 (0)20 7946 0958",
+        "06 12 34 56 78",
+        "06.12.34.56.78",
+        "+33\u00a06\u00a012\u00a034\u00a056\u00a078",
+        "052-123-4567",
+        "02־6234567",
+        "+972\u200e 52\u2011123\u20114567",
+        "4111 1111 1111 1111",
+        "5555555555554444",
+        "3782-822463-10005",
+        "FR14 2004 1010 0505 0001 3M02 606",
+        "GB29NWBK60161331926819",
+        "il62 0108 0000 0009 9999 999",
+        "078-05-1120",
+    ],
+)
+def test_redacts_phone_account_and_card_numbers(number):
+    assert redact_text(f"Use {number} from now on") == "Use [number] from now on"
+
+
+@pytest.mark.parametrize(
+    "address", ["dina@example.com", "d.o'levy+shul@mail.example.co.il", "rené@exemple.fr"]
+)
+def test_redacts_email_addresses(address):
+    assert redact_text(f"Write to {address}.") == "Write to [e-mail]."
+
+
+def test_redacts_a_number_attached_to_a_hebrew_prefix():
+    assert redact_text("תתקשרו ל0521234567") == "תתקשרו ל[number]"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Orach Chayim 263:4",
+        "Orach Chayim 263:4-264:10",
+        "Psalms 113-118",
+        "OH 340:3.2020a",
+        "Maimonides (1138–1204)",
+        "in 5787 (2026-2027)",
+        "on 2027-01-10 18:30",
+        "le 10/01/2027",
+        "603,550 men",
+        "6 000 000 de personnes",
+    ],
+)
+def test_keeps_references_dates_and_years(text):
+    assert redact_text(text) == text
+
+
+def test_keeps_a_reference_next_to_a_phone_number():
+    assert redact_text("263:4 212-555-0134 70:2") == "263:4 [number] 70:2"
+
+
+def test_redacts_nested_json_values():
+    value = {"facts": ["Call 212-555-0134"], "servings": 4}
+
+    assert redact_json(value) == {"facts": ["Call [number]"], "servings": 4}
+
+
+@settings(derandomize=True, max_examples=100)
+@given(st.from_regex(r"0[1-9]([ .-]?[0-9]){8}", fullmatch=True))
+def test_no_digit_of_a_national_number_survives(number):
+    assert redact_text(f"tel:{number}, merci") == "tel:[number], merci"
