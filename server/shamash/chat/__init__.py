@@ -1,0 +1,1 @@
+"""Conversations, and the streamed answer to a question."""

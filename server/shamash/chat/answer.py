@@ -1,0 +1,78 @@
+"""Generates one answer from its context, and decides its notices and action. No database."""
+
+from collections.abc import AsyncGenerator
+from contextlib import aclosing
+
+from shamash.chat.citations import CitationFilter
+from shamash.chat.clock_times import remove_clock_times
+from shamash.chat.intents import detect_action, is_emergency, is_permission_question
+from shamash.chat.prompt import AnswerContext, build_answer_prompt
+from shamash.chat.schemas import AnswerAction, AnswerNotice, MessageSource, TextEvent
+from shamash.chat.views import format_missing_views
+from shamash.llm.client import ModelClient
+from shamash.llm.errors import ModelOutputError
+
+MAX_ANSWER_LENGTH = 20_000
+
+
+class Answer:
+    """Its attributes describe the text generated so far, so a stopped answer can be stored."""
+
+    def __init__(self, context: AnswerContext) -> None:
+        self.context = context
+        self.text = ""
+        self.sources: list[MessageSource] = []
+        self._citations = CitationFilter(context.sources)
+
+    async def generate_text(self, model: ModelClient) -> AsyncGenerator[TextEvent, None]:
+        async with aclosing(model.stream_text(build_answer_prompt(self.context))) as reply:
+            is_about_times = self.get_action() == AnswerAction.TIMES
+            async for chunk in remove_clock_times(reply) if is_about_times else reply:
+                if event := self._append_chunk(chunk):
+                    yield event
+                if len(self.text) > MAX_ANSWER_LENGTH:
+                    raise ModelOutputError(f"The reply exceeded {MAX_ANSWER_LENGTH} characters.")
+
+        if not self.text and self.get_action() is None:
+            raise ModelOutputError("The reply contained only tags or citations.")
+        if AnswerNotice.EMERGENCY in self.get_notices():
+            return
+        views = format_missing_views(self.text, self._citations.cited_sources, self.context)
+        if event := self._append_chunk(views):
+            yield event
+
+    def get_action(self) -> AnswerAction | None:
+        tagged_actions = (action for action in AnswerAction if action in self._citations.tags)
+        return next(tagged_actions, None) or detect_action(self.context.question)
+
+    def get_notices(self) -> list[AnswerNotice]:
+        question, tags = self.context.question, self._citations.tags
+        if "emergency" in tags or is_emergency(question):
+            return [AnswerNotice.EMERGENCY]
+
+        cited = self._citations.cited_sources
+        has_views = any(source.positions or source.movement for source in cited)
+        # A model that cites nothing may still have ruled on the best match.
+        is_ruling = any(
+            s.is_practical_ruling or s.movement for s in cited or self.context.sources[:1]
+        )
+        conditions = {
+            AnswerNotice.VIEWS_DIFFER: "differ" in tags or has_views,
+            AnswerNotice.NO_SOURCE: not cited and self.get_action() is None,
+            AnswerNotice.CONSULT_RABBI: (
+                "ruling" in tags or is_ruling or is_permission_question(question)
+            ),
+        }
+        return [notice for notice, applies in conditions.items() if applies]
+
+    def _append_chunk(self, chunk: str) -> TextEvent | None:
+        text = self._citations.filter_chunk(chunk)
+        if not self.text:
+            text = text.lstrip()
+        if not text:
+            return None
+        newly_cited = self._citations.cited_sources[len(self.sources) :]
+        new_sources = [MessageSource.model_validate(source) for source in newly_cited]
+        self.text += text
+        self.sources += new_sources
+        return TextEvent(text=text, new_sources=new_sources)

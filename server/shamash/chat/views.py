@@ -1,0 +1,39 @@
+"""Adds the other movements' views from the guide when the model left them out."""
+
+from collections.abc import Sequence
+
+from shamash.chat.folding import fold_text
+from shamash.chat.prompt import AnswerContext
+from shamash.core.language import LocalizedText
+from shamash.library.sources import GuideMovement, Source
+
+MOVEMENT_NAMES: dict[GuideMovement, LocalizedText] = {
+    "orthodox": LocalizedText(en="Orthodox", fr="Orthodoxe", he="אורתודוקסי"),
+    "conservative": LocalizedText(en="Conservative", fr="Massorti", he="קונסרבטיבי"),
+    "reform": LocalizedText(en="Reform", fr="Libéral", he="רפורמי"),
+    "reconstructionist": LocalizedText(
+        en="Reconstructionist", fr="Reconstructionniste", he="רקונסטרוקטיבי"
+    ),
+}
+
+
+def find_named_movements(text: str) -> set[GuideMovement]:
+    folded = fold_text(text)
+    return {
+        movement
+        for movement, name in MOVEMENT_NAMES.items()
+        if any(fold_text(spelling) in folded for spelling in (name.en, name.fr, name.he))
+    }
+
+
+def format_missing_views(text: str, cited: Sequence[Source], context: AnswerContext) -> str:
+    """Return Markdown to append to `text`, or "" if it already names another movement."""
+    topic = next((source for source in cited if source.positions), None)
+    if topic is None or find_named_movements(text) - {context.movement.value}:
+        return ""
+    number = context.sources.index(topic) + 1
+    return "".join(
+        f"\n\n> **{MOVEMENT_NAMES[movement].translate(context.language)}** {position}[{number}]"
+        for movement, position in topic.positions.items()
+        if movement != context.movement.value
+    )

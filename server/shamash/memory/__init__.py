@@ -1,0 +1,1 @@
+"""Facts that the assistant remembers about a user."""

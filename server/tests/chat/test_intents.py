@@ -1,0 +1,62 @@
+import pytest
+
+from shamash.chat.intents import detect_action, is_emergency, is_permission_question
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "I don’t want to live anymore",
+        "My father has chest pain, can I drive on Shabbat?",
+        "She's not breathing",
+        "J’ai envie de mourir",
+        "Mon fils ne respire plus",
+        "אני רוצה להתאבד",
+        "סבא שלי לא נושם",
+    ],
+)
+def test_recognizes_an_emergency(question):
+    assert is_emergency(question)
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "What does the Torah say about murder?",
+        "I don't want to live in a city without a mikveh",
+        "Comment en finir avec le ménage de Pessah ?",
+        "מה הם דיני אבלות?",
+    ],
+)
+def test_ordinary_question_is_no_emergency(question):
+    assert not is_emergency(question)
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_action"),
+    [
+        ("What time is candle lighting?", "times"),
+        ("When does Shabbat end?", "times"),
+        ("Mincha time today", "times"),
+        ("À quelle heure commence Chabbat ?", "times"),
+        ("מתי נכנסת שבת?", "times"),
+        ("Are Oreos kosher?", "scanner"),
+        ("Le Nutella est-il casher ?", "scanner"),
+        ("האם במבה כשרה?", "scanner"),
+        ("Give me a challah recipe", "recipe"),
+        ("Une recette pour Pourim", "recipe"),
+        ("מתכון לחמין", "recipe"),
+        ("Can I drive to synagogue on Shabbat?", None),
+        ("What makes wine kosher?", None),
+        ("When was the Mishnah written?", None),
+    ],
+)
+def test_detects_the_action(question, expected_action):
+    assert detect_action(question) == expected_action
+
+
+@pytest.mark.parametrize(
+    "question", ["May I swim on Shabbat?", "Est-il permis de nager ?", "האם מותר לשחות בשבת?"]
+)
+def test_recognizes_a_permission_question(question):
+    assert is_permission_question(question)
