@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import tailwindcss from 'tailwindcss';
-import { defineConfig } from 'vite';
+import { defineConfig, transformWithEsbuild, type Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
 import { getPorts } from '../stack/ports';
@@ -24,10 +24,22 @@ const server = {
   },
 };
 
+// NativeWind ships one CommonJS file with JSX. The automatic JSX runtime would add an import to
+// it, and Rollup would then treat it as an ES module.
+const commonJsJsxPlugin: Plugin = {
+  name: 'commonjs-jsx',
+  enforce: 'pre',
+  transform: (code, id) =>
+    id.endsWith('react-native-css-interop/dist/doctor.js')
+      ? transformWithEsbuild(code, id, { loader: 'jsx', jsx: 'transform' })
+      : null,
+};
+
 export default defineConfig({
   root: previewDirectory,
   cacheDir: path.join(rootDirectory, '.data/vite'),
   plugins: [
+    commonJsJsxPlugin,
     rnw({ jsxImportSource: 'nativewind', babel: { plugins: ['react-native-worklets/plugin'] } }),
   ],
   css: { postcss: { plugins: [tailwindcss(path.join(rootDirectory, 'tailwind.config.js'))] } },
