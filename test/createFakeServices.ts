@@ -1,25 +1,31 @@
 import type { AppServices } from '../src/services/appServices';
+import { createFakeApi } from './fakes/api/createFakeApi';
 import { createFakeClipboard } from './fakes/fakeClipboard';
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeDeviceSettings } from './fakes/fakeDeviceSettings';
 import { createFakeFiles } from './fakes/fakeFiles';
+import { FakeKeychain } from './fakes/fakeKeychain';
 import { createFakeLifecycle } from './fakes/fakeLifecycle';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import { FakeNotifier } from './fakes/fakeNotifier';
 import { createFakePermissions } from './fakes/fakePermissions';
 import { createFakeSharing } from './fakes/fakeSharing';
+import { createFakeOpenStorage } from './fakes/fakeStorage';
 
 export function createFakeServices() {
   const files = createFakeFiles();
+  const network = createFakeNetwork();
   return {
-    apiBaseUrl: 'https://api.example.com',
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),
     deviceSettings: createFakeDeviceSettings(),
     files,
+    http: createFakeApi(network),
+    keychain: new FakeKeychain(),
     lifecycle: createFakeLifecycle(),
-    network: createFakeNetwork(),
+    network,
     notifier: new FakeNotifier(),
+    openStorage: createFakeOpenStorage(),
     permissions: createFakePermissions(),
     sharing: createFakeSharing(files),
   } satisfies AppServices;

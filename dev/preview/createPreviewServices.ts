@@ -5,8 +5,11 @@ import { createFakeLifecycle } from '../../test/fakes/fakeLifecycle';
 import { createFakeNetwork } from '../../test/fakes/fakeNetwork';
 import { createFakeSharing } from '../../test/fakes/fakeSharing';
 import { getDeviceState, subscribeToDeviceState } from './deviceState';
+import { createPreviewHttpTransport } from './services/previewHttpTransport';
+import { previewKeychain } from './services/previewKeychain';
 import { PreviewNotifier } from './services/previewNotifier';
 import { previewPermissions } from './services/previewPermissions';
+import { openPreviewStorage } from './services/previewStorage';
 
 export function createPreviewServices() {
   const files = createFakeFiles();
@@ -21,7 +24,6 @@ export function createPreviewServices() {
   });
 
   return {
-    apiBaseUrl: `${window.location.origin}/api`,
     clipboard: createFakeClipboard(),
     clock: { getNow: () => Date.now() + getDeviceState().clockOffsetMs },
     deviceSettings: {
@@ -30,9 +32,12 @@ export function createPreviewServices() {
       uses24HourClock: () => getDeviceState().is24HourClock,
     },
     files,
+    http: createPreviewHttpTransport(`${window.location.origin}/api`, network),
+    keychain: previewKeychain,
     lifecycle,
     network,
     notifier: new PreviewNotifier(),
+    openStorage: openPreviewStorage,
     permissions: previewPermissions,
     sharing: createFakeSharing(files),
   } satisfies AppServices;

@@ -4,6 +4,7 @@ import type { PermissionKind, PermissionStatus } from '../../src/services/permis
 /** The simulated phone's state, which the panel and the end-to-end tests control. */
 export interface DeviceState extends Record<PermissionKind, PermissionStatus> {
   isOnline: boolean;
+  isKeychainReadable: boolean;
   /** The user's answer to the system prompt of an undetermined permission. */
   promptAnswer: 'granted' | 'denied';
   /** The simulated clock minus the real clock. */
@@ -14,6 +15,8 @@ export interface DeviceState extends Record<PermissionKind, PermissionStatus> {
 }
 
 export const DEVICE_STATE_KEY = 'preview.deviceState';
+/** An end-to-end test stores an `AccountSeed` under this key to skip onboarding. */
+export const ACCOUNT_SEED_KEY = 'preview.accountSeed';
 
 const changes = createEmitter();
 let state: DeviceState | undefined;
@@ -25,6 +28,7 @@ export function getDeviceState(): DeviceState {
     microphone: 'undetermined',
     notifications: 'undetermined',
     isOnline: true,
+    isKeychainReadable: true,
     promptAnswer: 'granted',
     clockOffsetMs: 0,
     timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,

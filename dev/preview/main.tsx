@@ -4,6 +4,7 @@ import './app.css';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../src/App';
+import { applyAccountSeed } from './applyAccountSeed';
 import { applyFontScale } from './applyFontScale';
 import { createPreviewServices } from './createPreviewServices';
 import { getDeviceState, subscribeToDeviceState, updateDeviceState } from './deviceState';
@@ -16,7 +17,7 @@ window.preview = { services, updateDeviceState, applyFontScale };
 applyFontScale(getDeviceState().fontScale);
 subscribeToDeviceState(() => applyFontScale(getDeviceState().fontScale));
 
-void loadFonts().then(() => {
+void Promise.all([loadFonts(), applyAccountSeed(services)]).then(() => {
   createRoot(document.getElementById('root')!).render(<App services={services} />);
 });
 

@@ -1,6 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { DEVICE_STATE_KEY, type DeviceState } from '../../dev/preview/deviceState';
+import {
+  ACCOUNT_SEED_KEY,
+  DEVICE_STATE_KEY,
+  type DeviceState,
+} from '../../dev/preview/deviceState';
+import type { AccountSeed } from '../../test/seedAccount';
 
 /** A Thursday morning in Paris. */
 const DEFAULT_NOW = '2027-02-04T08:41:00Z';
@@ -24,6 +29,17 @@ export class Phone {
       { key: DEVICE_STATE_KEY, value: initialState },
     );
     await this.page.goto('/app.html');
+  }
+
+  /** Opens the app past onboarding, with a new anonymous account on the real server. */
+  async launchSignedIn(options: LaunchOptions & AccountSeed = {}): Promise<void> {
+    const { place, movement, language, appearance, ...launchOptions } = options;
+    await this.page.addInitScript(
+      ({ key, value }) => localStorage.getItem(key) ?? localStorage.setItem(key, value),
+      { key: ACCOUNT_SEED_KEY, value: JSON.stringify({ place, movement, language, appearance }) },
+    );
+    await this.launchApp(launchOptions);
+    await this.page.getByRole('heading').first().waitFor();
   }
 
   async restartApp(): Promise<void> {

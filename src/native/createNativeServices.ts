@@ -2,22 +2,27 @@ import type { AppServices } from '../services/appServices';
 import { nativeClipboard } from './nativeClipboard';
 import { nativeDeviceSettings } from './nativeDeviceSettings';
 import { nativeFiles } from './nativeFiles';
+import { createHttpTransport } from './nativeHttpTransport';
+import { nativeKeychain } from './nativeKeychain';
 import { nativeLifecycle } from './nativeLifecycle';
 import { createNativeNetwork } from './nativeNetwork';
 import { createNativeNotifier } from './nativeNotifier';
 import { createNativePermissions } from './nativePermissions';
 import { nativeSharing } from './nativeSharing';
+import { openNativeStorage } from './nativeStorage';
 
 export function createNativeServices(): AppServices {
   return {
-    apiBaseUrl: 'http://localhost:8000',
     clipboard: nativeClipboard,
     clock: { getNow: Date.now },
     deviceSettings: nativeDeviceSettings,
     files: nativeFiles,
+    http: createHttpTransport('http://localhost:8000'),
+    keychain: nativeKeychain,
     lifecycle: nativeLifecycle,
     network: createNativeNetwork(),
     notifier: createNativeNotifier(),
+    openStorage: openNativeStorage,
     permissions: createNativePermissions(),
     sharing: nativeSharing,
   };

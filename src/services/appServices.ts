@@ -2,6 +2,9 @@ import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DeviceSettings } from './deviceSettings';
 import type { Files } from './files';
+import type { HttpTransport } from './httpTransport';
+import type { Keychain } from './keychain';
+import type { OpenStorage } from './keyValueStorage';
 import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
 import type { Notifier } from './notifications/notifier';
@@ -10,14 +13,16 @@ import type { Sharing } from './sharing';
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export interface AppServices {
-  apiBaseUrl: string;
   clipboard: Clipboard;
   clock: Clock;
   deviceSettings: DeviceSettings;
   files: Files;
+  http: HttpTransport;
+  keychain: Keychain;
   lifecycle: Lifecycle;
   network: Network;
   notifier: Notifier;
+  openStorage: OpenStorage;
   permissions: Permissions;
   sharing: Sharing;
 }

@@ -1,0 +1,26 @@
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+
+import type { Definition, StoredRecord } from '../../services/storage/definitions';
+import type { CollectionState, RecordCollection } from '../../services/storage/recordCollection';
+import { useRecordStore } from './useRecordStore';
+
+/** Returns the collection for writes and single reads, without decrypting its records. */
+export function useCollection<Item extends StoredRecord>(
+  definition: Definition<Item>,
+): RecordCollection<Item> {
+  return useRecordStore().getCollection(definition);
+}
+
+/** Loads the collection's records, newest first, and renders again after each write. */
+export function useStoredRecords<Item extends StoredRecord>(
+  definition: Definition<Item>,
+): CollectionState<Item> & { retry: () => void } {
+  const collection = useCollection(definition);
+  const state = useSyncExternalStore(collection.state.subscribe, collection.state.getValue);
+  const load = useCallback(() => {
+    // A failure is reported through `state.error`.
+    collection.getAll().catch(() => undefined);
+  }, [collection]);
+  useEffect(load, [load]);
+  return { ...state, retry: load };
+}

@@ -1,0 +1,192 @@
+import { createApiClient, type ApiClient } from '../api/apiClient';
+import { ApiError, isSessionRejection } from '../api/apiError';
+import { RequestSender } from '../api/requestSender';
+import type { AppServices } from '../appServices';
+import { TokenStore, type Tokens } from '../auth/tokenStore';
+import { Observable } from '../observable';
+import { OfflineCache } from '../query/offlineCache';
+import { createQueryClient } from '../query/queryClient';
+import { getRecordStore, type RecordStore } from '../storage/recordStore';
+import { CLEANUP_TASKS } from './cleanupTasks';
+import { resolvePreferences, storedPreferences, type Preferences } from './preferences';
+import { storedAccount, type StoredAccount } from './storedAccount';
+
+export type SessionStatus =
+  | 'loading'
+  /** The keychain or the storage failed. Nothing has been overwritten. */
+  | 'storageUnavailable'
+  /** Encrypted records exist, but their key does not. */
+  | 'keyLost'
+  | 'signedOut'
+  /** The server rejected the refresh token. The phone's own records are kept. */
+  | 'sessionEnded'
+  | 'signedIn'
+  | 'deletionPending'
+  | 'accountDeleted';
+
+/** Owns the credentials and the user's data on this phone, from launch to erasure. */
+export class Session {
+  readonly status = new Observable<SessionStatus>('loading');
+  readonly queryClient = createQueryClient();
+  readonly api: ApiClient;
+  readonly store: RecordStore;
+  readonly offlineCache: OfflineCache;
+
+  private readonly tokenStore: TokenStore;
+  private readonly sender: RequestSender;
+
+  constructor(private readonly services: AppServices) {
+    this.store = getRecordStore(services);
+    this.offlineCache = new OfflineCache(this.queryClient, this.store);
+    this.tokenStore = new TokenStore(services.keychain);
+    this.sender = new RequestSender({
+      transport: services.http,
+      tokenStore: this.tokenStore,
+      getLanguage: () => this.getPreferences().language,
+      onSessionRejected: async () => {
+        // A deletion revokes the session too. The outcome of its own request decides what follows.
+        if (!this.getAccount().isDeletionPending) {
+          await this.endSession();
+        }
+      },
+    });
+    this.api = createApiClient(this.sender, services.http);
+  }
+
+  getPreferences(): Preferences {
+    return resolvePreferences(this.store.getValue(storedPreferences), this.services.deviceSettings);
+  }
+
+  /** Reads the phone's state. It uses no network, so the app opens offline. */
+  restore(): Promise<void> {
+    return this.transition(async () => {
+      const storageStatus = await this.store.open();
+      if (storageStatus === 'keyLost') {
+        return 'keyLost';
+      }
+      if (storageStatus === 'uninitialized') {
+        // Tokens without storage remain from an iOS reinstall or from an interrupted erasure.
+        await this.tokenStore.clear();
+        await this.initializeStorage();
+      }
+      return this.loadStatus();
+    });
+  }
+
+  /** Discards the records whose key is lost, and keeps the session if its tokens survived. */
+  discardUnreadableRecords(): Promise<void> {
+    return this.transition(async () => {
+      await this.initializeStorage();
+      return this.loadStatus();
+    });
+  }
+
+  /** Starts the session of `tokens`, and revokes the previous one when it switches accounts. */
+  async signIn(tokens: Tokens, email: string | null): Promise<void> {
+    const previousTokens = this.tokenStore.getTokens();
+    await this.tokenStore.save(tokens);
+    if (previousTokens) {
+      void this.revokeSession(previousTokens);
+    }
+    await this.transition(async () => {
+      await this.adoptAccount(tokens.userId);
+      await this.updateAccount({ email });
+      return 'signedIn';
+    });
+  }
+
+  /** Erases the phone's data, online or not, and then revokes the session. */
+  async signOut(): Promise<void> {
+    const tokens = this.tokenStore.getTokens();
+    const status = await this.eraseDevice('signedOut');
+    if (tokens && status === 'signedOut') {
+      await this.revokeSession(tokens);
+    }
+  }
+
+  /** Best effort. The server erases an anonymous account together with its session. */
+  async revokeSession({ refreshToken }: Tokens): Promise<void> {
+    await this.api
+      .post('/auth/sign-out', { body: { refreshToken }, omitToken: true })
+      .catch(() => undefined);
+  }
+
+  /** A refusal keeps everything. Without an answer from the API, the deletion stays pending. */
+  async deleteAccount(): Promise<void> {
+    await this.updateAccount({ isDeletionPending: true });
+    try {
+      await this.api.delete('/account');
+    } catch (error) {
+      const isRefused = error instanceof ApiError && error.code !== undefined;
+      // The refusal of a repeated request says nothing about the outcome of the first one.
+      const isRepeated = this.status.getValue() === 'deletionPending';
+      if (isSessionRejection(error)) {
+        await this.endSession();
+      } else if (isRefused && !isRepeated) {
+        await this.updateAccount({ isDeletionPending: false });
+      } else {
+        this.status.setValue('deletionPending');
+      }
+      throw error;
+    }
+    await this.eraseDevice('accountDeleted');
+  }
+
+  updateAccount(changes: Partial<StoredAccount>): Promise<void> {
+    return this.store.setValue(storedAccount, account => ({ ...account, ...changes }));
+  }
+
+  private getAccount(): StoredAccount {
+    return this.store.getValue(storedAccount);
+  }
+
+  /** No screen is mounted while `operation` runs, so none shows or writes another user's data. */
+  private async transition(operation: () => Promise<SessionStatus>): Promise<void> {
+    this.status.setValue('loading');
+    this.status.setValue(await operation().catch(() => 'storageUnavailable' as const));
+  }
+
+  private async loadStatus(): Promise<SessionStatus> {
+    await this.tokenStore.load();
+    const tokens = this.tokenStore.getTokens();
+    if (!tokens) {
+      return this.getAccount().userId === null ? 'signedOut' : 'sessionEnded';
+    }
+    await this.adoptAccount(tokens.userId);
+    return this.getAccount().isDeletionPending ? 'deletionPending' : 'signedIn';
+  }
+
+  private async adoptAccount(userId: string): Promise<void> {
+    if (this.getAccount().userId !== userId) {
+      await this.offlineCache.remove([]);
+      await this.store.setValue(storedAccount, { ...storedAccount.defaultValue, userId });
+    }
+  }
+
+  private async initializeStorage(): Promise<void> {
+    await Promise.all(CLEANUP_TASKS.map(runTask => runTask(this.services)));
+    await this.store.initialize();
+  }
+
+  private endSession(): Promise<void> {
+    return this.transition(async () => {
+      await this.tokenStore.clear();
+      await this.offlineCache.remove([]);
+      await this.updateAccount({ isDeletionPending: false });
+      return 'sessionEnded';
+    });
+  }
+
+  /** The storage goes first: if a later step fails, `restore` finds it empty and repeats the rest. */
+  private async eraseDevice(nextStatus: SessionStatus): Promise<SessionStatus> {
+    await this.transition(async () => {
+      await this.store.erase();
+      await this.tokenStore.clear();
+      this.sender.abortAll();
+      this.queryClient.clear();
+      await this.initializeStorage();
+      return nextStatus;
+    });
+    return this.status.getValue();
+  }
+}

@@ -1,0 +1,119 @@
+import { bytesToHex, randomBytes } from '@noble/ciphers/utils.js';
+import {
+  partialMatchKey,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+
+import type { EncryptedStorage } from '../storage/encryptedStorage';
+import type { RecordStore } from '../storage/recordStore';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Keeps the query's JSON data, encrypted, for reading offline and after a restart. */
+      isCachedOffline?: boolean;
+    };
+  }
+}
+
+const INDEX_KEY = 'cache/index';
+/** Raise this when a cached response changes shape. Entries of another version are ignored. */
+const CACHE_VERSION = 1;
+export const MAX_CACHED_QUERY_COUNT = 200;
+
+/** The index is encrypted, and storage keys are random, because a query key can hold user input. */
+interface IndexEntry {
+  queryHash: string;
+  queryKey: QueryKey;
+  storageKey: string;
+  updatedAt: number;
+}
+
+/** Saves the data of opted-in queries, and restores it when a screen first observes the query. */
+export class OfflineCache {
+  private readonly storage: EncryptedStorage;
+
+  constructor(
+    private readonly queryClient: QueryClient,
+    private readonly store: RecordStore,
+  ) {
+    this.storage = store.storage;
+  }
+
+  /** Returns the function that stops the cache. */
+  start(): () => void {
+    return this.queryClient.getQueryCache().subscribe(event => {
+      const { query } = event;
+      if (!query.meta?.isCachedOffline) {
+        return;
+      }
+      if (event.type === 'observerAdded' && query.state.data === undefined) {
+        this.runOptionalTask(() => this.restore(query));
+      } else if (event.type === 'updated' && event.action.type === 'success') {
+        this.runOptionalTask(() => this.save(query));
+      }
+    });
+  }
+
+  /** Removes the queries whose key starts with `queryKey`, from memory and from storage. */
+  remove(queryKey: QueryKey): Promise<void> {
+    this.queryClient.removeQueries({ queryKey });
+    return this.store.enqueue(async () => {
+      const index = await this.readIndex();
+      const removed = index.filter(entry => partialMatchKey(entry.queryKey, queryKey));
+      const remaining = index.filter(entry => !removed.includes(entry));
+      await this.storage.remove(removed.map(entry => entry.storageKey));
+      await this.storage.write([[INDEX_KEY, { version: 1, data: remaining }]]);
+    });
+  }
+
+  /** The server has the data, so a failed cache read or write costs only offline reading. */
+  private runOptionalTask(task: () => Promise<void>): void {
+    this.store.enqueue(task).catch(() => undefined);
+  }
+
+  /** A removed query may belong to a deleted record or to the previous user. */
+  private isCurrent(query: Query): boolean {
+    return this.queryClient.getQueryCache().get(query.queryHash) === query;
+  }
+
+  private async readIndex(): Promise<IndexEntry[]> {
+    return ((await this.storage.read([INDEX_KEY])).get(INDEX_KEY)?.data ?? []) as IndexEntry[];
+  }
+
+  private async restore(query: Query): Promise<void> {
+    const entry = (await this.readIndex()).find(({ queryHash }) => queryHash === query.queryHash);
+    const stored = entry && (await this.storage.read([entry.storageKey])).get(entry.storageKey);
+    if (
+      stored?.version === CACHE_VERSION &&
+      query.state.data === undefined &&
+      this.isCurrent(query)
+    ) {
+      // `setState` rather than `setQueryData`, whose success event would save the data again.
+      query.setState({ data: stored.data, dataUpdatedAt: entry?.updatedAt, status: 'success' });
+    }
+  }
+
+  private async save(query: Query): Promise<void> {
+    const index = await this.readIndex();
+    if (!this.isCurrent(query)) {
+      return;
+    }
+    const { queryHash, queryKey, state } = query;
+    const storageKey =
+      index.find(entry => entry.queryHash === queryHash)?.storageKey ??
+      `cache/${bytesToHex(randomBytes(8))}`;
+    const entries = [
+      { queryHash, queryKey, storageKey, updatedAt: state.dataUpdatedAt },
+      ...index.filter(entry => entry.queryHash !== queryHash),
+    ];
+    const evicted = entries.splice(MAX_CACHED_QUERY_COUNT);
+    await this.storage.remove(evicted.map(entry => entry.storageKey));
+    await this.storage.write([
+      [storageKey, { version: CACHE_VERSION, data: state.data }],
+      [INDEX_KEY, { version: 1, data: entries }],
+    ]);
+  }
+}

@@ -1,0 +1,175 @@
+import { FakeKeychain } from '../../../test/fakes/fakeKeychain';
+import { createFakeOpenStorage } from '../../../test/fakes/fakeStorage';
+import { defineCollection, defineValue } from './definitions';
+import { RECORD_STORAGE_NAME, RecordStore } from './recordStore';
+
+const storedCity = defineValue({ name: 'city', defaultValue: 'none' });
+const storedCount = defineValue({ name: 'count', defaultValue: 0 });
+const storedNotes = defineCollection<{ id: string; text: string }>({ name: 'notes' });
+
+async function createDevice() {
+  const services = { keychain: new FakeKeychain(), openStorage: createFakeOpenStorage() };
+  const store = new RecordStore(services);
+  await store.initialize();
+  const restart = async () => {
+    const restartedStore = new RecordStore(services);
+    await restartedStore.open();
+    return restartedStore;
+  };
+  return {
+    ...services,
+    services,
+    store,
+    restart,
+    storage: services.openStorage(RECORD_STORAGE_NAME),
+  };
+}
+
+const createNotes = (count: number) =>
+  Array.from({ length: count }, (_, index) => ({ id: `note-${index}`, text: `Text ${index}` }));
+
+describe('values', () => {
+  it('returns the default until a value is stored', async () => {
+    const { store } = await createDevice();
+    expect(store.getValue(storedCity)).toBe('none');
+  });
+
+  it('reads a value in a background task that has not opened the store', async () => {
+    const { store, services } = await createDevice();
+    await store.setValue(storedCity, 'ירושלים');
+    expect(await new RecordStore(services).readValue(storedCity)).toBe('ירושלים');
+  });
+
+  it('applies concurrent updates in order', async () => {
+    const { store } = await createDevice();
+    await Promise.all([1, 2, 3].map(() => store.setValue(storedCount, count => count + 1)));
+    expect(store.getValue(storedCount)).toBe(3);
+  });
+
+  it('keeps the previous value when a write fails', async () => {
+    const { store, storage } = await createDevice();
+    await store.setValue(storedCity, 'Paris');
+    storage.isWritable = false;
+    await expect(store.setValue(storedCity, 'Lyon')).rejects.toThrow('not writable');
+    expect(store.getValue(storedCity)).toBe('Paris');
+  });
+
+  it('migrates a value of an earlier version', async () => {
+    const { store, restart } = await createDevice();
+    await store.setValue(storedCity, 'Paris');
+    const secondVersion = defineValue({
+      name: 'city',
+      version: 2,
+      defaultValue: { name: '' },
+      migrate: name => ({ name: name as string }),
+    });
+    expect((await restart()).getValue(secondVersion)).toEqual({ name: 'Paris' });
+  });
+
+  it('refuses a value that Android could not read back', async () => {
+    const { store } = await createDevice();
+    await expect(store.setValue(storedCity, 'x'.repeat(1_000_000))).rejects.toThrow(RangeError);
+  });
+});
+
+describe('collections', () => {
+  it('lists records newest first after a restart', async () => {
+    const { store, restart } = await createDevice();
+    await store.getCollection(storedNotes).putMany(createNotes(250));
+    const notes = (await restart()).getCollection(storedNotes);
+    await notes.put({ id: 'last', text: 'Last' });
+    expect(await notes.getAll()).toEqual([
+      { id: 'last', text: 'Last' },
+      ...createNotes(250).reverse(),
+    ]);
+  });
+
+  it('publishes the newest records before the rest are decrypted', async () => {
+    const { store, restart } = await createDevice();
+    await store.getCollection(storedNotes).putMany(createNotes(250));
+    const notes = (await restart()).getCollection(storedNotes);
+    const listener = jest.fn(notes.state.getValue);
+    notes.state.subscribe(listener);
+    await notes.getAll();
+    expect(listener.mock.results[0]?.value).toMatchObject({
+      isLoading: true,
+      records: createNotes(250).reverse().slice(0, 100),
+    });
+  });
+
+  it('keeps the position of a replaced record', async () => {
+    const notes = (await createDevice()).store.getCollection(storedNotes);
+    await notes.putMany(createNotes(2));
+    await notes.put({ id: 'note-0', text: 'Edited' });
+    expect((await notes.getAll()).map(note => note.text)).toEqual(['Text 1', 'Edited']);
+  });
+
+  it('does not recreate a removed record on update', async () => {
+    const notes = (await createDevice()).store.getCollection(storedNotes);
+    await notes.putMany(createNotes(1));
+    await Promise.all([notes.remove('note-0'), notes.update('note-0', note => note)]);
+    expect(await notes.getAll()).toEqual([]);
+  });
+
+  it('clears one collection and no other', async () => {
+    const { store, restart } = await createDevice();
+    const otherNotes = { ...storedNotes, name: 'notes2' };
+    await store.getCollection(storedNotes).putMany(createNotes(2));
+    await store.getCollection(otherNotes).putMany(createNotes(1));
+    await store.getCollection(storedNotes).clear();
+    expect(await (await restart()).exportAll()).toEqual({ notes2: createNotes(1) });
+  });
+
+  it('skips a corrupt record', async () => {
+    const { store, storage, restart } = await createDevice();
+    await store.getCollection(storedNotes).putMany(createNotes(2));
+    storage.entries.set('collection/notes/0000000002/note-1', 'v1:00');
+    expect(await (await restart()).getCollection(storedNotes).getAll()).toEqual(createNotes(1));
+  });
+});
+
+describe('encryption', () => {
+  it('encrypts equal values differently', async () => {
+    const { store, storage } = await createDevice();
+    await store.setValue(storedCity, 'Paris');
+    const firstCiphertext = storage.entries.get('value/city');
+    await store.setValue(storedCity, 'Paris');
+    expect(storage.entries.get('value/city')).not.toBe(firstCiphertext);
+  });
+
+  it('ignores a ciphertext that was copied from another key', async () => {
+    const { store, storage, restart } = await createDevice();
+    await store.setValue(storedCount, 7);
+    storage.entries.set('value/city', storage.entries.get('value/count') ?? '');
+    expect((await restart()).getValue(storedCity)).toBe('none');
+  });
+
+  it('reports a lost key when the keychain has none', async () => {
+    const { services, keychain } = await createDevice();
+    keychain.items.clear();
+    expect(await new RecordStore(services).open()).toBe('keyLost');
+  });
+
+  it('reports a lost key when the keychain has a different one', async () => {
+    const { services, keychain } = await createDevice();
+    keychain.items.set('dataKey', '00'.repeat(32));
+    expect(await new RecordStore(services).open()).toBe('keyLost');
+  });
+});
+
+it('exports every value and collection without their definitions', async () => {
+  const { store, restart } = await createDevice();
+  await store.setValue(storedCity, 'Paris');
+  await store.getCollection(storedNotes).putMany(createNotes(2));
+  expect(await (await restart()).exportAll()).toEqual({ city: 'Paris', notes: createNotes(2) });
+});
+
+it('erases the entries, the key and the memory copies', async () => {
+  const { store, storage, keychain } = await createDevice();
+  await store.setValue(storedCity, 'Paris');
+  await store.getCollection(storedNotes).putMany(createNotes(2));
+  await store.erase();
+  expect([...storage.entries, ...keychain.items]).toEqual([]);
+  expect(store.getValue(storedCity)).toBe('none');
+  expect(store.getCollection(storedNotes).state.getValue().records).toEqual([]);
+});

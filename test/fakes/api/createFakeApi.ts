@@ -1,0 +1,16 @@
+import type { Network } from '../../../src/services/network';
+import { FakeAccounts } from './accountHandlers';
+import { FakeApi } from './fakeApi';
+
+/** Each feature's state is a property of the result, such as `accounts`, for tests to arrange. */
+export function createFakeApi(network: Network) {
+  const features = {
+    accounts: new FakeAccounts(),
+  };
+  const api = new FakeApi({
+    isOnline: network.isOnline,
+    authenticate: features.accounts.authenticate,
+  });
+  Object.values(features).forEach(feature => api.addHandlers(feature.handlers));
+  return Object.assign(api, features);
+}
