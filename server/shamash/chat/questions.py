@@ -115,7 +115,7 @@ async def accept_question(
 
     previous_questions = [exchange.question for exchange in history]
     sources = await asyncio.to_thread(
-        library.retrieve_sources, question.text, user.language.value, previous_questions
+        library.retrieve_sources, question.text, user.language, previous_questions
     )
     context = AnswerContext(
         question.text, user.language, user.movement, sources, memory_facts, history

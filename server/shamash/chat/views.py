@@ -2,22 +2,23 @@
 
 from collections.abc import Sequence
 
+from shamash.account.movement import Movement
 from shamash.chat.folding import fold_text
 from shamash.chat.prompt import AnswerContext
 from shamash.core.language import LocalizedText
-from shamash.library.sources import GuideMovement, Source
+from shamash.library.sources import Source
 
-MOVEMENT_NAMES: dict[GuideMovement, LocalizedText] = {
-    "orthodox": LocalizedText(en="Orthodox", fr="Orthodoxe", he="אורתודוקסי"),
-    "conservative": LocalizedText(en="Conservative", fr="Massorti", he="קונסרבטיבי"),
-    "reform": LocalizedText(en="Reform", fr="Libéral", he="רפורמי"),
-    "reconstructionist": LocalizedText(
+MOVEMENT_NAMES: dict[Movement, LocalizedText] = {
+    Movement.ORTHODOX: LocalizedText(en="Orthodox", fr="Orthodoxe", he="אורתודוקסי"),
+    Movement.CONSERVATIVE: LocalizedText(en="Conservative", fr="Massorti", he="קונסרבטיבי"),
+    Movement.REFORM: LocalizedText(en="Reform", fr="Libéral", he="רפורמי"),
+    Movement.RECONSTRUCTIONIST: LocalizedText(
         en="Reconstructionist", fr="Reconstructionniste", he="רקונסטרוקטיבי"
     ),
 }
 
 
-def find_named_movements(text: str) -> set[GuideMovement]:
+def find_named_movements(text: str) -> set[Movement]:
     folded = fold_text(text)
     return {
         movement
@@ -29,11 +30,11 @@ def find_named_movements(text: str) -> set[GuideMovement]:
 def format_missing_views(text: str, cited: Sequence[Source], context: AnswerContext) -> str:
     """Return Markdown to append to `text`, or "" if it already names another movement."""
     topic = next((source for source in cited if source.positions), None)
-    if topic is None or find_named_movements(text) - {context.movement.value}:
+    if topic is None or find_named_movements(text) - {context.movement}:
         return ""
     number = context.sources.index(topic) + 1
     return "".join(
         f"\n\n> **{MOVEMENT_NAMES[movement].translate(context.language)}** {position}[{number}]"
         for movement, position in topic.positions.items()
-        if movement != context.movement.value
+        if movement != context.movement
     )

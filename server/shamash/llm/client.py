@@ -10,6 +10,7 @@ import httpx2
 import openai
 from pydantic import BaseModel, ValidationError
 
+from shamash.core.schemas import UNSTORABLE_CHARACTER
 from shamash.llm.errors import ModelBusyError, ModelError, ModelOutputError, ModelTimeoutError
 from shamash.llm.prompt import Prompt, build_messages
 
@@ -85,7 +86,7 @@ class ModelClient:
                         finish_reason = choice.finish_reason or finish_reason
                         if choice.delta and (text := choice.delta.content):
                             has_text = has_text or not text.isspace()
-                            yield text
+                            yield UNSTORABLE_CHARACTER.sub("", text)
                             deadline = loop.time() + self._stream_idle_timeout_seconds
         if finish_reason in (None, "length", "content_filter"):
             raise ModelError(f"The stream ended early with finish_reason={finish_reason}.")
@@ -132,7 +133,7 @@ class ModelClient:
         text = getattr(transcription, "text", None)
         if not isinstance(text, str):
             raise ModelOutputError("The response contained no transcript.")
-        return text.strip()
+        return UNSTORABLE_CHARACTER.sub("", text).strip()
 
 
 async def _remove_identifying_headers(request: httpx2.Request) -> None:

@@ -30,6 +30,12 @@ async def test_streams_each_chunk(model):
     assert await collect_text(model.create_client()) == ["Sha", "lom"]
 
 
+async def test_removes_characters_that_cannot_be_stored(model):
+    model.queue_stream("Sha\x00lom\ud800")
+
+    assert await collect_text(model.create_client()) == ["Shalom"]
+
+
 async def test_redacts_data_and_history(model):
     model.queue_stream("Yes")
     prompt = Prompt(
