@@ -130,9 +130,9 @@
   references:
     - Kitzur Shulchan Arukh 134:1
     - Shulchan Arukh, Orach Chayim 629:1
+    - Kitzur Shulchan Arukh 135:9
     - Shulchan Arukh, Orach Chayim 639:5
     - Mishnah Sukkah 1:1
-    - Leviticus 23:42
 
 - id: four-species
   title:
@@ -175,3 +175,24 @@
     - Shulchan Arukh, Orach Chayim 668:1
     - Numbers 29:35
     - Kitzur Shulchan Arukh 138:7
+
+- id: ten-days-of-repentance
+  title:
+    en: The Ten Days of Repentance
+    fr: Les dix jours de pénitence
+    he: עשרת ימי תשובה
+  terms:
+    en: [ten days of repentance, aseret yemei teshuvah, days of awe, book of life, avinu malkeinu]
+    fr: [dix jours de pénitence, jours redoutables, livre de la vie, avinou malkénou, dix jours de techouva]
+    he: [עשרת ימי תשובה, ימים נוראים, ספר החיים, אבינו מלכנו, זכרנו לחיים]
+  summary:
+    en: The days from Rosh Hashanah to Yom Kippur are set aside for repentance, charity and extra care in the commandments. Tradition pictures a judgment written on the first and sealed on the last. The Amidah gains requests for life and calls God "the holy King".
+    fr: Les jours de Roch Hachana à Kippour sont voués au repentir, à la charité et à un soin accru des commandements. La tradition évoque un jugement inscrit le premier jour et scellé le dernier. La Amida s’enrichit de demandes de vie et nomme Dieu « le Roi saint ».
+    he: הימים שמראש השנה עד יום הכיפורים מיועדים לתשובה, לצדקה ולהקפדה במצוות. לפי המסורת הדין נכתב בראשון ונחתם באחרון. בעמידה מוסיפים בקשות לחיים וחותמים ״המלך הקדוש״.
+  isPracticalRuling: true
+  references:
+    - Kitzur Shulchan Arukh 130:1
+    - Shulchan Arukh, Orach Chayim 603:1
+    - Mishneh Torah, Repentance 2:6
+    - Shulchan Arukh, Orach Chayim 582:1
+    - Mishneh Torah, Repentance 3:3

@@ -69,7 +69,7 @@
     - Shulchan Arukh, Orach Chayim 417:1
     - Shulchan Arukh, Orach Chayim 422:2
     - Shulchan Arukh, Orach Chayim 426:1
-    - Numbers 28:11
+    - Kitzur Shulchan Arukh 97:7
 
 - id: second-festival-day
   title:
@@ -254,3 +254,62 @@
     - Esther 9:28
     - Psalms 118:24
     - Deuteronomy 25:17
+
+- id: special-sabbaths
+  title:
+    en: Special Sabbaths
+    fr: Les Chabbats particuliers
+    he: שבתות מיוחדות
+  terms:
+    en: [shabbat zachor, four parshiyot, shabbat hagadol, shabbat shuvah, shekalim, parah]
+    fr: [chabbat zakhor, quatre parachiot, chabbat hagadol, chabbat chouva, chekalim]
+    he: [שבת זכור, ארבע פרשיות, שבת הגדול, שבת שובה, שקלים, פרשת פרה]
+  summary:
+    en: 'Four extra readings lead up to Purim and Passover: Shekalim, Zakhor, Parah and HaChodesh. Zakhor, on the Shabbat before Purim, fulfills the command to remember Amalek. The Shabbat before Passover is Shabbat HaGadol, and the one before Yom Kippur is Shabbat Shuvah.'
+    fr: 'Quatre lectures supplémentaires mènent à Pourim et à Pessah : Chekalim, Zakhor, Para et Hahodech. Zakhor, le Chabbat avant Pourim, accomplit l’ordre de se souvenir d’Amalek. Celui qui précède Pessah est Chabbat Hagadol, et celui qui précède Kippour, Chabbat Chouva.'
+    he: 'ארבע פרשיות נקראות לקראת פורים ופסח: שקלים, זכור, פרה והחודש. בפרשת זכור, בשבת שלפני פורים, מקיימים את מצוות זכירת עמלק. השבת שלפני פסח היא שבת הגדול, וזו שלפני יום הכיפורים היא שבת שובה.'
+  isPracticalRuling: false
+  references:
+    - Kitzur Shulchan Arukh 140:1
+    - Mishnah Megillah 3:4
+    - Shulchan Arukh, Orach Chayim 685:2
+    - Shulchan Arukh, Orach Chayim 430:1
+
+- id: festival-joy
+  title:
+    en: Rejoicing on the festivals
+    fr: La joie des fêtes
+    he: שמחת יום טוב
+  terms:
+    en: [three pilgrimage festivals, shalosh regalim, simchat yom tov, holiday meals, holiday candles]
+    fr: [fêtes de pèlerinage, trois fêtes, joie de la fête, repas de fête, bougies de fête]
+    he: [שלושת הרגלים, שמחת יום טוב, ושמחת בחגך, סעודות החג, נרות יום טוב]
+  summary:
+    en: Passover, Shavuot and Sukkot are the three pilgrimage festivals, honored with candles, kiddush, good meals and fine clothes. Rejoicing is itself a commandment. Maimonides warns that a feast which shuts out the poor is only the joy of one's stomach.
+    fr: Pessah, Chavouot et Souccot sont les trois fêtes de pèlerinage, honorées par les bougies, le kiddouch, de bons repas et de beaux habits. Se réjouir est en soi un commandement. Maïmonide avertit qu’un festin fermé aux pauvres n’est que la joie du ventre.
+    he: פסח, שבועות וסוכות הם שלושת הרגלים, ומכבדים אותם בנרות, בקידוש, בסעודות ובלבוש נאה. השמחה עצמה היא מצווה. הרמב״ם מזהיר שסעודה שדלתה נעולה בפני העניים אינה אלא שמחת הכרס.
+  isPracticalRuling: true
+  references:
+    - Kitzur Shulchan Arukh 103:1
+    - Shulchan Arukh, Orach Chayim 529:2
+    - Mishneh Torah, Rest on a Holiday 6:18
+    - Deuteronomy 16:14
+    - Deuteronomy 16:16
+
+- id: tu-beav
+  title:
+    en: Tu B'Av
+    fr: Tou Beav
+    he: ט״ו באב
+  terms:
+    en: [tu b'av, tu beav, fifteenth of av, jewish day of love, dancing in the vineyards]
+    fr: [tou beav, 15 av, fête de l'amour, danse dans les vignes, tou béav]
+    he: [טו באב, חג האהבה, חמישה עשר באב, מחולות בכרמים, בנות ירושלים]
+  summary:
+    en: The Mishnah calls the 15th of Av one of Israel's happiest days, when young women danced in the vineyards in borrowed white dresses. Today it is a minor festive day, popular for weddings, on which Tachanun is omitted.
+    fr: 'La Michna compte le 15 Av parmi les jours les plus joyeux d’Israël : les jeunes filles dansaient dans les vignes en robes blanches empruntées. C’est aujourd’hui une petite fête, prisée pour les mariages, où l’on omet les supplications.'
+    he: המשנה מונה את ט״ו באב בין הימים הטובים ביותר לישראל, שבו יצאו הבנות לחול בכרמים בבגדי לבן שאולים. כיום הוא יום שמחה שמרבים בו בחתונות ואין אומרים בו תחנון.
+  isPracticalRuling: false
+  references:
+    - Mishnah Ta'anit 4:8
+    - Shulchan Arukh, Orach Chayim 131:6

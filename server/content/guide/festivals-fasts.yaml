@@ -107,7 +107,7 @@
   isPracticalRuling: true
   references:
     - Shulchan Arukh, Orach Chayim 618:1
-    - Mishnah Yoma 8:5
+    - Kitzur Shulchan Arukh 133:14
     - Shulchan Arukh, Orach Chayim 617:1
     - Shulchan Arukh, Orach Chayim 554:6
     - Kitzur Shulchan Arukh 121:9

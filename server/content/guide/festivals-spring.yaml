@@ -218,3 +218,24 @@
     - Deuteronomy 16:10
     - Exodus 34:22
     - Kitzur Shulchan Arukh 103:7
+
+- id: eve-of-passover
+  title:
+    en: The eve of Passover
+    fr: La veille de Pessah
+    he: ערב פסח
+  terms:
+    en: [erev pesach, last time to eat chametz, matzah before the seder, erev pesach on shabbat, what to eat on passover eve]
+    fr: [veille de pessah, heure limite du hamets, matsa avant le seder, veille de pessah un chabbat, que manger la veille]
+    he: [ערב פסח, סוף זמן אכילת חמץ, מצה בערב פסח, ערב פסח שחל בשבת, שריפת חמץ]
+  summary:
+    en: On 14 Nisan, chametz may be eaten for the first third of the day and is disposed of within the next seasonal hour. Matzah is not eaten before the seder. When that day is Shabbat, the search moves to Thursday night and the burning to Friday, and a little bread is kept for the early Shabbat meals.
+    fr: Le 14 Nissan, on peut manger du hamets pendant le premier tiers du jour et l’on s’en défait dans l’heure proportionnelle qui suit. On ne mange pas de matsa avant le seder. Si c’est un Chabbat, la recherche a lieu le jeudi soir et la destruction le vendredi, et l’on garde un peu de pain pour les premiers repas.
+    he: בי״ד בניסן מותר לאכול חמץ עד שליש היום, ומבערים אותו בשעה הזמנית שאחר כך. אין אוכלים מצה לפני הסדר. כשיום זה חל בשבת, בודקים בליל שישי ושורפים ביום שישי, ומשאירים מעט לחם לסעודות השבת הראשונות.
+  isPracticalRuling: true
+  references:
+    - Shulchan Arukh, Orach Chayim 443:1
+    - Shulchan Arukh, Orach Chayim 471:2
+    - Kitzur Shulchan Arukh 115:1
+    - Shulchan Arukh, Orach Chayim 444:1
+    - Mishneh Torah, Leavened and Unleavened Bread 1:9

@@ -161,10 +161,11 @@
     he: השבת יוצאת בצאת הכוכבים, ומבדילים בברכות על היין, הבשמים, הנר וההבדלה בין קודש לחול. מי שלא הבדיל יכול להבדיל עד סוף יום שלישי, בלי בשמים ונר.
   isPracticalRuling: true
   references:
-    - Shulchan Arukh, Orach Chayim 296:1
     - Kitzur Shulchan Arukh 96:3
+    - Shulchan Arukh, Orach Chayim 296:1
     - Mishneh Torah, Sabbath 29:24
     - Shulchan Arukh, Orach Chayim 299:6
+    - Kitzur Shulchan Arukh 96:15
 
 - id: thirty-nine-labors
   title:
@@ -222,8 +223,8 @@
     - Shulchan Arukh, Orach Chayim 318:4
     - Shulchan Arukh, Orach Chayim 318:15
     - Shulchan Arukh, Orach Chayim 253:1
+    - Kitzur Shulchan Arukh 80:4
     - Mishneh Torah, Sabbath 9:1
-    - Mishnah Shabbat 3:1
   positions:
     orthodox:
       en: These rules are binding law.
@@ -434,10 +435,10 @@
     he: ההלכה אוסרת לקנות, למכור ולדבר בעסקים בשבת. אין נוטלים שכר שבת, אלא בהבלעה בשכר שבועי או חודשי. מותר לעסוק בצדקה ובצורכי מצווה.
   isPracticalRuling: true
   references:
+    - Kitzur Shulchan Arukh 90:4
     - Mishneh Torah, Sabbath 23:12
     - Shulchan Arukh, Orach Chayim 306:4
-    - Mishneh Torah, Sabbath 24:1
-    - Isaiah 58:13
+    - Kitzur Shulchan Arukh 90:8
     - Shulchan Arukh, Orach Chayim 306:6
   positions:
     orthodox:
@@ -511,6 +512,7 @@
   isPracticalRuling: true
   references:
     - Shulchan Arukh, Orach Chayim 338:1
+    - Kitzur Shulchan Arukh 80:87
     - Mishneh Torah, Sabbath 23:4
     - Mishnah Beitzah 5:2
     - Shulchan Arukh, Orach Chayim 339:3
@@ -594,8 +596,8 @@
     he: מתערובת נוטלים את האוכל ולא את הפסולת, ביד ולשימוש מיידי. ירקות חותכים דק רק סמוך לסעודה. פרי שרגילים לסחוט אין סוחטים למשקה, אך מותר לסחטו על אוכל מוצק.
   isPracticalRuling: true
   references:
+    - Kitzur Shulchan Arukh 80:15
     - Shulchan Arukh, Orach Chayim 319:1
-    - Mishneh Torah, Sabbath 8:12
     - Shulchan Arukh, Orach Chayim 320:4
     - Shulchan Arukh, Orach Chayim 321:12
     - Kitzur Shulchan Arukh 80:12
@@ -632,11 +634,11 @@
     he: כתיבה, מחיקה, קריעה לצורך תיקון וקשר של קיימא הן מל״ט המלאכות. עניבה וקשר פשוט העומד להיפתח בו ביום מותרים. אריזות מזון עדיף לפתוח לפני שבת, ואם לא, בדרך שאינה יוצרת כלי.
   isPracticalRuling: true
   references:
+    - Kitzur Shulchan Arukh 80:62
     - Mishneh Torah, Sabbath 11:9
     - Shulchan Arukh, Orach Chayim 340:3
     - Shulchan Arukh, Orach Chayim 317:1
     - Shulchan Arukh, Orach Chayim 314:1
-    - Mishnah Shabbat 12:3
   positions:
     orthodox:
       en: These rules are binding law.
@@ -670,11 +672,11 @@
     he: גם בעלי החיים שובתים, ויש להאכיל את אלה שמזונותיהם עליך. אסור לצוד או להרוג בעל חיים, אלא אם הוא מסוכן. אסור להשקות, לקטוף ולטפס על עץ, אך מותר ללכת על דשא.
   isPracticalRuling: true
   references:
-    - Kitzur Shulchan Arukh 87:1
+    - Kitzur Shulchan Arukh 87:18
     - Shulchan Arukh, Orach Chayim 324:11
     - Shulchan Arukh, Orach Chayim 336:3
     - Shulchan Arukh, Orach Chayim 316:10
-    - Shulchan Arukh, Orach Chayim 336:1
+    - Kitzur Shulchan Arukh 87:1
   positions:
     orthodox:
       en: These rules are binding law.
@@ -751,3 +753,99 @@
     - Shulchan Arukh, Orach Chayim 261:2
     - Mishneh Torah, Sabbath 30:2
     - Shulchan Arukh, Orach Chayim 267:2
+
+- id: shabbat-prayers
+  title:
+    en: The Shabbat services
+    fr: Les offices du Chabbat
+    he: תפילות השבת
+  terms:
+    en: [shabbat service, lecha dodi, musaf, friday night service, weekday amidah on shabbat by mistake]
+    fr: [office de chabbat, lekha dodi, moussaf, office du vendredi soir, amida de semaine par erreur]
+    he: [תפילות שבת, לכה דודי, מוסף, ערבית של שבת, התפלל של חול בשבת]
+  summary:
+    en: Friday evening opens with psalms and Lekhah Dodi, and the morning service adds the Torah reading, the haftarah and Musaf, which most Reform congregations omit. The Amidah replaces its weekday requests with one blessing about the day. Someone who begins a weekday blessing by mistake generally finishes it and then turns to the Shabbat text.
+    fr: Le vendredi soir s’ouvre par des psaumes et Lekha Dodi, et l’office du matin ajoute la lecture de la Torah, la haftara et Moussaf, que la plupart des communautés réformées omettent. La Amida remplace ses demandes par une bénédiction sur le jour. Qui entame par erreur une bénédiction de semaine la termine en général, puis passe au texte du Chabbat.
+    he: ליל שבת נפתח במזמורים וב״לכה דודי״, ובבוקר מוסיפים קריאת התורה, הפטרה ומוסף, שרוב הקהילות הרפורמיות משמיטות. בעמידה באה ברכת קדושת היום במקום בקשות החול. מי שהתחיל בטעות ברכה של חול מסיים אותה בדרך כלל ועובר לנוסח השבת.
+  isPracticalRuling: false
+  references:
+    - Shulchan Arukh, Orach Chayim 268:2
+    - Kitzur Shulchan Arukh 76:1
+    - Shulchan Arukh, Orach Chayim 286:1
+    - Shulchan Arukh, Orach Chayim 282:1
+
+- id: cleaning-on-shabbat
+  title:
+    en: Cleaning and laundry on Shabbat
+    fr: Ménage et linge le Chabbat
+    he: ניקיון וכביסה בשבת
+  terms:
+    en: [wash dishes on shabbat, remove a stain, sweep the floor, fold clothes, wipe a spill]
+    fr: [vaisselle le chabbat, enlever une tache, balayer, plier le linge, essuyer]
+    he: [שטיפת כלים בשבת, ניקוי כתם, טאטוא, קיפול בגדים, כיבוס בשבת]
+  summary:
+    en: Laundering is forbidden on Shabbat, including wetting a stain or wringing a cloth. Dishes may be washed if they will be needed again that day. Most authorities allow sweeping a tiled floor, but not washing it.
+    fr: Laver le linge est interdit le Chabbat, y compris mouiller une tache ou essorer un tissu. On peut faire la vaisselle dont on aura encore besoin ce jour-là. La plupart permettent de balayer un sol carrelé, mais non de le laver.
+    he: אסור לכבס בשבת, ובכלל זה להרטיב כתם או לסחוט בד. מותר לשטוף כלים שיהיה בהם צורך באותו יום. רוב הפוסקים מתירים לטאטא רצפה מרוצפת, אך לא לשטוף אותה.
+  isPracticalRuling: true
+  references:
+    - Kitzur Shulchan Arukh 80:32
+    - Shulchan Arukh, Orach Chayim 302:9
+    - Shulchan Arukh, Orach Chayim 323:6
+    - Shulchan Arukh, Orach Chayim 337:2
+    - Mishneh Torah, Sabbath 9:11
+  positions:
+    orthodox:
+      en: These rules are binding law.
+      fr: Ces règles ont force de loi.
+      he: הלכות אלה מחייבות.
+    conservative:
+      en: These rules are binding, as applied by the local rabbi.
+      fr: Ces règles s’imposent, telles que le rabbin local les applique.
+      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+    reform:
+      en: Each person decides, after study, how far to take on this practice.
+      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
+      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+    reconstructionist:
+      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
+      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
+      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
+
+- id: games-and-exercise-on-shabbat
+  title:
+    en: Games, exercise and umbrellas on Shabbat
+    fr: Jeux, sport et parapluie le Chabbat
+    he: משחקים, ספורט ומטרייה בשבת
+  terms:
+    en: [play ball on shabbat, board games, exercise, running, umbrella, bicycle]
+    fr: [jouer au ballon le chabbat, jeux de société, sport, courir, parapluie, vélo]
+    he: [משחק בכדור בשבת, משחקי קופסה, התעמלות, ריצה בשבת, מטרייה, אופניים בשבת]
+  summary:
+    en: Strolling and play that involves no writing or money are generally allowed on Shabbat, while strenuous training is not. The Shulchan Arukh forbids ball games and the Rema is lenient. Orthodox practice avoids opening an umbrella, which resembles making a tent, and mostly avoids cycling.
+    fr: La promenade et les jeux sans écriture ni argent sont en général permis le Chabbat, mais non l’entraînement intensif. Le Choulhan Aroukh interdit les jeux de ballon, que le Rema tolère. La pratique orthodoxe évite d’ouvrir un parapluie, assimilé à une tente, et le plus souvent le vélo.
+    he: טיול ומשחק שאין בו כתיבה או כסף מותרים בדרך כלל בשבת, אך לא אימון מאומץ. השולחן ערוך אוסר משחק בכדור והרמ״א מקל. בנוהג האורתודוקסי אין פותחים מטרייה, הדומה לעשיית אוהל, ולרוב אין רוכבים על אופניים.
+  isPracticalRuling: true
+  references:
+    - Shulchan Arukh, Orach Chayim 301:2
+    - Shulchan Arukh, Orach Chayim 308:45
+    - Shulchan Arukh, Orach Chayim 338:5
+    - Shulchan Arukh, Orach Chayim 328:42
+    - Shulchan Arukh, Orach Chayim 315:1
+  positions:
+    orthodox:
+      en: These rules are binding law.
+      fr: Ces règles ont force de loi.
+      he: הלכות אלה מחייבות.
+    conservative:
+      en: These rules are binding, as applied by the local rabbi.
+      fr: Ces règles s’imposent, telles que le rabbin local les applique.
+      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+    reform:
+      en: Each person decides, after study, how far to take on this practice.
+      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
+      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+    reconstructionist:
+      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
+      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
+      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
