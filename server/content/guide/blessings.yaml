@@ -18,7 +18,7 @@
     - Kitzur Shulchan Arukh 52:1
     - Shulchan Arukh, Orach Chayim 202:1
     - Mishneh Torah, Blessings 8:1
-    - Mishnah Berakhot 6:2
+    - Shulchan Arukh, Orach Chayim 203:1
 
 - id: blessings-before-food
   title:
@@ -288,4 +288,5 @@
     - Shulchan Arukh, Orach Chayim 178:1
     - Shulchan Arukh, Orach Chayim 178:2
     - Shulchan Arukh, Orach Chayim 179:1
-    - Shulchan Arukh, Orach Chayim 178:4
+    - Kitzur Shulchan Arukh 50:13
+    - Kitzur Shulchan Arukh 42:19

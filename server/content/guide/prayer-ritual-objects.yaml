@@ -186,4 +186,4 @@
     - Shulchan Arukh, Orach Chayim 33:3
     - Shulchan Arukh, Orach Chayim 32:39
     - Shulchan Arukh, Orach Chayim 34:2
-    - Shulchan Arukh, Orach Chayim 34:1
+    - Kitzur Shulchan Arukh 10:26
