@@ -5,7 +5,6 @@
 
   <!-- Calendar -->
   <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
-  <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
 
   <!-- Notifications -->
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />

@@ -1,0 +1,1 @@
+"""City search over the bundled GeoNames list."""

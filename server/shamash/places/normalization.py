@@ -1,0 +1,38 @@
+"""Search keys: the form in which names and queries are compared."""
+
+import re
+import unicodedata
+
+# NFKD does not decompose these letters. Hebrew final forms become medial, for prefix matching.
+LETTER_REPLACEMENTS = str.maketrans(
+    {"ł": "l", "ø": "o", "đ": "d", "ð": "d", "ı": "i", "ħ": "h", "æ": "ae", "œ": "oe", "þ": "th"}
+    | {"ך": "כ", "ם": "מ", "ן": "נ", "ף": "פ", "ץ": "צ"}
+)
+# Latin accents, Hebrew vowel points (without the maqaf), geresh, and apostrophes.
+IGNORED_MARKS = re.compile(r"[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7׳״'\"`‘’ʻʼʾʿ]")
+WORD = re.compile(r"[^\W_]+")
+ABBREVIATIONS = {"st": "saint", "ste": "sainte", "mt": "mount", "ft": "fort"}
+ARTICLES = {"the", "le", "la", "les"}
+
+
+def split_words(text: str) -> list[str]:
+    """Return the words of `text` without case, accents or punctuation."""
+    folded_text = IGNORED_MARKS.sub("", unicodedata.normalize("NFKD", text).casefold())
+    if not folded_text.isascii():
+        # Hebrew spelling doubles yod and vav optionally: קריית and קרית.
+        folded_text = folded_text.translate(LETTER_REPLACEMENTS)
+        folded_text = folded_text.replace("יי", "י").replace("וו", "ו")
+    return WORD.findall(folded_text)
+
+
+def join_key(words: list[str]) -> str:
+    """Join `words` without spaces. The last word may be incomplete, so it is never expanded."""
+    return "".join([ABBREVIATIONS.get(word, word) for word in words[:-1]] + words[-1:])
+
+
+def build_keys(name: str) -> list[str]:
+    """Return the keys under which `name` is indexed: whole, and without a leading article."""
+    words = split_words(name)
+    if len(words) > 1 and words[0] in ARTICLES:
+        return [join_key(words), join_key(words[1:])]
+    return [join_key(words)]
