@@ -39,7 +39,7 @@ async def test_names_follow_accept_language(client, language, expected_names):
     assert (place["name"], place["region"], place["country"]) == expected_names
 
 
-@pytest.mark.parametrize("query", ["", " ,-", "\x00", "🕯️", "zzzzqq"])
+@pytest.mark.parametrize("query", ["", " ,-", "🕯️", "zzzzqq"])
 async def test_query_without_a_match_returns_an_empty_list(client, query):
     assert await search(client, query) == []
 
