@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
-  // zod uses `export * as namespace`, which the React Native preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // zod uses `export * as namespace`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    './scripts/phone/inlineApiBaseUrl.js',
+  ],
 };

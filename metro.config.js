@@ -1,7 +1,12 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines API_BASE_URL, so a new value must invalidate the transform cache.
+  cacheVersion: `api-base-url:${process.env.API_BASE_URL ?? ''}`,
+});
+
+module.exports = withNativeWind(config, {
   input: './src/theme/global.css',
   inlineRem: 16,
   disableTypeScriptGeneration: true,

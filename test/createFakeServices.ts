@@ -4,6 +4,7 @@ import { createFakeClipboard } from './fakes/fakeClipboard';
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeDeviceSettings } from './fakes/fakeDeviceSettings';
 import { createFakeFiles } from './fakes/fakeFiles';
+import { createFakeGeolocation } from './fakes/fakeGeolocation';
 import { FakeKeychain } from './fakes/fakeKeychain';
 import { createFakeLifecycle } from './fakes/fakeLifecycle';
 import { createFakeNetwork } from './fakes/fakeNetwork';
@@ -20,6 +21,7 @@ export function createFakeServices() {
     clock: createFakeClock(),
     deviceSettings: createFakeDeviceSettings(),
     files,
+    geolocation: createFakeGeolocation(),
     http: createFakeApi(network),
     keychain: new FakeKeychain(),
     lifecycle: createFakeLifecycle(),

@@ -8,6 +8,7 @@ import { getDeviceState, subscribeToDeviceState } from './deviceState';
 import { createPreviewHttpTransport } from './services/previewHttpTransport';
 import { previewKeychain } from './services/previewKeychain';
 import { PreviewNotifier } from './services/previewNotifier';
+import { previewGeolocation } from './services/previewGeolocation';
 import { previewPermissions } from './services/previewPermissions';
 import { openPreviewStorage } from './services/previewStorage';
 
@@ -32,6 +33,7 @@ export function createPreviewServices() {
       uses24HourClock: () => getDeviceState().is24HourClock,
     },
     files,
+    geolocation: previewGeolocation,
     http: createPreviewHttpTransport(`${window.location.origin}/api`, network),
     keychain: previewKeychain,
     lifecycle,

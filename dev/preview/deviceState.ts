@@ -1,5 +1,6 @@
 import { createEmitter } from '../../src/services/emitter';
 import type { PermissionKind, PermissionStatus } from '../../src/services/permissions';
+import type { PositionName } from './positions';
 
 /** The simulated phone's state, which the panel and the end-to-end tests control. */
 export interface DeviceState extends Record<PermissionKind, PermissionStatus> {
@@ -9,6 +10,7 @@ export interface DeviceState extends Record<PermissionKind, PermissionStatus> {
   promptAnswer: 'granted' | 'denied';
   /** The simulated clock minus the real clock. */
   clockOffsetMs: number;
+  position: PositionName;
   timezone: string;
   is24HourClock: boolean;
   fontScale: number;
@@ -31,6 +33,7 @@ export function getDeviceState(): DeviceState {
     isKeychainReadable: true,
     promptAnswer: 'granted',
     clockOffsetMs: 0,
+    position: 'Paris',
     timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     is24HourClock: true,
     fontScale: 1,

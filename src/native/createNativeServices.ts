@@ -1,7 +1,9 @@
 import type { AppServices } from '../services/appServices';
+import { getApiBaseUrl } from './getApiBaseUrl';
 import { nativeClipboard } from './nativeClipboard';
 import { nativeDeviceSettings } from './nativeDeviceSettings';
 import { nativeFiles } from './nativeFiles';
+import { nativeGeolocation } from './nativeGeolocation';
 import { createHttpTransport } from './nativeHttpTransport';
 import { nativeKeychain } from './nativeKeychain';
 import { nativeLifecycle } from './nativeLifecycle';
@@ -17,7 +19,8 @@ export function createNativeServices(): AppServices {
     clock: { getNow: Date.now },
     deviceSettings: nativeDeviceSettings,
     files: nativeFiles,
-    http: createHttpTransport('http://localhost:8000'),
+    geolocation: nativeGeolocation,
+    http: createHttpTransport(getApiBaseUrl()),
     keychain: nativeKeychain,
     lifecycle: nativeLifecycle,
     network: createNativeNetwork(),

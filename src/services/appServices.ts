@@ -2,6 +2,7 @@ import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DeviceSettings } from './deviceSettings';
 import type { Files } from './files';
+import type { Geolocation } from './geolocation';
 import type { HttpTransport } from './httpTransport';
 import type { Keychain } from './keychain';
 import type { OpenStorage } from './keyValueStorage';
@@ -17,6 +18,7 @@ export interface AppServices {
   clock: Clock;
   deviceSettings: DeviceSettings;
   files: Files;
+  geolocation: Geolocation;
   http: HttpTransport;
   keychain: Keychain;
   lifecycle: Lifecycle;

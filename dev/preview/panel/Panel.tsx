@@ -3,6 +3,7 @@ import { DeviceSection } from './DeviceSection';
 import { MailSection } from './MailSection';
 import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
+import { PositionSection } from './PositionSection';
 import { SharedTextSection } from './SharedTextSection';
 
 declare const USES_FAKE_MODEL: boolean;
@@ -15,6 +16,7 @@ export function Panel({ services }: { services: PreviewServices }) {
         <p>A fake model is answering. Set MODEL_BASE_URL and MODEL_NAME to use a real one.</p>
       )}
       <DeviceSection />
+      <PositionSection />
       <PermissionsSection />
       <NotificationsSection services={services} />
       <MailSection />
