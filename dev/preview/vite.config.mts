@@ -35,12 +35,16 @@ const commonJsJsxPlugin: Plugin = {
       : null,
 };
 
+// In a browser only the app's own worklets need the plugin; skipping packages shortens the build.
+function getBabelOptions(id: string) {
+  return { plugins: id.includes('/node_modules/') ? [] : ['react-native-worklets/plugin'] };
+}
+
 export default defineConfig({
   root: previewDirectory,
-  cacheDir: path.join(rootDirectory, '.data/vite'),
   plugins: [
     commonJsJsxPlugin,
-    rnw({ jsxImportSource: 'nativewind', babel: { plugins: ['react-native-worklets/plugin'] } }),
+    rnw({ jsxImportSource: 'nativewind', babel: getBabelOptions }),
   ],
   css: { postcss: { plugins: [tailwindcss(path.join(rootDirectory, 'tailwind.config.js'))] } },
   define: { USES_FAKE_MODEL: JSON.stringify((process.env.MODEL_NAME ?? 'fake') === 'fake') },
