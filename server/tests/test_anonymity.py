@@ -104,7 +104,7 @@ async def test_no_marker_reaches_storage_the_logs_or_the_model(
         timeout=PROCESS_TIMEOUT_SECONDS,
         trust_env=False,
     )
-    with (
+    async with (
         start_command("serve", "--port", str(port), log_path=log_path),
         start_command("worker", "--concurrency", "1", log_path=log_path),
     ):
@@ -124,6 +124,7 @@ async def test_no_marker_reaches_storage_the_logs_or_the_model(
     markers = [*identifiers, CONTENT_WORD, "reconstructionist"]
     log = log_path.read_text()
     assert '"route": "/auth/email/verify"' in log
+    assert CONTENT_WORD in str(model_requests)
     assert find_markers(log, [*markers, user_id, "127.0.0.1"]) == []
     assert find_markers(await dump_database(), markers) == []
     assert find_markers(await dump_redis(), markers) == []

@@ -57,7 +57,7 @@ async def test_the_worker_runs_a_queued_task(user, session, tmp_path):
     log_path = tmp_path / "worker.log"
     await enqueue_task(purge_accounts)
 
-    with start_command("worker", "--concurrency", "1", log_path=log_path):
+    async with start_command("worker", "--concurrency", "1", log_path=log_path):
         await wait_until_logged(log_path, "task_succeeded")
 
     assert await session.get(User, user.id) is None
@@ -69,7 +69,7 @@ async def test_a_failed_task_is_logged_without_its_message(database, tmp_path, o
     # PostgreSQL's error message quotes the name of the missing database.
     override_settings(DATABASE_URL=replace_url_path(BASE_DATABASE_URL, "private-marker"))
 
-    with start_command("worker", "--concurrency", "1", log_path=log_path):
+    async with start_command("worker", "--concurrency", "1", log_path=log_path):
         await wait_until_logged(log_path, "OperationalError")
 
     assert "private-marker" not in log_path.read_text()

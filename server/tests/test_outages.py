@@ -9,6 +9,7 @@ from shamash.core.celery import enqueue_task
 from shamash.core.errors import ServiceUnavailableError
 from shamash.core.redis import get_redis
 from shamash.core.runtime import close_connections
+from tests.support.processes import start_command, wait_until_logged
 from tests.support.tcp_proxy import TcpProxy
 
 
@@ -119,3 +120,17 @@ async def test_a_task_is_refused_during_a_redis_outage_and_queued_after_it(redis
     await enqueue_task(purge_email_codes)
 
     assert await get_redis().llen("celery") == 2
+
+
+async def test_the_worker_reconnects_after_a_redis_outage(redis, tmp_path):
+    log_path = tmp_path / "worker.log"
+    async with start_command("worker", "--concurrency", "1", log_path=log_path):
+        await wait_until_logged(log_path, "worker_ready")
+        redis.stop()
+        await wait_until_logged(log_path, "Cannot connect")
+        await redis.start()
+
+        await enqueue_task(purge_email_codes)
+
+        await wait_until_logged(log_path, "task_succeeded")
+        assert await get_redis().llen("celery") == 0

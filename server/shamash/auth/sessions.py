@@ -18,10 +18,12 @@ from shamash.auth.access_tokens import AccessClaims, encode_access_token
 from shamash.auth.errors import InvalidRefreshTokenError
 from shamash.auth.models import AuthSession, RefreshToken
 from shamash.auth.schemas import TokenPair
+from shamash.core.rate_limits import RateLimit, enforce_rate_limit
 
 logger = structlog.get_logger()
 
 REFRESH_TOKEN_BYTES = 32
+REFRESHES_PER_SESSION = RateLimit("refresh", max_requests=120)
 
 
 def hash_refresh_token(refresh_token: str) -> bytes:
@@ -81,6 +83,7 @@ async def rotate_tokens(session: AsyncSession, refresh_token: str) -> TokenPair:
     auth_session = await present_refresh_token(session, refresh_token)
     if auth_session is None:
         raise InvalidRefreshTokenError
+    await enforce_rate_limit(REFRESHES_PER_SESSION, str(auth_session.id))
     return issue_tokens(session, auth_session)
 
 

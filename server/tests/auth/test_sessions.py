@@ -7,7 +7,7 @@ import time_machine
 from sqlalchemy import update
 
 from shamash.account.models import User
-from shamash.auth.sessions import start_auth_session
+from shamash.auth.sessions import REFRESHES_PER_SESSION, start_auth_session
 from tests.support.records import dump_database
 
 
@@ -84,6 +84,16 @@ async def test_20_parallel_refreshes_all_succeed(tokens, refresh):
     responses = await asyncio.gather(*(refresh(tokens.refresh_token) for _ in range(20)))
 
     assert len({response.json()["refreshToken"] for response in responses}) == 20
+
+
+async def test_a_rate_limited_refresh_keeps_the_session(tokens, refresh):
+    with time_machine.travel("2030-01-01T12:00:00Z"):
+        for _ in range(REFRESHES_PER_SESSION.max_requests):
+            await refresh(tokens.refresh_token)
+        assert (await refresh(tokens.refresh_token)).status_code == 429
+
+    with time_machine.travel("2030-01-01T13:00:00Z"):
+        assert (await refresh(tokens.refresh_token)).status_code == 200
 
 
 async def test_a_replay_revokes_the_session(tokens, client, refresh, get_successor):

@@ -4,7 +4,7 @@ import asyncio
 import socket
 import subprocess
 import sys
-from contextlib import contextmanager
+from contextlib import asynccontextmanager
 
 from shamash.core.paths import SERVER_DIRECTORY
 
@@ -22,12 +22,12 @@ def run_command(*arguments, environment=None):
     )
 
 
-@contextmanager
-def start_command(*arguments, log_path):
+@asynccontextmanager
+async def start_command(*arguments, log_path):
     """Run a command until the block ends, with all its output in `log_path`."""
     with log_path.open("ab") as log_file:
-        process = subprocess.Popen(
-            [sys.executable, "-m", "shamash", *arguments],
+        process = await asyncio.create_subprocess_exec(
+            *(sys.executable, "-m", "shamash", *arguments),
             cwd=SERVER_DIRECTORY,
             stdout=log_file,
             stderr=log_file,
@@ -36,7 +36,7 @@ def start_command(*arguments, log_path):
         yield process
     finally:
         process.terminate()
-        process.wait(PROCESS_TIMEOUT_SECONDS)
+        await asyncio.wait_for(process.wait(), PROCESS_TIMEOUT_SECONDS)
 
 
 async def wait_until_logged(log_path, text):

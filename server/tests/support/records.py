@@ -5,7 +5,8 @@ from datetime import datetime, timedelta
 from functools import cache
 from uuid import UUID, uuid4
 
-from sqlalchemy import Enum, func, insert, literal_column, select
+from sqlalchemy import Enum, func, literal_column, select
+from sqlalchemy.dialects.postgresql import insert
 
 from shamash.core.clock import get_current_time
 from shamash.core.columns import EncryptedJson, EncryptedText
@@ -69,7 +70,8 @@ async def create_records(user_id, text=RECORD_TEXT):
                 | enums
                 for record_id, enums in zip(record_ids, itertools.cycle(combinations[table]))
             ]
-            await session.execute(insert(table), rows)
+            # A table with one row per user keeps the first row.
+            await session.execute(insert(table).on_conflict_do_nothing(), rows)
     return record_ids
 
 

@@ -22,10 +22,14 @@ PUBLIC_OPERATIONS = {
 }
 
 
-def encode_url_component(value):
+def encode_field(value):
     text = value if isinstance(value, str) else json.dumps(value)
     # The HTTP client refuses a URL that is longer than 64 KB.
     return text.encode(errors="surrogatepass")[:5000]
+
+
+def is_file(schema):
+    return "contentMediaType" in schema or schema.get("format") == "binary"
 
 
 @dataclass(frozen=True)
@@ -87,20 +91,27 @@ class Operation:
     async def send(self, client, request_input, raw_body=None):
         path = self.path
         for name, value in request_input["path"].items():
-            path = path.replace(f"{{{name}}}", quote(encode_url_component(value), safe=""))
+            path = path.replace(f"{{{name}}}", quote(encode_field(value), safe=""))
         query = {
-            name: encode_url_component(value)
+            name: encode_field(value)
             for name, value in request_input["query"].items()
             if value is not None
         }
-        if raw_body is None and request_input["body"] is not None:
-            raw_body = json.dumps(request_input["body"])
-        return await client.request(
-            self.method,
-            f"{path}?{urlencode(query)}",
-            content=raw_body,
-            headers={"Content-Type": self.get_body()[0]},
-        )
+        url = f"{path}?{urlencode(query)}"
+        content_type, body = self.get_body()[0], request_input["body"]
+        if content_type == "multipart/form-data":
+            return await client.request(self.method, url, files=self.build_form_parts(body))
+        if raw_body is None and body is not None:
+            raw_body = json.dumps(body)
+        headers = {"Content-Type": content_type}
+        return await client.request(self.method, url, content=raw_body, headers=headers)
+
+    def build_form_parts(self, body):
+        fields = self.get_body()[1]["properties"]
+        return [
+            (name, ("upload" if is_file(fields[name]) else None, encode_field(value)))
+            for name, value in body.items()
+        ]
 
 
 OPERATIONS = [
