@@ -2,6 +2,7 @@
 
 import json
 from dataclasses import dataclass
+from functools import cache
 from urllib.parse import quote, urlencode
 
 from hypothesis import strategies as st
@@ -10,6 +11,7 @@ from shamash.app import create_app
 from tests.support.json_schema import build_strategy, find_simplest_example, resolve_schema
 
 DOCUMENT = create_app().openapi()
+ID_PLACEHOLDER = "<record id>"
 
 PUBLIC_OPERATIONS = {
     "GET /health",
@@ -32,7 +34,7 @@ def is_file(schema):
     return "contentMediaType" in schema or schema.get("format") == "binary"
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Operation:
     method: str
     path: str
@@ -83,10 +85,7 @@ class Operation:
 
     def build_valid_input(self, record_id, text="Sample text"):
         """Return input with `record_id` in every id field and `text` in every text field."""
-        strategy = self.build_input_strategy(text=text, uuids=st.just(str(record_id)))
-        request_input = find_simplest_example(strategy)
-        request_input["query"].pop("cursor", None)
-        return request_input
+        return json.loads(build_input_template(self, text).replace(ID_PLACEHOLDER, str(record_id)))
 
     async def send(self, client, request_input, raw_body=None):
         path = self.path
@@ -112,6 +111,14 @@ class Operation:
             (name, ("upload" if is_file(fields[name]) else None, encode_field(value)))
             for name, value in body.items()
         ]
+
+
+@cache
+def build_input_template(operation, text):
+    strategy = operation.build_input_strategy(text=text, uuids=st.just(ID_PLACEHOLDER))
+    request_input = find_simplest_example(strategy)
+    request_input["query"].pop("cursor", None)
+    return json.dumps(request_input)
 
 
 OPERATIONS = [
