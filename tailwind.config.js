@@ -10,6 +10,7 @@ const colors = Object.fromEntries(
 module.exports = {
   content: ['./src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  darkMode: 'class',
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     fontSize,
