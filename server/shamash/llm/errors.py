@@ -43,3 +43,5 @@ class ModelBusyError(ModelError):
 
 class ModelOutputError(ModelError):
     """The reply was empty or did not match the requested schema."""
+
+    code = "model_output_invalid"

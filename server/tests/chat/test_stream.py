@@ -76,15 +76,19 @@ async def test_invented_citation_reaches_neither_the_stream_nor_the_message(clie
     [
         pytest.param(lambda model: model.queue_status(429), "model_busy", id="429"),
         pytest.param(lambda model: model.queue_status(500), "model_failed", id="500"),
-        pytest.param(lambda model: model.queue_stream(), "model_failed", id="empty"),
-        pytest.param(lambda model: model.queue_stream("[9]"), "model_failed", id="only a citation"),
+        pytest.param(lambda model: model.queue_stream(), "model_output_invalid", id="empty"),
+        pytest.param(
+            lambda model: model.queue_stream("[9]"), "model_output_invalid", id="only a citation"
+        ),
         pytest.param(
             lambda model: model.queue_stream("Permitted unless", finish_reason=None),
             "model_failed",
             id="truncated",
         ),
         pytest.param(
-            lambda model: model.queue_stream(*["word " * 1000] * 10), "model_failed", id="endless"
+            lambda model: model.queue_stream(*["word " * 1000] * 10),
+            "model_output_invalid",
+            id="endless",
         ),
     ],
 )
