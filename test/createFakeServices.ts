@@ -7,6 +7,7 @@ import { createFakeFiles } from './fakes/fakeFiles';
 import { createFakeGeolocation } from './fakes/fakeGeolocation';
 import { FakeKeychain } from './fakes/fakeKeychain';
 import { createFakeLifecycle } from './fakes/fakeLifecycle';
+import { FakeLinks } from './fakes/fakeLinks';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import { FakeNotifier } from './fakes/fakeNotifier';
 import { createFakePermissions } from './fakes/fakePermissions';
@@ -25,6 +26,7 @@ export function createFakeServices() {
     http: createFakeApi(network),
     keychain: new FakeKeychain(),
     lifecycle: createFakeLifecycle(),
+    links: new FakeLinks(),
     network,
     notifier: new FakeNotifier(),
     openStorage: createFakeOpenStorage(),

@@ -37,6 +37,7 @@ export function createPreviewServices() {
     http: createPreviewHttpTransport(`${window.location.origin}/api`, network),
     keychain: previewKeychain,
     lifecycle,
+    links: { openUrl: async url => void window.open(url, '_blank', 'noopener') },
     network,
     notifier: new PreviewNotifier(),
     openStorage: openPreviewStorage,

@@ -7,6 +7,7 @@ import { nativeGeolocation } from './nativeGeolocation';
 import { createHttpTransport } from './nativeHttpTransport';
 import { nativeKeychain } from './nativeKeychain';
 import { nativeLifecycle } from './nativeLifecycle';
+import { nativeLinks } from './nativeLinks';
 import { createNativeNetwork } from './nativeNetwork';
 import { createNativeNotifier } from './nativeNotifier';
 import { createNativePermissions } from './nativePermissions';
@@ -23,6 +24,7 @@ export function createNativeServices(): AppServices {
     http: createHttpTransport(getApiBaseUrl()),
     keychain: nativeKeychain,
     lifecycle: nativeLifecycle,
+    links: nativeLinks,
     network: createNativeNetwork(),
     notifier: createNativeNotifier(),
     openStorage: openNativeStorage,

@@ -7,6 +7,7 @@ import type { HttpTransport } from './httpTransport';
 import type { Keychain } from './keychain';
 import type { OpenStorage } from './keyValueStorage';
 import type { Lifecycle } from './lifecycle';
+import type { Links } from './links';
 import type { Network } from './network';
 import type { Notifier } from './notifications/notifier';
 import type { Permissions } from './permissions';
@@ -22,6 +23,7 @@ export interface AppServices {
   http: HttpTransport;
   keychain: Keychain;
   lifecycle: Lifecycle;
+  links: Links;
   network: Network;
   notifier: Notifier;
   openStorage: OpenStorage;

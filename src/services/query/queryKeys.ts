@@ -5,4 +5,11 @@ export const queryKeys = {
     profile: ['account', 'profile'],
     summary: ['account', 'summary'],
   },
+  chat: {
+    conversations: ['chat', 'conversations'],
+    search: ['chat', 'search'],
+    messages: (conversationId: string) => ['chat', 'messages', conversationId],
+    source: (sourceId: string, language: string) => ['chat', 'source', sourceId, language],
+  },
+  memory: ['memory'],
 } as const;

@@ -1,11 +1,15 @@
 import type { Network } from '../../../src/services/network';
 import { FakeAccounts } from './accountHandlers';
+import { FakeChat } from './chatHandlers';
 import { FakeApi } from './fakeApi';
+import { FakeMemory } from './memoryHandlers';
 
 /** Each feature's state is a property of the result, such as `accounts`, for tests to arrange. */
 export function createFakeApi(network: Network) {
   const features = {
     accounts: new FakeAccounts(),
+    chat: new FakeChat(),
+    memory: new FakeMemory(),
   };
   const api = new FakeApi({
     isOnline: network.isOnline,
