@@ -13,6 +13,7 @@ from tests.support.processes import (
     PROCESS_TIMEOUT_SECONDS,
     find_free_port,
     start_command,
+    wait_until_healthy,
     wait_until_logged,
 )
 from tests.support.records import dump_database
@@ -48,15 +49,6 @@ async def model_requests(override_settings):
             MODEL_BASE_URL=f"http://127.0.0.1:{server.sockets[0].getsockname()[1]}/v1"
         )
         yield requests
-
-
-async def wait_until_healthy(client):
-    async with asyncio.timeout(PROCESS_TIMEOUT_SECONDS):
-        while True:
-            try:
-                return await client.get("/health")
-            except httpx2.ConnectError:
-                await asyncio.sleep(0.1)
 
 
 async def use_every_route(client, mailbox):

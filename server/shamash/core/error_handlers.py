@@ -55,7 +55,7 @@ def convert_exception(exception: Exception) -> ApiError:
 async def handle_exception(request: Request, exception: Exception) -> JSONResponse:
     error = convert_exception(exception)
     if error.status >= 500:
-        logger.error("request_failed", code=error.code, exc_info=exception)
+        logger.error("request_failed", code=error.code, detail=error.detail, exc_info=exception)
     body = error.build_body(await get_request_language(request))
     return JSONResponse(body.model_dump(), error.status, error.headers)
 

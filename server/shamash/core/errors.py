@@ -14,6 +14,8 @@ class ErrorBody(Schema):
 
 
 class ApiError(HTTPException):
+    """`detail` defaults to `code`. It is logged, so it must hold no user input."""
+
     status: ClassVar[int]
     code: ClassVar[str]
     message: ClassVar[LocalizedText]

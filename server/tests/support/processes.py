@@ -6,6 +6,8 @@ import subprocess
 import sys
 from contextlib import asynccontextmanager
 
+import httpx2
+
 from shamash.core.paths import SERVER_DIRECTORY
 
 PROCESS_TIMEOUT_SECONDS = 120
@@ -46,6 +48,15 @@ async def wait_until_logged(log_path, text):
                 await asyncio.sleep(0.1)
     except TimeoutError:
         raise AssertionError(f"{text!r} is not in the log:\n{log_path.read_text()}") from None
+
+
+async def wait_until_healthy(client):
+    async with asyncio.timeout(PROCESS_TIMEOUT_SECONDS):
+        while True:
+            try:
+                return await client.get("/health")
+            except httpx2.ConnectError:
+                await asyncio.sleep(0.1)
 
 
 def find_free_port():
