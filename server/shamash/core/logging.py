@@ -4,6 +4,7 @@ Exception messages and the arguments of libraries' log calls can quote user inpu
 logged: an exception is reduced to its type and stack, and a library's record to its template.
 """
 
+import errno
 import logging
 import sys
 import traceback
@@ -20,6 +21,8 @@ def describe_exception(exception: BaseException) -> dict[str, object]:
             for frame, line_number in traceback.walk_tb(exception.__traceback__)
         ],
     }
+    if isinstance(exception, OSError) and isinstance(exception.errno, int):
+        description["errno"] = errno.errorcode.get(exception.errno, exception.errno)
     if exception.__cause__ is not None:
         description["cause"] = describe_exception(exception.__cause__)
     if isinstance(exception, BaseExceptionGroup):
@@ -39,11 +42,18 @@ def replace_exception_info(_logger: WrappedLogger, _method: str, event: EventDic
 
 def keep_message_template(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
     record: logging.LogRecord = event["_record"]
+    if isinstance(record.msg, BaseException):
+        event["exc_info"] = record.msg
     template = record.msg if isinstance(record.msg, str) else type(record.msg).__name__
     # asyncio and pydantic append the values involved on further lines.
     event["event"] = template.strip().partition("\n")[0]
     event["logger"] = record.name
     return event
+
+
+def is_relevant_record(record: logging.LogRecord) -> bool:
+    """Keep only warnings and errors from libraries, even one that lowers its own level."""
+    return record.name.startswith("shamash") or record.levelno >= logging.WARNING
 
 
 def configure_logging() -> None:
@@ -54,6 +64,7 @@ def configure_logging() -> None:
         cache_logger_on_first_use=True,
     )
     handler = logging.StreamHandler()
+    handler.addFilter(is_relevant_record)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
             foreign_pre_chain=[keep_message_template],

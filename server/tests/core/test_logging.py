@@ -1,3 +1,4 @@
+import errno
 import json
 import logging
 
@@ -53,3 +54,11 @@ def test_a_librarys_record_is_logged_without_its_values(arguments, read_log):
 
     assert PRIVATE_TEXT not in str(event)
     assert event["logger"] == "celery.app.trace"
+
+
+def test_a_system_error_is_logged_with_its_errno(read_log):
+    error = OSError(errno.EADDRINUSE, PRIVATE_TEXT)
+
+    event = read_log(lambda: logging.getLogger("uvicorn.error").error(error))
+
+    assert event["exception"]["errno"] == "EADDRINUSE"
