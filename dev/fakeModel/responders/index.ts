@@ -1,4 +1,5 @@
 import type { JsonResponder } from '../responder';
 import { memoryResponder } from './memory';
+import { recordingResponders } from './recordings';
 
-export const JSON_RESPONDERS: JsonResponder[] = [memoryResponder];
+export const JSON_RESPONDERS: JsonResponder[] = [memoryResponder, ...recordingResponders];

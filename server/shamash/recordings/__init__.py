@@ -1,0 +1,1 @@
+"""Transcription and summaries of recordings. The server keeps nothing after delivery."""
