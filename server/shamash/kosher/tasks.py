@@ -16,7 +16,5 @@ def build_kosher_dataset() -> None:
     run_async(publish_imported_lists())
 
 
-@celery_app.on_after_finalize.connect  # type: ignore[untyped-decorator]
-def schedule_periodic_build(**_: object) -> None:
-    """Publish an import whose own task was lost or failed."""
-    celery_app.add_periodic_task(BUILD_INTERVAL_SECONDS, build_kosher_dataset.s())
+# Publishes an import whose own task was lost or failed.
+celery_app.add_periodic_task(BUILD_INTERVAL_SECONDS, build_kosher_dataset.s())

@@ -1,0 +1,91 @@
+/**
+ * The name index of a shard is one string with a line per product: "\n name \t brand ".
+ * Searching it with `indexOf` runs in native code and allocates nothing per product.
+ */
+
+export const MIN_QUERY_LENGTH = 2;
+
+const IGNORED_CHARACTERS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7'’"׳״]/g;
+const WORD_SEPARATORS = /[\s!-/:-@[-`{-~«»®\u05be\u2000-\u206f]+/g;
+const HEBREW_LETTER = /[\u05d0-\u05ea]/g;
+const ALEF_CODE = 0x05d0;
+/** One capital per letter from alef to tav. A final form shares the capital of its letter. */
+const HEBREW_CAPITALS = 'ABCDEFGHIJKKLMMNNOPQQRRSTUV';
+
+export interface IndexMatch {
+  shardIndex: number;
+  productIndex: number;
+}
+
+/**
+ * Removes letter case, accents, Hebrew vowel points and punctuation. Hebrew letters become ASCII
+ * capitals, because an ASCII index takes half the memory and loads several times faster.
+ */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(/œ/g, 'oe')
+    .replace(WORD_SEPARATORS, ' ')
+    .replace(HEBREW_LETTER, letter => HEBREW_CAPITALS.charAt(letter.charCodeAt(0) - ALEF_CODE))
+    .trim();
+}
+
+export function isSearchableQuery(query: string): boolean {
+  return normalizeSearchText(query).length >= MIN_QUERY_LENGTH;
+}
+
+export function buildSearchIndex(products: { name: string; brand: string }[]): string {
+  return products
+    .map(({ name, brand }) => `\n ${normalizeSearchText(name)} \t ${normalizeSearchText(brand)} `)
+    .join('');
+}
+
+/** Yields the offset of each line of `index` that contains `anchor` and all of `terms`. */
+function* findLineOffsets(index: string, anchor: string, terms: string[]): Generator<number> {
+  let offset = index.indexOf(anchor);
+  while (offset !== -1) {
+    const lineStart = index.lastIndexOf('\n', offset);
+    const nextLineStart = index.indexOf('\n', offset + 1);
+    const lineEnd = nextLineStart === -1 ? index.length : nextLineStart;
+    const line = index.slice(lineStart, lineEnd);
+    if (terms.every(term => line.includes(term))) {
+      yield lineStart;
+    }
+    offset = index.indexOf(anchor, lineEnd);
+  }
+}
+
+/**
+ * Returns up to `limit` products whose name and brand contain every word of `query`. The order
+ * is: the exact name, names that start with the query, matches at word starts, other matches.
+ */
+export function searchIndexes(indexes: string[], query: string, limit: number): IndexMatch[] {
+  const phrase = normalizeSearchText(query);
+  const words = phrase.split(' ').sort((first, second) => second.length - first.length);
+  const longestWord = words[0] ?? phrase;
+  const candidates = [...indexes.entries()].filter(([, index]) =>
+    words.every(word => index.includes(word)),
+  );
+  const rankedPatterns = [
+    { anchor: `\n ${phrase} \t`, terms: [] },
+    { anchor: `\n ${phrase}`, terms: [] },
+    { anchor: ` ${longestWord}`, terms: words.map(word => ` ${word}`) },
+    { anchor: longestWord, terms: words },
+  ];
+
+  const matches = new Map<string, IndexMatch>();
+  for (const { anchor, terms } of rankedPatterns) {
+    for (const [shardIndex, index] of candidates) {
+      for (const offset of findLineOffsets(index, anchor, terms)) {
+        const productIndex = index.slice(0, offset).split('\n').length - 1;
+        matches.set(`${shardIndex}:${productIndex}`, { shardIndex, productIndex });
+        if (matches.size === limit) {
+          return [...matches.values()];
+        }
+      }
+    }
+  }
+  return [...matches.values()];
+}

@@ -1,0 +1,41 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCertification, buildProduct } from '../../../test/factories/kosher';
+import { openScanner, pressButton } from '../../../test/scanHelpers';
+
+const PRODUCTS = [
+  buildProduct({ id: 'n1', name: 'Rye crackers' }),
+  buildProduct({
+    id: 'n2',
+    name: 'Jam',
+    certifications: [buildCertification({ note: 'US only' })],
+  }),
+];
+
+async function searchOffline(query: string) {
+  const { network } = await openScanner({ products: PRODUCTS });
+  await screen.findByText('2 products, available offline');
+  act(() => network.setOnline(false));
+  await pressButton('Search by name');
+  fireEvent.changeText(await screen.findByLabelText('Product or brand'), query);
+}
+
+test('opens a product that has no barcode', async () => {
+  await searchOffline('bakery rye');
+
+  await pressButton(/Rye crackers/);
+
+  expect(await screen.findByText(/Listed by name only/)).toBeOnTheScreen();
+});
+
+test('points to a note that may restrict the certification', async () => {
+  await searchOffline('jam');
+
+  expect(await screen.findByText('Certified, see note')).toBeOnTheScreen();
+});
+
+test('says that no match is not a ruling', async () => {
+  await searchOffline('sardines');
+
+  expect(await screen.findByText(/does not mean it isn’t kosher/)).toBeOnTheScreen();
+});

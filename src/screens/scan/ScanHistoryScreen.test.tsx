@@ -1,0 +1,63 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildProduct, buildScan } from '../../../test/factories/kosher';
+import { openScanner, pressButton } from '../../../test/scanHelpers';
+
+const TEA = buildProduct({ id: 'n1', name: 'Tea' });
+const JAM = buildProduct({ id: 'n2', name: 'Jam' });
+const SCANS = [buildScan(TEA), buildScan(JAM, { scannedAt: '2027-02-03T10:00:00.000Z' })];
+
+const getNames = () => screen.queryAllByText(/^(Tea|Jam)$/).map(text => text.props.children);
+
+async function openHistory(products = [TEA, JAM], scans = SCANS) {
+  await openScanner({ products, scans });
+  await pressButton('Scan history');
+}
+
+test('lists the newest scan first', async () => {
+  await openHistory();
+
+  await waitFor(() => expect(getNames()).toEqual(['Jam', 'Tea']));
+});
+
+test('a withdrawn certification is shown as changed and no longer as certified', async () => {
+  await openHistory([JAM], [buildScan(TEA)]);
+
+  expect(await screen.findByText('Changed')).toBeOnTheScreen();
+  expect(screen.queryByText('Certified')).toBeNull();
+});
+
+test('a reopened scan shows its earlier status next to the current one', async () => {
+  await openHistory([JAM], [buildScan(TEA)]);
+
+  await pressButton(/^Tea/);
+
+  expect(await screen.findByText(/On 2 February 2027 it was:.*OU.*Certified/s)).toBeOnTheScreen();
+  expect(screen.getByText(/Not in our lists/)).toBeOnTheScreen();
+});
+
+test('deletes one scan', async () => {
+  await openHistory();
+
+  await pressButton('Delete Tea');
+
+  await waitFor(() => expect(getNames()).toEqual(['Jam']));
+});
+
+test('Undo restores a deleted scan', async () => {
+  await openHistory();
+  await pressButton('Delete Tea');
+
+  await pressButton('Undo');
+
+  await waitFor(() => expect(getNames()).toEqual(['Jam', 'Tea']));
+});
+
+test('deletes all scans after confirmation', async () => {
+  await openHistory();
+
+  await pressButton('Clear history');
+  await pressButton('Delete all');
+
+  expect(await screen.findByText('No saved scans')).toBeOnTheScreen();
+});

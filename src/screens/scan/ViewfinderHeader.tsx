@@ -1,0 +1,53 @@
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../components/IconButton';
+import { TabHeader } from '../../components/TabHeader';
+import { useScanNavigation } from './useScanNavigation';
+
+interface ViewfinderHeaderProps {
+  isTorchOn: boolean;
+  /** Undefined hides the torch button. */
+  onToggleTorch?: () => void;
+}
+
+export function ViewfinderHeader({ isTorchOn, onToggleTorch }: ViewfinderHeaderProps) {
+  const { t } = useTranslation('scan');
+  const navigation = useScanNavigation();
+  const insets = useSafeAreaInsets();
+
+  const actions = (
+    <>
+      {onToggleTorch && (
+        <IconButton
+          icon={Flashlight}
+          label={t(isTorchOn ? 'camera.torchOff' : 'camera.torchOn')}
+          variant={isTorchOn ? 'highlight' : 'hero'}
+          onPress={onToggleTorch}
+        />
+      )}
+      <IconButton
+        icon={Keyboard}
+        label={t('entry.title')}
+        variant="hero"
+        onPress={() => navigation.navigate('BarcodeEntry')}
+      />
+      <IconButton
+        icon={History}
+        label={t('history.title')}
+        variant="hero"
+        onPress={() => navigation.navigate('ScanHistory')}
+      />
+    </>
+  );
+  // The scrim keeps the white controls legible over a bright camera image.
+  return (
+    <View className="bg-scrim" style={{ paddingTop: insets.top }}>
+      <TabHeader title={t('title')} titleColor="heroText" actions={actions} />
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+const isolateText = (text: string) => `\u2068${text}\u2069`;
+
+/** Joins the present parts. Each is isolated, so a Latin brand keeps its order in Hebrew. */
+export function formatProductDetails(...parts: (string | null | undefined)[]): string {
+  return parts.flatMap(part => (part ? isolateText(part) : [])).join(' · ');
+}
