@@ -1,5 +1,6 @@
 import type { AppServices } from '../src/services/appServices';
 import { createFakeApi } from './fakes/api/createFakeApi';
+import { FakeBarcodeCamera } from './fakes/fakeBarcodeCamera';
 import { createFakeClipboard } from './fakes/fakeClipboard';
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeDeviceSettings } from './fakes/fakeDeviceSettings';
@@ -18,6 +19,7 @@ export function createFakeServices() {
   const files = createFakeFiles();
   const network = createFakeNetwork();
   return {
+    barcodeCamera: new FakeBarcodeCamera(),
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),
     deviceSettings: createFakeDeviceSettings(),

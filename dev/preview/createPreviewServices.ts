@@ -5,6 +5,7 @@ import { createFakeLifecycle } from '../../test/fakes/fakeLifecycle';
 import { createFakeNetwork } from '../../test/fakes/fakeNetwork';
 import { createFakeSharing } from '../../test/fakes/fakeSharing';
 import { getDeviceState, subscribeToDeviceState } from './deviceState';
+import { createPreviewBarcodeCamera } from './services/previewBarcodeCamera';
 import { createPreviewHttpTransport } from './services/previewHttpTransport';
 import { previewKeychain } from './services/previewKeychain';
 import { PreviewNotifier } from './services/previewNotifier';
@@ -25,6 +26,7 @@ export function createPreviewServices() {
   });
 
   return {
+    barcodeCamera: createPreviewBarcodeCamera(),
     clipboard: createFakeClipboard(),
     clock: { getNow: () => Date.now() + getDeviceState().clockOffsetMs },
     deviceSettings: {

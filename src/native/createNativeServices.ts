@@ -1,4 +1,5 @@
 import type { AppServices } from '../services/appServices';
+import { createNativeBarcodeCamera } from './barcodeCamera/nativeBarcodeCamera';
 import { getApiBaseUrl } from './getApiBaseUrl';
 import { nativeClipboard } from './nativeClipboard';
 import { nativeDeviceSettings } from './nativeDeviceSettings';
@@ -16,6 +17,7 @@ import { openNativeStorage } from './nativeStorage';
 
 export function createNativeServices(): AppServices {
   return {
+    barcodeCamera: createNativeBarcodeCamera(),
     clipboard: nativeClipboard,
     clock: { getNow: Date.now },
     deviceSettings: nativeDeviceSettings,

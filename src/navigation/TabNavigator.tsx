@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
+import { useAutomaticDatasetRefresh } from '../hooks/kosher/useKosherDataset';
 import { AskStack } from './AskStack';
 import { CalendarStack } from './CalendarStack';
 import { LearnStack } from './LearnStack';
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  useAutomaticDatasetRefresh();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="AskTab" component={AskStack} />

@@ -1,3 +1,4 @@
+import type { BarcodeCamera } from './barcodeCamera';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DeviceSettings } from './deviceSettings';
@@ -15,6 +16,7 @@ import type { Sharing } from './sharing';
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export interface AppServices {
+  barcodeCamera: BarcodeCamera;
   clipboard: Clipboard;
   clock: Clock;
   deviceSettings: DeviceSettings;

@@ -4,6 +4,7 @@ import { MailSection } from './MailSection';
 import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PositionSection } from './PositionSection';
+import { ScanSection } from './ScanSection';
 import { SharedTextSection } from './SharedTextSection';
 
 declare const USES_FAKE_MODEL: boolean;
@@ -18,6 +19,7 @@ export function Panel({ services }: { services: PreviewServices }) {
       <DeviceSection />
       <PositionSection />
       <PermissionsSection />
+      <ScanSection services={services} />
       <NotificationsSection services={services} />
       <MailSection />
       <SharedTextSection services={services} />

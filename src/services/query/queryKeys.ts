@@ -12,4 +12,9 @@ export const queryKeys = {
     source: (sourceId: string, language: string) => ['chat', 'source', sourceId, language],
   },
   memory: ['memory'],
+  kosher: {
+    cameraDevice: ['kosher', 'cameraDevice'],
+    lookup: (dataset: object | undefined, ids: string[]) => ['kosher', 'lookup', dataset, ids],
+    search: (dataset: object, query: string) => ['kosher', 'search', dataset, query],
+  },
 } as const;

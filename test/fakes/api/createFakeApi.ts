@@ -2,6 +2,7 @@ import type { Network } from '../../../src/services/network';
 import { FakeAccounts } from './accountHandlers';
 import { FakeChat } from './chatHandlers';
 import { FakeApi } from './fakeApi';
+import { FakeKosher } from './kosherHandlers';
 import { FakeMemory } from './memoryHandlers';
 
 /** Each feature's state is a property of the result, such as `accounts`, for tests to arrange. */
@@ -10,6 +11,7 @@ export function createFakeApi(network: Network) {
     accounts: new FakeAccounts(),
     chat: new FakeChat(),
     memory: new FakeMemory(),
+    kosher: new FakeKosher(),
   };
   const api = new FakeApi({
     isOnline: network.isOnline,
