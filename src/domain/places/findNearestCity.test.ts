@@ -1,5 +1,4 @@
-import moment from 'moment-timezone';
-
+import { isKnownTimezone } from '../calendar/timezone';
 import table from './cityTable.generated.json';
 import { findNearestCity } from './findNearestCity';
 
@@ -45,6 +44,6 @@ test('marks a city that is far from the coordinates', () => {
   expect(findNearestCity(table, { lat: 45, lon: -40 }, 'UTC').isDistant).toBe(true);
 });
 
-test('moment-timezone knows every timezone of the table', () => {
-  expect(table.filter(({ timezone }) => !moment.tz.zone(timezone))).toEqual([]);
+test('the calendar knows every timezone of the table', () => {
+  expect(table.filter(({ timezone }) => !isKnownTimezone(timezone))).toEqual([]);
 });

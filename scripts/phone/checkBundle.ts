@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { runCommand, runReactNative } from './runCommand';
+
+export type Platform = 'ios' | 'android';
+
+const MAX_BYTECODE_BYTES = 7_000_000;
+const MIN_LISTED_SOURCE_BYTES = 80_000;
+const API_BASE_URL = 'https://api.example.com';
+const DEVELOPMENT_PATH = /^(dev|test|e2e|scripts|benchmarks)\/|^src\/.*\.test\.tsx?$/;
+const HERMESC_PATH = path.join(
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
+
+interface BundleModule {
+  /** Relative to the repository root. */
+  sourcePath: string;
+  code: string;
+}
+
+/** Builds the release bundle with the options that Xcode and Gradle use, and checks it. */
+export function checkBundle(platform: Platform, outputDirectory: string): void {
+  const bundlePath = path.join(outputDirectory, `${platform}.js`);
+  runReactNative(
+    [
+      'bundle',
+      `--platform=${platform}`,
+      '--entry-file=index.js',
+      '--dev=false',
+      '--minify=false',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+    ],
+    { API_BASE_URL },
+  );
+
+  const modules = readModules(bundlePath);
+  const developmentPaths = modules
+    .map(({ sourcePath }) => sourcePath)
+    .filter(sourcePath => DEVELOPMENT_PATH.test(sourcePath));
+  assert.deepEqual(developmentPaths, [], `The ${platform} bundle contains development code.`);
+  assert.ok(
+    modules.some(({ code }) => code.includes(API_BASE_URL)),
+    `The ${platform} bundle does not contain API_BASE_URL.`,
+  );
+
+  const byteCount = measureBytecode(bundlePath);
+  console.log(`\n${formatSize(byteCount)}  ${platform} Hermes bytecode`);
+  printBreakdown(modules, outputDirectory);
+  assert.ok(
+    byteCount <= MAX_BYTECODE_BYTES,
+    `The ${platform} bytecode has ${byteCount} bytes; the limit is ${MAX_BYTECODE_BYTES}.`,
+  );
+}
+
+/** Metro writes one `__d(...)` call per module, in the order of the source map's last sources. */
+function readModules(bundlePath: string): BundleModule[] {
+  const [, ...definitions] = readFileSync(bundlePath, 'utf8').split(/^(?=__d\()/m);
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const firstModuleIndex = sources.indexOf(path.resolve('index.js'));
+  assert.ok(firstModuleIndex >= 0, `index.js is missing from the sources of ${bundlePath}.map.`);
+  return definitions.map((code, index) => ({
+    sourcePath: path.relative('.', sources[firstModuleIndex + index]!),
+    code,
+  }));
+}
+
+function measureBytecode(sourcePath: string): number {
+  const bytecodePath = `${sourcePath}.hbc`;
+  const flags = ['-w', '-O', '-emit-binary', '-output-source-map'];
+  runCommand(HERMESC_PATH, [...flags, '-out', bytecodePath, sourcePath]);
+  return statSync(bytecodePath).size;
+}
+
+/** Compiles each package alone. Packages share strings, so the rows add up to more than the total. */
+function printBreakdown(modules: BundleModule[], outputDirectory: string): void {
+  const codeByPackage = new Map<string, string>();
+  for (const { sourcePath, code } of modules) {
+    const name = sourcePath.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1] ?? '(app)';
+    codeByPackage.set(name, (codeByPackage.get(name) ?? '') + code);
+  }
+  const packages = [...codeByPackage];
+  const smallPackages = packages.filter(([, code]) => code.length < MIN_LISTED_SOURCE_BYTES);
+  const rows = [
+    ...packages.filter(entry => !smallPackages.includes(entry)),
+    [`(${smallPackages.length} smaller packages)`, smallPackages.map(([, code]) => code).join('')],
+  ].map(([name, code]) => {
+    const sourcePath = path.join(outputDirectory, 'package.js');
+    writeFileSync(sourcePath, code!);
+    return { name, byteCount: measureBytecode(sourcePath) };
+  });
+  for (const { name, byteCount } of rows.sort((a, b) => b.byteCount - a.byteCount)) {
+    console.log(`${formatSize(byteCount)}    ${name}`);
+  }
+}
+
+function formatSize(byteCount: number): string {
+  return `${Math.round(byteCount / 1000)} kB`.padStart(8);
+}

@@ -1,0 +1,23 @@
+// Checks what can be checked of the phone builds without Xcode or the Android SDK.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { checkBundle } from './checkBundle';
+import { checkAutolinking, checkCodegen } from './checkNativeModules';
+
+const PLATFORMS = ['ios', 'android'] as const;
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'shamash-phone-'));
+try {
+  for (const platform of PLATFORMS) {
+    checkAutolinking(platform);
+    checkCodegen(platform, outputDirectory);
+  }
+  // NativeWind's cache is shared between platforms, so the bundles are built one after the other.
+  for (const platform of PLATFORMS) {
+    checkBundle(platform, outputDirectory);
+  }
+} finally {
+  rmSync(outputDirectory, { recursive: true });
+}

@@ -1,0 +1,3 @@
+export function formatTimezone(timezone: string): string {
+  return timezone.replaceAll('_', ' ');
+}
