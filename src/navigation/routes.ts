@@ -17,6 +17,7 @@ export type TabParamList = {
 
 /** The tabs, and the screens that open from more than one tab. */
 export type RootStackParamList = {
+  Location: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

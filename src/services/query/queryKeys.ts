@@ -17,4 +17,7 @@ export const queryKeys = {
     lookup: (dataset: object | undefined, ids: string[]) => ['kosher', 'lookup', dataset, ids],
     search: (dataset: object, query: string) => ['kosher', 'search', dataset, query],
   },
+  places: {
+    search: (language: string, query: string) => ['places', 'search', language, query],
+  },
 } as const;

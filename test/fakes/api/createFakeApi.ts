@@ -4,6 +4,7 @@ import { FakeChat } from './chatHandlers';
 import { FakeApi } from './fakeApi';
 import { FakeKosher } from './kosherHandlers';
 import { FakeMemory } from './memoryHandlers';
+import { FakePlaces } from './placeHandlers';
 
 /** Each feature's state is a property of the result, such as `accounts`, for tests to arrange. */
 export function createFakeApi(network: Network) {
@@ -12,6 +13,7 @@ export function createFakeApi(network: Network) {
     chat: new FakeChat(),
     memory: new FakeMemory(),
     kosher: new FakeKosher(),
+    places: new FakePlaces(),
   };
   const api = new FakeApi({
     isOnline: network.isOnline,
