@@ -10,8 +10,10 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createNativeServices } from './src/native/createNativeServices';
+import { registerBackgroundSynchronization } from './src/services/notifications/reminderScheduler';
 
 const services = createNativeServices();
+registerBackgroundSynchronization(services);
 
 function Root() {
   return <App services={services} />;

@@ -1,8 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
-import { TabHeader } from '../components/TabHeader';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { STACK_SCREEN_OPTIONS } from './screenOptions';
 
 export type CalendarStackParamList = {
@@ -10,11 +8,6 @@ export type CalendarStackParamList = {
 };
 
 const Stack = createNativeStackNavigator<CalendarStackParamList>();
-
-function CalendarScreen() {
-  const { t } = useTranslation();
-  return <Screen hasTabBar header={<TabHeader title={t('tabs.calendar')} />} />;
-}
 
 export function CalendarStack() {
   return (

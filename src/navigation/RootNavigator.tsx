@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { DayScreen } from '../screens/calendar/DayScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { ScheduledRemindersScreen } from '../screens/reminders/ScheduledRemindersScreen';
 import type { RootStackParamList } from './routes';
 import { STACK_SCREEN_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
@@ -10,6 +13,9 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Day" component={DayScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
+      <Stack.Screen name="ScheduledReminders" component={ScheduledRemindersScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 import { useAutomaticDatasetRefresh } from '../hooks/kosher/useKosherDataset';
+import { ReminderHost } from '../screens/reminders/ReminderHost';
 import { AskStack } from './AskStack';
 import { CalendarStack } from './CalendarStack';
 import { LearnStack } from './LearnStack';
@@ -16,12 +17,15 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export function TabNavigator() {
   useAutomaticDatasetRefresh();
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="AskTab" component={AskStack} />
-      <Tabs.Screen name="ScanTab" component={ScanStack} />
-      <Tabs.Screen name="CalendarTab" component={CalendarStack} />
-      <Tabs.Screen name="LearnTab" component={LearnStack} />
-      <Tabs.Screen name="MoreTab" component={MoreStack} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        <Tabs.Screen name="AskTab" component={AskStack} />
+        <Tabs.Screen name="ScanTab" component={ScanStack} />
+        <Tabs.Screen name="CalendarTab" component={CalendarStack} />
+        <Tabs.Screen name="LearnTab" component={LearnStack} />
+        <Tabs.Screen name="MoreTab" component={MoreStack} />
+      </Tabs.Navigator>
+      <ReminderHost />
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CivilDate } from '../domain/calendar/civilDate';
 import type { AskStackParamList } from './AskStack';
 import type { CalendarStackParamList } from './CalendarStack';
 import type { LearnStackParamList } from './LearnStack';
@@ -19,6 +20,9 @@ export type TabParamList = {
 export type RootStackParamList = {
   Location: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Day: { date: CivilDate };
+  Reminders: undefined;
+  ScheduledReminders: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

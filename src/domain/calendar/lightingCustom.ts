@@ -1,10 +1,8 @@
-import type { Place } from '../place';
+import { computeDistanceKm, type Coordinates } from '../places/distance';
 import { DEFAULT_LIGHTING_OFFSET_MINUTES } from './settings';
 
-export const LIGHTING_CUSTOM_IDS = ['jerusalem', 'haifa', 'zikhronYaakov', 'standard'] as const;
-
 export interface LightingCustom {
-  id: (typeof LIGHTING_CUSTOM_IDS)[number];
+  id: 'jerusalem' | 'haifa' | 'zikhronYaakov' | 'standard';
   offsetMinutes: number;
 }
 
@@ -20,15 +18,10 @@ const CITY_CUSTOMS = [
   { id: 'zikhronYaakov', offsetMinutes: 30, lat: 32.571, lon: 34.953, radiusKm: 3 },
 ] as const;
 
-const KM_PER_DEGREE = 111.2;
-
 /** Matches by coordinates, because a device location need not carry the city's name. */
-export function getLightingCustom({ lat, lon }: Pick<Place, 'lat' | 'lon'>): LightingCustom {
-  const longitudeScale = Math.cos((lat * Math.PI) / 180);
+export function getLightingCustom(coordinates: Coordinates | null): LightingCustom {
   const city = CITY_CUSTOMS.find(
-    custom =>
-      Math.hypot(lat - custom.lat, (lon - custom.lon) * longitudeScale) * KM_PER_DEGREE <=
-      custom.radiusKm,
+    custom => coordinates !== null && computeDistanceKm(coordinates, custom) <= custom.radiusKm,
   );
   return city ? { id: city.id, offsetMinutes: city.offsetMinutes } : STANDARD_CUSTOM;
 }

@@ -43,3 +43,9 @@ export function createPreferences(
   }
   return preferences;
 }
+
+/** Returns null unless `text` is a whole number from 0 to `MAX_OFFSET_MINUTES`. */
+export function parseOffsetMinutes(text: string): number | null {
+  const minutes = Number(text);
+  return /^\d+$/.test(text.trim()) && minutes <= MAX_OFFSET_MINUTES ? minutes : null;
+}

@@ -1,4 +1,5 @@
 import type { AppServices } from '../appServices';
+import { getReminderScheduler } from '../notifications/reminderScheduler';
 
 type CleanupTask = (services: AppServices) => Promise<void>;
 
@@ -8,4 +9,6 @@ type CleanupTask = (services: AppServices) => Promise<void>;
  * The tasks run after sign-out and account deletion, and on the first launch. The records are
  * already gone by then, so a task removes everything of its kind, and succeeds when there is none.
  */
-export const CLEANUP_TASKS: CleanupTask[] = [];
+export const CLEANUP_TASKS: CleanupTask[] = [
+  services => getReminderScheduler(services).cancelAll(),
+];

@@ -1,0 +1,134 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeServices, type FakeServices } from '../../../test/createFakeServices';
+import { CITIES } from '../../../test/factories/calendar';
+import { renderSignedInApp } from '../../../test/renderApp';
+import type { AccountSeed } from '../../../test/seedAccount';
+
+const DAY_ROW = /Shacharit.*Mincha.*Maariv/;
+
+async function openCalendar(
+  { now, ...seed }: AccountSeed & { now?: string } = {},
+  services: FakeServices = createFakeServices(),
+) {
+  if (now) {
+    services.clock.setNow(now);
+  }
+  await renderSignedInApp({ services, ...seed });
+  fireEvent.press(screen.getByRole('tab', { name: 'Calendar' }));
+  await screen.findByRole('heading', { name: 'This week' });
+  return services;
+}
+
+function getRow(name: RegExp) {
+  return screen.getByLabelText(name);
+}
+
+describe('the week', () => {
+  test('acceptance check 2: Friday shows candle lighting and Saturday shows havdalah', async () => {
+    await openCalendar({ place: CITIES.newYork, now: '2027-01-14T09:00-05:00' });
+
+    // Reference: sunset at 16:53:08 on Friday, and 8.5° at 17:38:30 on Saturday.
+    expect(getRow(/^Friday, 15 January.*Candle lighting 16:35/)).toBeOnTheScreen();
+    expect(getRow(/^Saturday, 16 January.*Havdalah 17:39/)).toBeOnTheScreen();
+  });
+
+  test('acceptance check 4: it shows 7 days offline', async () => {
+    const services = await openCalendar();
+
+    act(() => services.network.setOnline(false));
+
+    expect(screen.getAllByLabelText(DAY_ROW)).toHaveLength(7);
+  });
+
+  test('rolls over at midnight while open', async () => {
+    jest.useFakeTimers();
+    const services = await openCalendar({ now: '2027-02-04T23:59:30+01:00' });
+
+    services.clock.setNow('2027-02-05T00:00+01:00');
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    jest.useRealTimers();
+
+    expect(getRow(/^Today · Friday, 5 February/)).toBeOnTheScreen();
+  });
+
+  test("follows the device's 12-hour clock", async () => {
+    const services = createFakeServices();
+    services.deviceSettings.is24HourClock = false;
+
+    await openCalendar({}, services);
+
+    expect(getRow(/Candle lighting 5:3\d PM/)).toBeOnTheScreen();
+  });
+
+  test('names the Place when the device is in another timezone', async () => {
+    await openCalendar({ place: CITIES.newYork });
+
+    expect(screen.getByText('Times are in New York time')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Update location' })).toBeOnTheScreen();
+  });
+
+  test('says that a Reform user is not keeping the second festival day', async () => {
+    await openCalendar({ movement: 'reform', now: '2028-04-10T09:00+02:00' });
+
+    expect(getRow(/^Wednesday, 12 April.*Chol HaMoed.*Second festival day off/)).toBeOnTheScreen();
+  });
+
+  test('suggests asking a rabbi under the midnight sun', async () => {
+    await openCalendar({ place: CITIES.tromso, now: '2027-06-17T09:00+02:00' });
+
+    expect(screen.getByText(/ask your rabbi/)).toBeOnTheScreen();
+    expect(getRow(/^Friday.*Candle lighting No time/)).toBeOnTheScreen();
+  });
+
+  test('is shared as text', async () => {
+    const services = await openCalendar({ place: CITIES.newYork, now: '2027-01-14T09:00-05:00' });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Share Shabbat times' }));
+
+    expect(services.sharing.sharedTexts[0]?.split('\n')).toEqual([
+      'Shabbat Bo · New York',
+      'Friday, 15 January · Candle lighting 16:35',
+      'Saturday, 16 January · Havdalah 17:39',
+    ]);
+  });
+});
+
+describe('a day', () => {
+  async function openToday(now: string, place = CITIES.paris) {
+    await openCalendar({ now, place });
+    fireEvent.press(getRow(/^Today/));
+    await screen.findByText('Prayer windows');
+  }
+
+  test('marks the prayer window in progress', async () => {
+    await openToday('2027-02-05T09:41+01:00');
+
+    expect(screen.getByText(/^Now · Shema by/)).toBeOnTheScreen();
+  });
+
+  test('labels a second-night lighting', async () => {
+    await openToday('2028-04-11T09:00+02:00');
+
+    expect(screen.getByText('After nightfall · from an existing flame')).toBeOnTheScreen();
+  });
+
+  test('puts the Chanukah candles first on a Friday', async () => {
+    await openToday('2027-12-24T09:00+01:00');
+
+    expect(screen.getByText(/Chanukah candles before the Shabbat candles/)).toBeOnTheScreen();
+  });
+
+  test("says that Shabbat ends when Tisha B'Av starts on Saturday night", async () => {
+    await openToday('2029-07-21T09:00+02:00');
+
+    expect(screen.getByText('Shabbat ends')).toBeOnTheScreen();
+    expect(screen.getByText(/Havdalah over wine follows the fast$/)).toBeOnTheScreen();
+  });
+
+  test('labels a havdalah at solar midnight with its real weekday', async () => {
+    await openToday('2027-06-19T09:00+03:00', CITIES.helsinki);
+
+    expect(screen.getByText(/^Solar midnight.*early on Sunday$/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../components/ListRow';
+import { listEnabledKinds } from '../../domain/notifications/preferences';
+import { useStoredValue } from '../../hooks/storage/useStoredValue';
+import { storedNotificationPreferences } from '../../services/notifications/storedNotificationPreferences';
+
+/** The More tab's entry to the Reminders screen. */
+export function RemindersLinkRow() {
+  const { t } = useTranslation('reminders');
+  const navigation = useNavigation();
+  const [preferences] = useStoredValue(storedNotificationPreferences);
+  const count = listEnabledKinds(preferences).length;
+
+  return (
+    <ListRow
+      icon={Bell}
+      tone="accent"
+      title={t('title')}
+      subtitle={count === 0 ? t('offset.off') : t('enabledCount', { count })}
+      onPress={() => navigation.navigate('Reminders')}
+    />
+  );
+}

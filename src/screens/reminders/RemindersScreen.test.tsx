@@ -1,0 +1,134 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeServices, type FakeServices } from '../../../test/createFakeServices';
+import { renderSignedInApp } from '../../../test/renderApp';
+
+async function openReminders(services = createFakeServices()) {
+  await renderSignedInApp({ services });
+  fireEvent.press(screen.getByRole('tab', { name: 'Calendar' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Reminders' }));
+  await screen.findByText('No reminders yet');
+  return services;
+}
+
+async function press(role: 'button' | 'switch' | 'radio', name: string | RegExp) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+function findText(text: string | RegExp) {
+  return screen.findByText(text);
+}
+
+async function listPendingIds({ notifier }: FakeServices) {
+  return (await notifier.pending()).map(request => request.id);
+}
+
+test('acceptance check 10: Mincha is pending on each weekday and not on Shabbat', async () => {
+  const services = await openReminders();
+
+  await press('switch', 'Mincha');
+
+  expect(await findText('Next: Mincha, today 13:19')).toBeOnTheScreen();
+  expect(screen.getByText('10 minutes before')).toBeOnTheScreen();
+  expect((await listPendingIds(services)).slice(0, 6)).toEqual(
+    ['04', '05', '07', '08', '09', '10'].map(day => `mincha-2027-02-${day}`),
+  );
+});
+
+test('permission is requested by the first toggle, not by opening the screen', async () => {
+  const { permissions } = await openReminders();
+  expect(permissions.statuses.notifications).toBe('undetermined');
+
+  await press('switch', 'Candle lighting');
+
+  expect(permissions.statuses.notifications).toBe('granted');
+});
+
+test('a denied permission is explained, with a link to Settings', async () => {
+  const { permissions } = await openReminders();
+  permissions.promptAnswer = 'denied';
+
+  await press('switch', 'Mincha');
+  await press('button', 'Open Settings');
+
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  expect(permissions.openSettingsCallCount).toBe(1);
+});
+
+test('denied exact alarms are explained, with a link to their setting', async () => {
+  const { notifier } = await openReminders();
+  notifier.hasExactAlarmPermission = false;
+
+  await press('switch', 'Mincha');
+  await press('button', 'Open Settings');
+
+  expect(screen.getByText('Reminders may arrive late')).toBeOnTheScreen();
+  expect(notifier.exactAlarmSettingsOpenCount).toBe(1);
+});
+
+test('a scheduling failure is shown, and Retry repairs it', async () => {
+  const { notifier } = await openReminders();
+  notifier.shouldFail = () => true;
+  await press('switch', 'Mincha');
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+  notifier.shouldFail = () => false;
+  fireEvent.press(retryButton);
+
+  expect(await findText(/^Next: Mincha/)).toBeOnTheScreen();
+});
+
+describe('another offset', () => {
+  async function enterOffset(text: string) {
+    await openReminders();
+    await press('switch', 'Mincha');
+    await press('radio', 'Other');
+    fireEvent.changeText(screen.getByLabelText('Minutes before, from 0 to 120'), text);
+    await press('button', 'Save');
+  }
+
+  test('reschedules the reminders', async () => {
+    await enterOffset('120');
+
+    expect(await findText('Next: Mincha, today 11:29')).toBeOnTheScreen();
+  });
+
+  test.each(['121', '', '1.5'])('is refused when it is "%s"', async text => {
+    await enterOffset(text);
+
+    expect(screen.getByText('Enter a whole number from 0 to 120.')).toBeOnTheScreen();
+  });
+});
+
+test('the lighting offset moves the candle-lighting reminder', async () => {
+  const { notifier } = await openReminders();
+  await press('switch', 'Candle lighting');
+  await findText(/^Next: Candle lighting/);
+  const [before] = await notifier.pending();
+
+  await press('button', 'Increase Light before sunset');
+
+  await waitFor(async () =>
+    expect((await notifier.pending())[0]!.fireAt).toBe(before!.fireAt - 60_000),
+  );
+});
+
+test('the scheduled list shows what is pending', async () => {
+  await openReminders();
+  await press('switch', 'Havdalah');
+
+  await press('button', /^Next: Havdalah/);
+
+  expect(await screen.findAllByText(/^Havdalah at/)).toHaveLength(14);
+  expect(screen.getByText('Reminder to open Shamash')).toBeOnTheScreen();
+});
+
+test('a test reminder is scheduled while every kind is off', async () => {
+  const services = await openReminders();
+
+  await press('button', 'Send a test reminder');
+
+  expect(await findText('A test reminder will arrive in a few seconds.')).toBeOnTheScreen();
+  expect(await listPendingIds(services)).toEqual(['test']);
+});
