@@ -10,7 +10,8 @@ module.exports = function inlineApiBaseUrl({ types }) {
         if (!path.matchesPattern('process.env.API_BASE_URL')) {
           return;
         }
-        const apiBaseUrl = process.env.API_BASE_URL ?? '';
+        // Destructured, because Jest applies this plugin to its own source.
+        const { API_BASE_URL: apiBaseUrl = '' } = process.env;
         const isHttps = URL.canParse(apiBaseUrl) && new URL(apiBaseUrl).protocol === 'https:';
         if (file.opts.envName === 'production' && !isHttps) {
           throw new Error(

@@ -24,7 +24,7 @@ export function CityResults({ query, onSelect, onClear }: CityResultsProps) {
   const { data: cities, error, refetch } = usePlaceSearch(query);
 
   if (error) {
-    return <ErrorState message={describeError(error)} onRetry={() => void refetch()} />;
+    return <ErrorState message={describeError(error)} onRetry={refetch} />;
   }
   if (!cities) {
     return <SkeletonList />;

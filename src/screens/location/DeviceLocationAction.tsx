@@ -32,7 +32,7 @@ export function DeviceLocationAction({ onSelect }: { onSelect: (place: Place) =>
         message={t('device.deniedMessage')}
         action={{
           label: t('common:actions.openSettings'),
-          onPress: () => void permission.openSettings(),
+          onPress: permission.openSettings,
         }}
       />
     );
@@ -50,7 +50,7 @@ export function DeviceLocationAction({ onSelect }: { onSelect: (place: Place) =>
         label={t('device.action')}
         icon={LocateFixed}
         isLoading={location.isPending}
-        onPress={() => void locateDevice()}
+        onPress={locateDevice}
       />
       {location.data && (
         <DevicePlaceSheet proposal={location.data} onConfirm={onSelect} onClosed={location.reset} />
