@@ -1,8 +1,8 @@
 /**
- * Babel plugin that replaces `process.env.API_BASE_URL` with its value at build time. A release
+ * Babel plugin that replaces `process.env.API_BASE_URL` with the `apiBaseUrl` option. A release
  * bundle fails to build unless the value is an HTTPS URL.
  */
-module.exports = function inlineApiBaseUrl({ types }) {
+module.exports = function inlineApiBaseUrl({ types }, { apiBaseUrl = '' }) {
   return {
     name: 'inline-api-base-url',
     visitor: {
@@ -10,8 +10,6 @@ module.exports = function inlineApiBaseUrl({ types }) {
         if (!path.matchesPattern('process.env.API_BASE_URL')) {
           return;
         }
-        // Destructured, because Jest applies this plugin to its own source.
-        const { API_BASE_URL: apiBaseUrl = '' } = process.env;
         const isHttps = URL.canParse(apiBaseUrl) && new URL(apiBaseUrl).protocol === 'https:';
         if (file.opts.envName === 'production' && !isHttps) {
           throw new Error(

@@ -1,13 +1,10 @@
 import { transformSync } from '@babel/core';
 
 function compile(envName: string, apiBaseUrl: string) {
-  jest.replaceProperty(process, 'env', { ...process.env, API_BASE_URL: apiBaseUrl });
-  const plugins = [require('./inlineApiBaseUrl')];
+  const plugins = [[require('./inlineApiBaseUrl'), { apiBaseUrl }]];
   const source = 'use(process.env.API_BASE_URL);';
   return transformSync(source, { envName, plugins, configFile: false })?.code;
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test('inlines the address without its trailing slash', () => {
   expect(compile('production', 'https://api.example.com/')).toBe('use("https://api.example.com");');

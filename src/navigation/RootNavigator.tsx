@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { DayScreen } from '../screens/calendar/DayScreen';
+import { LocationScreen } from '../screens/location/LocationScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { ScheduledRemindersScreen } from '../screens/reminders/ScheduledRemindersScreen';
 import type { RootStackParamList } from './routes';
@@ -14,6 +15,7 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Day" component={DayScreen} />
+      <Stack.Screen name="Location" component={LocationScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="ScheduledReminders" component={ScheduledRemindersScreen} />
     </Stack.Navigator>

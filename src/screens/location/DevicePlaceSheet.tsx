@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +8,10 @@ import { RadioList } from '../../components/RadioList';
 import { Sheet } from '../../components/Sheet';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { getUtcOffsetMinutes } from '../../domain/calendar/timezone';
 import type { Place } from '../../domain/place';
 import type { DevicePlaceProposal } from '../../domain/places/proposeDevicePlace';
 import { useNow } from '../../hooks/useNow';
+import { createTimeFormatter } from '../../i18n/timeFormatter';
 import { formatTimezone } from './formatTimezone';
 import { PlaceCard } from './PlaceCard';
 
@@ -47,10 +46,7 @@ export function DevicePlaceSheet({ proposal, onConfirm, onClosed }: DevicePlaceS
     value,
     label,
     description: t('confirm.timeNow', {
-      time: moment
-        .utc(now)
-        .add(getUtcOffsetMinutes(now, value), 'minutes')
-        .format(is24HourClock ? 'HH:mm' : 'h:mm A'),
+      time: createTimeFormatter(language, value, is24HourClock).formatTime(now),
       timezone: formatTimezone(value),
     }),
   });
