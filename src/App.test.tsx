@@ -1,13 +1,49 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { renderApp, renderSignedInApp } from '../test/renderApp';
+import { createFakeServices } from '../test/createFakeServices';
+import { renderApp } from '../test/renderApp';
+import { seedAccount } from '../test/seedAccount';
+import { pressButton } from '../test/userActions';
 
-it('opens the tabs offline after a restart', async () => {
-  const services = await renderSignedInApp();
-  screen.unmount();
+async function createOnboardedDevice() {
+  const services = createFakeServices();
+  await seedAccount(services);
+  return services;
+}
+
+const findTabBar = () => screen.findByRole('tab', { name: 'Calendar' });
+
+it('opens the tabs offline', async () => {
+  const services = await createOnboardedDevice();
   services.network.setOnline(false);
-
   renderApp(services);
+  expect(await findTabBar()).toBeOnTheScreen();
+});
 
-  expect(await screen.findByRole('tab', { name: 'Calendar' })).toBeOnTheScreen();
+it('recovers from an unreadable keychain on the return to the foreground', async () => {
+  const services = await createOnboardedDevice();
+  services.keychain.isReadable = false;
+  renderApp(services);
+  await screen.findByText('Shamash can’t open your data');
+
+  services.keychain.isReadable = true;
+  act(() => services.lifecycle.enterForeground());
+  expect(await findTabBar()).toBeOnTheScreen();
+});
+
+it('explains data whose key is gone, and then starts over', async () => {
+  const services = await createOnboardedDevice();
+  services.keychain.items.clear();
+  renderApp(services);
+  await screen.findByText('The key to your data is gone');
+
+  await pressButton('Clear them and continue');
+  expect(await screen.findByText('Ask anything about Jewish life')).toBeOnTheScreen();
+});
+
+it('returns to sign-in when the server rejects the refresh token', async () => {
+  const services = await createOnboardedDevice();
+  services.http.accounts.revokeSessions();
+  renderApp(services);
+  expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
 });

@@ -1,10 +1,8 @@
 import { InterfaceRoot } from './components/InterfaceRoot';
-import { ServicesProvider, useServices } from './contexts/ServicesContext';
-import { SessionProvider, useSessionStatus } from './contexts/SessionContext';
+import { ServicesProvider } from './contexts/ServicesContext';
+import { SessionProvider } from './contexts/SessionContext';
 import { usePreferences } from './hooks/account/usePreferences';
-import { useProfile } from './hooks/account/useProfile';
-import { NavigationRoot } from './navigation/NavigationRoot';
-import { RootNavigator } from './navigation/RootNavigator';
+import { SessionGate } from './navigation/SessionGate';
 import type { AppServices } from './services/appServices';
 
 export function App({ services }: { services: AppServices }) {
@@ -18,24 +16,10 @@ export function App({ services }: { services: AppServices }) {
 }
 
 function AppInterface() {
-  const { lifecycle } = useServices();
   const { language, appearance } = usePreferences();
-  const status = useSessionStatus();
-
   return (
     <InterfaceRoot language={language} appearance={appearance}>
-      {status === 'signedIn' && <ProfileSync />}
-      {status !== 'loading' && (
-        <NavigationRoot onReady={lifecycle.hideSplashScreen}>
-          <RootNavigator />
-        </NavigationRoot>
-      )}
+      <SessionGate />
     </InterfaceRoot>
   );
-}
-
-/** Keeps the profile query active, which sends changed preferences to the server. */
-function ProfileSync() {
-  useProfile();
-  return null;
 }

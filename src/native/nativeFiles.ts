@@ -8,6 +8,7 @@ export const nativeFiles: Files = {
     await writeFile(path, text, 'utf8');
     return `file://${path}`;
   },
+  deleteTemporaryFile: fileName => nativeFiles.deleteFile(`${CachesDirectoryPath}/${fileName}`),
   async deleteFile(uri) {
     // `unlink` rejects for a missing file. Both functions accept a file:// URI.
     if (await exists(uri)) {

@@ -1,6 +1,18 @@
+import { AppState } from 'react-native';
 import Share from 'react-native-share';
 
 import type { Sharing } from '../services/sharing';
+
+function waitForForeground(): Promise<void> {
+  return new Promise(resolve => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
+}
 
 export const nativeSharing: Sharing = {
   async shareText(text) {
@@ -8,5 +20,9 @@ export const nativeSharing: Sharing = {
   },
   async shareFile({ uri, mimeType }) {
     await Share.open({ url: uri, type: mimeType, failOnCancel: false });
+    // Android resolves as soon as a target app is chosen, before that app has read the file.
+    if (AppState.currentState === 'background') {
+      await waitForForeground();
+    }
   },
 };

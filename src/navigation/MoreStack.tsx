@@ -1,25 +1,47 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
-import { TabHeader } from '../components/TabHeader';
+import { EmailCodeScreen } from '../screens/email/EmailCodeScreen';
+import { EmailScreen } from '../screens/email/EmailScreen';
+import { AboutScreen } from '../screens/more/AboutScreen';
+import { AppearanceScreen } from '../screens/more/AppearanceScreen';
+import { LanguageScreen } from '../screens/more/LanguageScreen';
+import { LicensesScreen } from '../screens/more/LicensesScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { MovementScreen } from '../screens/more/MovementScreen';
+import { ProfileScreen } from '../screens/more/ProfileScreen';
+import { AssistantDataScreen } from '../screens/privacy/AssistantDataScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import type { EmailParamList } from './OnboardingStack';
 import { STACK_SCREEN_OPTIONS } from './screenOptions';
 
-export type MoreStackParamList = {
+export type MoreStackParamList = EmailParamList & {
   More: undefined;
+  Profile: undefined;
+  Movement: undefined;
+  Language: undefined;
+  Appearance: undefined;
+  Privacy: undefined;
+  AssistantData: undefined;
+  About: undefined;
+  Licenses: undefined;
 };
 
 const Stack = createNativeStackNavigator<MoreStackParamList>();
-
-function MoreScreen() {
-  const { t } = useTranslation();
-  return <Screen hasTabBar header={<TabHeader title={t('tabs.more')} />} />;
-}
 
 export function MoreStack() {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="More" component={MoreScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Email" component={EmailScreen} />
+      <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
+      <Stack.Screen name="Movement" component={MovementScreen} />
+      <Stack.Screen name="Language" component={LanguageScreen} />
+      <Stack.Screen name="Appearance" component={AppearanceScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="AssistantData" component={AssistantDataScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>
   );
 }

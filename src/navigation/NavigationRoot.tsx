@@ -5,7 +5,7 @@ import { useDirection } from '../contexts/LanguageContext';
 import { useTheme } from '../contexts/ThemeContext';
 
 /** The navigation container with the app's colors and layout direction. */
-export function NavigationRoot({ onReady, children }: PropsWithChildren<{ onReady?: () => void }>) {
+export function NavigationRoot({ children }: PropsWithChildren) {
   const { scheme, colors } = useTheme();
   const direction = useDirection();
   const theme = useMemo<Theme>(
@@ -18,7 +18,7 @@ export function NavigationRoot({ onReady, children }: PropsWithChildren<{ onRead
   );
 
   return (
-    <NavigationContainer theme={theme} direction={direction} onReady={onReady}>
+    <NavigationContainer theme={theme} direction={direction}>
       {children}
     </NavigationContainer>
   );

@@ -13,6 +13,9 @@ export function createFakeFiles(): FakeFiles {
       textByUri.set(uri, text);
       return uri;
     },
+    deleteTemporaryFile: async fileName => {
+      textByUri.delete(`file:///cache/${fileName}`);
+    },
     deleteFile: async uri => {
       textByUri.delete(uri);
     },

@@ -1,7 +1,10 @@
-import { useCallback, useMemo } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
+import { useToast } from '../../contexts/ToastContext';
+import type { Movement } from '../../domain/movement';
 import {
   resolvePreferences,
   savePreferences,
@@ -10,6 +13,7 @@ import {
 } from '../../services/account/preferences';
 import { queryKeys } from '../../services/query/queryKeys';
 import { useStoredValue } from '../storage/useStoredValue';
+import { useDescribeError } from '../useDescribeError';
 
 /** Available offline and before sign-in. */
 export function usePreferences(): Preferences {
@@ -18,16 +22,26 @@ export function usePreferences(): Preferences {
   return useMemo(() => resolvePreferences(stored, deviceSettings), [stored, deviceSettings]);
 }
 
+/** Undefined until the user has chosen, so that onboarding preselects no movement. */
+export function useChosenMovement(): Movement | undefined {
+  const [stored] = useStoredValue(storedPreferences);
+  return stored.unsynced.movement ?? stored.movement;
+}
+
 /** A change applies at once. The profile query sends it to the server at the next opportunity. */
-export function useSavePreferences(): (changes: Partial<Preferences>) => Promise<void> {
+export function useSavePreferences(): (changes: Partial<Preferences>) => void {
   const { store, queryClient } = useSession();
-  return useCallback(
-    async changes => {
-      await savePreferences(store, changes);
+  const showToast = useToast();
+  const describeError = useDescribeError();
+  const profileQuery = { queryKey: queryKeys.account.profile };
+
+  return useMutation({
+    mutationFn: (changes: Partial<Preferences>) => savePreferences(store, changes),
+    onSuccess: async () => {
       // Invalidation alone would reuse a first fetch that is still in flight.
-      await queryClient.cancelQueries({ queryKey: queryKeys.account.profile });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.account.profile });
+      await queryClient.cancelQueries(profileQuery);
+      void queryClient.invalidateQueries(profileQuery);
     },
-    [store, queryClient],
-  );
+    onError: error => showToast({ message: describeError(error), isError: true }),
+  }).mutate;
 }

@@ -8,6 +8,7 @@ import { OfflineCache } from '../query/offlineCache';
 import { createQueryClient } from '../query/queryClient';
 import { getRecordStore, type RecordStore } from '../storage/recordStore';
 import { CLEANUP_TASKS } from './cleanupTasks';
+import { deleteExportFile } from './exportData';
 import { resolvePreferences, storedPreferences, type Preferences } from './preferences';
 import { storedAccount, type StoredAccount } from './storedAccount';
 
@@ -60,6 +61,7 @@ export class Session {
   /** Reads the phone's state. It uses no network, so the app opens offline. */
   restore(): Promise<void> {
     return this.transition(async () => {
+      await deleteExportFile(this.services);
       const storageStatus = await this.store.open();
       if (storageStatus === 'keyLost') {
         return 'keyLost';
@@ -115,7 +117,11 @@ export class Session {
   async deleteAccount(): Promise<void> {
     await this.updateAccount({ isDeletionPending: true });
     try {
-      await this.api.delete('/account');
+      const body: unknown = await this.api.delete('/account');
+      if (body !== undefined) {
+        // The API confirms with 204. A body comes from something else, such as a captive portal.
+        throw new ApiError('server');
+      }
     } catch (error) {
       const isRefused = error instanceof ApiError && error.code !== undefined;
       // The refusal of a repeated request says nothing about the outcome of the first one.

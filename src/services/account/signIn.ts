@@ -8,15 +8,17 @@ export async function signInAnonymously(session: Session): Promise<void> {
   await session.signIn(tokens, null);
 }
 
-/**
- * Signs in, or adds `email` to the current account. When the address belongs to another account,
- * nothing changes, and the result is that account's tokens for a switch. Otherwise it is null.
- */
+export type VerificationResult =
+  | { outcome: 'signedIn' | 'linked' }
+  /** The address belongs to another account. Nothing changes until `tokens` are used to sign in. */
+  | { outcome: 'switchOffered'; tokens: Tokens };
+
+/** Signs in with `email`, or adds it to the current account. */
 export async function verifyEmailCode(
   session: Session,
   email: string,
   code: string,
-): Promise<Tokens | null> {
+): Promise<VerificationResult> {
   const { language, movement } = session.getPreferences();
   const result = await session.api.post('/auth/email/verify', {
     body: { email, code, language, movement },
@@ -24,11 +26,11 @@ export async function verifyEmailCode(
   if (result.outcome === 'linked') {
     await session.updateAccount({ email });
     void session.queryClient.invalidateQueries({ queryKey: queryKeys.account.profile });
-    return null;
+    return { outcome: 'linked' };
   }
   if (session.status.getValue() === 'signedIn') {
-    return result.tokens;
+    return { outcome: 'switchOffered', tokens: result.tokens };
   }
   await session.signIn(result.tokens, email);
-  return null;
+  return { outcome: 'signedIn' };
 }

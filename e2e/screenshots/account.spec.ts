@@ -1,0 +1,121 @@
+import { createEmailAccount, createEmailAddress, readEmailCode } from '../support/mail';
+import { expect, test } from '../support/screenshotFixtures';
+
+test('onboarding', async ({ phone, page, t, captureState }) => {
+  const pressContinue = () => phone.pressButton(t('actions.continue'));
+  await phone.launchApp();
+  for (const panel of ['ask', 'week', 'privacy'] as const) {
+    await expect(phone.findText(t(`account:welcome.${panel}.title`))).toBeVisible();
+    await captureState(`account-welcome-${panel}`);
+    await pressContinue();
+  }
+  await page.getByRole('radio', { name: t('movements.conservative') }).click();
+  await captureState('account-movement-step');
+  await pressContinue();
+  await captureState('account-language-step');
+  await pressContinue();
+  await captureState('account-start');
+
+  await phone.updateDevice({ isOnline: false });
+  await phone.pressButton(t('account:start.continueAnonymously'));
+  await expect(phone.findText(t('account:errors.offline'))).toBeVisible();
+  await captureState('account-start-offline');
+});
+
+test('e-mail and account switch', async ({ phone, page, t, captureState }) => {
+  const email = createEmailAddress();
+  await createEmailAccount(email);
+  await phone.launchSignedIn();
+  await phone.openTab(t('tabs.more'));
+  await phone.pressButton(t('account:profile.title'));
+  await captureState('account-profile');
+
+  await phone.pressButton(t('account:email.add.title'));
+  const emailField = page.getByRole('textbox', { name: t('account:email.label') });
+  await emailField.fill('miriam@example');
+  await phone.pressButton(t('account:email.sendCode'));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureState('account-email-invalid');
+
+  await emailField.fill(email);
+  await phone.pressButton(t('account:email.sendCode'));
+  const codeField = page.getByRole('textbox', { name: t('account:code.label'), exact: true });
+  await codeField.fill('481');
+  await captureState('account-email-code');
+
+  await codeField.fill(await readEmailCode(email));
+  await expect(phone.findText(t('account:switch.title'))).toBeVisible();
+  await captureState('account-switch');
+
+  await phone.pressButton(t('account:switch.confirm'));
+  await phone.openTab(t('tabs.more'));
+  await phone.pressButton(t('account:signOut.action'));
+  await captureState('account-sign-out-email');
+});
+
+test('More', async ({ phone, t, captureState }) => {
+  await phone.launchSignedIn({ movement: 'conservative' });
+  await phone.openTab(t('tabs.more'));
+  await captureState('account-more');
+  for (const setting of ['movement', 'language', 'appearance'] as const) {
+    await phone.pressButton(t(`account:${setting}.label`));
+    await captureState(`account-${setting}`);
+    await phone.pressButton(t('actions.back'));
+  }
+  await phone.pressButton(t('account:signOut.action'));
+  await captureState('account-sign-out');
+  await phone.pressButton(t('actions.cancel'));
+
+  await phone.pressButton(t('account:about.title'));
+  await captureState('account-about');
+  await phone.pressButton(t('account:about.licenses'));
+  await captureState('account-licenses');
+});
+
+test('Privacy and deletion', async ({ phone, page, t, captureState }) => {
+  await page.route('**/account/summary', route =>
+    route.fulfill({ json: { recordCounts: { conversations: 12, memoryFacts: 4, recipes: 3 } } }),
+  );
+  await phone.launchSignedIn();
+  await phone.openTab(t('tabs.more'));
+  await phone.pressButton(t('account:privacy.title'));
+  await expect(phone.findText(/12/)).toBeVisible();
+  await captureState('account-privacy');
+
+  await phone.pressButton(t('account:assistantData.title'));
+  await captureState('account-assistant-data');
+  await phone.pressButton(t('actions.back'));
+
+  await phone.pressButton(t('account:deletion.action'));
+  await captureState('account-deletion');
+
+  await page.route('**/api/account', route => route.abort());
+  await phone.pressButton(t('account:deletion.confirm'));
+  await expect(phone.findText(t('account:errors.offline'))).toBeVisible();
+  await captureState('account-deletion-pending');
+
+  await page.unroute('**/api/account');
+  await phone.pressButton(t('actions.retry'));
+  await expect(phone.findText(t('account:deletion.done.title'))).toBeVisible();
+  await captureState('account-deleted');
+});
+
+test('recovery', async ({ phone, page, t, captureState }) => {
+  await phone.launchSignedIn();
+  await phone.updateDevice({ isKeychainReadable: false });
+  await phone.restartApp();
+  await expect(phone.findText(t('account:storageUnavailable.title'))).toBeVisible();
+  await captureState('account-storage-unavailable');
+
+  await page.evaluate(() => window.preview.services.keychain.removeItem('dataKey'));
+  await phone.updateDevice({ isKeychainReadable: true });
+  await expect(phone.findText(t('account:keyLost.title'))).toBeVisible();
+  await captureState('account-key-lost');
+
+  await page.route('**/api/**', route =>
+    route.fulfill({ status: 401, json: { code: 'invalid_refresh_token', message: 'Ended.' } }),
+  );
+  await phone.pressButton(t('account:keyLost.action'));
+  await expect(phone.findText(t('account:sessionEnded.title'))).toBeVisible();
+  await captureState('account-session-ended');
+});

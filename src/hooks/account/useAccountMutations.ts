@@ -1,0 +1,41 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { useSession } from '../../contexts/SessionContext';
+import { shareExport } from '../../services/account/exportData';
+import { signInAnonymously, verifyEmailCode } from '../../services/account/signIn';
+import type { Tokens } from '../../services/auth/tokenStore';
+
+export function useAnonymousSignIn() {
+  const session = useSession();
+  return useMutation({ mutationFn: () => signInAnonymously(session) });
+}
+
+export function useSendEmailCode() {
+  const { api } = useSession();
+  return useMutation({
+    mutationFn: (email: string) =>
+      api.post('/auth/email/start', { body: { email }, omitToken: true }),
+  });
+}
+
+export function useVerifyEmailCode(email: string) {
+  const session = useSession();
+  return useMutation({ mutationFn: (code: string) => verifyEmailCode(session, email, code) });
+}
+
+export function useSwitchAccount(email: string) {
+  const session = useSession();
+  return useMutation({ mutationFn: (tokens: Tokens) => session.signIn(tokens, email) });
+}
+
+export function useExportData() {
+  const services = useServices();
+  const { api } = useSession();
+  return useMutation({ mutationFn: () => shareExport(services, api) });
+}
+
+export function useDeleteAccount() {
+  const session = useSession();
+  return useMutation({ mutationFn: () => session.deleteAccount() });
+}

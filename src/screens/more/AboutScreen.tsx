@@ -1,0 +1,66 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Globe from 'lucide-react-native/icons/globe';
+import Scale from 'lucide-react-native/icons/scale';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import packageJson from '../../../package.json';
+import { AppText } from '../../components/AppText';
+import { Candle } from '../../components/Candle';
+import { Footnote } from '../../components/Footnote';
+import { HeroCard } from '../../components/HeroCard';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionLabel } from '../../components/SectionLabel';
+import type { MoreStackParamList } from '../../navigation/MoreStack';
+import type { TabScreenProps } from '../../navigation/routes';
+
+const CREDITS = [
+  { name: 'texts', icon: BookOpen, source: 'Sefaria' },
+  { name: 'cities', icon: Globe, source: 'GeoNames' },
+  { name: 'timezones', icon: Clock, source: 'OpenStreetMap' },
+  { name: 'calendar', icon: CalendarDays, source: 'Hebcal' },
+] as const;
+
+export function AboutScreen({ navigation }: TabScreenProps<MoreStackParamList, 'About'>) {
+  const { t } = useTranslation(['account', 'common']);
+  return (
+    <Screen header={<ScreenHeader title={t('about.title')} />}>
+      <HeroCard className="flex-row items-center gap-5 px-6 py-5">
+        <Candle height={72} />
+        <View className="flex-1">
+          <AppText variant="title" color="heroText">
+            {t('common:appName')}
+          </AppText>
+          <AppText variant="caption" color="heroMuted">
+            {t('about.version', { version: packageJson.version })}
+          </AppText>
+        </View>
+      </HeroCard>
+      <AppText color="textMuted">{t('about.name')}</AppText>
+
+      <SectionLabel>{t('about.credits')}</SectionLabel>
+      <ListGroup>
+        {CREDITS.map(({ name, icon, source }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone="accent"
+            title={source}
+            subtitle={t(`about.${name}`)}
+          />
+        ))}
+        <ListRow
+          icon={Scale}
+          title={t('about.licenses')}
+          onPress={() => navigation.navigate('Licenses')}
+        />
+      </ListGroup>
+      <Footnote>{t('about.disclaimer')}</Footnote>
+    </Screen>
+  );
+}

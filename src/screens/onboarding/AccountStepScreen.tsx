@@ -1,0 +1,81 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StepIntro } from '../../components/StepIntro';
+import { useSessionStatus } from '../../contexts/SessionContext';
+import { useAnonymousSignIn } from '../../hooks/account/useAccountMutations';
+import { useDescribeError } from '../../hooks/useDescribeError';
+import type { OnboardingStackParamList } from '../../navigation/OnboardingStack';
+import { EraseDeviceButton } from '../recovery/EraseDeviceButton';
+
+const ASSURANCES = [
+  { name: 'anonymous', icon: ShieldCheck, tone: 'success' },
+  { name: 'location', icon: MapPin, tone: 'accent' },
+  { name: 'email', icon: Mail, tone: 'primary' },
+] as const;
+
+export function AccountStepScreen({
+  navigation,
+}: NativeStackScreenProps<OnboardingStackParamList>) {
+  const { t } = useTranslation('account');
+  const hasSessionEnded = useSessionStatus() === 'sessionEnded';
+  const signIn = useAnonymousSignIn();
+  const describeError = useDescribeError();
+
+  return (
+    <Screen
+      header={hasSessionEnded ? <View className="h-5" /> : <ScreenHeader />}
+      footer={
+        <>
+          {signIn.isError && <FieldError message={describeError(signIn.error)} />}
+          <Button
+            label={t('start.continueAnonymously')}
+            isLoading={signIn.isPending}
+            onPress={signIn.mutate}
+          />
+          <Button
+            label={t('start.continueWithEmail')}
+            variant="secondary"
+            isDisabled={signIn.isPending}
+            onPress={() => navigation.navigate('Email')}
+          />
+        </>
+      }
+    >
+      <StepIntro title={t('start.title')} message={t('start.message')} />
+      <OfflineBanner message={t('start.offline')} />
+      {hasSessionEnded && (
+        <Notice
+          icon={KeyRound}
+          title={t('sessionEnded.title')}
+          message={t('sessionEnded.message')}
+        />
+      )}
+      <ListGroup>
+        {ASSURANCES.map(({ name, icon, tone }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={t(`start.${name}.title`)}
+            subtitle={t(`start.${name}.message`)}
+          />
+        ))}
+      </ListGroup>
+      {hasSessionEnded && <EraseDeviceButton />}
+    </Screen>
+  );
+}

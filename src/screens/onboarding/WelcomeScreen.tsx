@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import clsx from 'clsx';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { HeroBackground } from '../../components/HeroBackground';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { useDirection } from '../../contexts/LanguageContext';
+import type { OnboardingStackParamList } from '../../navigation/OnboardingStack';
+import { CandleIllustration, PrivacyIllustration, WeekIllustration } from './illustrations';
+
+const PANELS = [
+  { name: 'ask', Illustration: CandleIllustration },
+  { name: 'week', Illustration: WeekIllustration },
+  { name: 'privacy', Illustration: PrivacyIllustration },
+] as const;
+const MIN_SWIPE_DISTANCE = 30;
+/** The part of the window's height that the text and the footer take. */
+const TEXT_AREA_HEIGHT = 340;
+const MAX_HERO_HEIGHT = 480;
+
+export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingStackParamList>) {
+  const { t } = useTranslation(['account', 'common']);
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const direction = useDirection();
+  const heroHeight = Math.min(useWindowDimensions().height - TEXT_AREA_HEIGHT, MAX_HERO_HEIGHT);
+  const [panelIndex, setPanelIndex] = useState(0);
+  const { name, Illustration } = PANELS[panelIndex] ?? PANELS[0];
+
+  function showPanel(index: number) {
+    if (index === PANELS.length) {
+      navigation.navigate('MovementStep');
+    } else {
+      setPanelIndex(Math.max(index, 0));
+    }
+  }
+
+  const swipe = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE],
+    onDeactivate: ({ translationX }) => {
+      const isForward = direction === 'rtl' ? translationX > 0 : translationX < 0;
+      showPanel(panelIndex + (isForward ? 1 : -1));
+    },
+  });
+
+  return (
+    <View className="flex-1 bg-background">
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <GestureDetector gesture={swipe}>
+        <View className="flex-1">
+          <View
+            className="items-center justify-center overflow-hidden rounded-b-[40px] bg-heroStart"
+            style={{ height: heroHeight, paddingTop: insets.top }}
+          >
+            <HeroBackground glow="center" />
+            <Animated.View key={name} entering={FadeIn}>
+              <Illustration height={(heroHeight - insets.top) * 0.72} />
+            </Animated.View>
+          </View>
+          <ScrollView>
+            <View aria-live="polite" className="gap-3 px-5 pb-3 pt-6">
+              <AppText role="heading" variant="title">
+                {t(`welcome.${name}.title`)}
+              </AppText>
+              <AppText color="textMuted">{t(`welcome.${name}.message`)}</AppText>
+            </View>
+          </ScrollView>
+        </View>
+      </GestureDetector>
+      <ScreenFooter>
+        <View
+          accessible
+          aria-label={t('welcome.position', { position: panelIndex + 1, total: PANELS.length })}
+          className="flex-row justify-center gap-1.5 pb-2.5"
+        >
+          {PANELS.map(panel => (
+            <View
+              key={panel.name}
+              className={clsx(
+                'h-2 rounded-full',
+                panel.name === name ? 'w-6 bg-primary' : 'w-2 bg-border',
+              )}
+            />
+          ))}
+        </View>
+        <Button label={t('common:actions.continue')} onPress={() => showPanel(panelIndex + 1)} />
+      </ScreenFooter>
+    </View>
+  );
+}
