@@ -49,7 +49,7 @@ export function listRecordKeys(phone: Phone): Promise<string[]> {
 
 /** Completes the Location step. */
 export async function selectCity(phone: Phone, name: string): Promise<void> {
-  await phone.page.getByRole('searchbox').fill(name);
+  await phone.page.getByLabel('Search for a city').fill(name);
   await phone.pressButton(new RegExp(`^${name}`));
   await phone.page.getByRole('tab', { name: 'More' }).waitFor();
 }
