@@ -1,4 +1,10 @@
-import { completeIntroduction, exportData, openPrivacy, selectCity, verifyEmail } from '../support/accountSteps';
+import {
+  completeIntroduction,
+  exportData,
+  openPrivacy,
+  selectCity,
+  verifyEmail,
+} from '../support/accountSteps';
 import { dumpDatabase, dumpPhone, dumpRedis, readLogs, readModelRequests } from '../support/dumps';
 import { expect, test } from '../support/fixtures';
 import { createEmailAddress } from '../support/mail';
@@ -7,11 +13,16 @@ import { createEmailAddress } from '../support/mail';
 function findMarkers(text: string, markers: string[]): string[] {
   const lowerCaseText = text.toLowerCase();
   return markers.filter(marker =>
-    [marker.toLowerCase(), Buffer.from(marker).toString('hex')].some(form => lowerCaseText.includes(form)),
+    [marker.toLowerCase(), Buffer.from(marker).toString('hex')].some(form =>
+      lowerCaseText.includes(form),
+    ),
   );
 }
 
-test('no marker reaches a dump, the logs or the phone, and no identifier reaches the model', async ({ phone, page }) => {
+test('no marker reaches a dump, the logs or the phone, and no identifier reaches the model', async ({
+  phone,
+  page,
+}) => {
   const email = createEmailAddress();
   const phoneNumber = '+33 6 99 41 72 58';
   const city = 'Ouagadougou';
@@ -32,14 +43,20 @@ test('no marker reaches a dump, the logs or the phone, and no identifier reaches
   const exportText = await exportData(phone);
 
   const { profile, phoneRecords } = JSON.parse(exportText);
-  const identifiers = [email, phoneNumber, city, String(phoneRecords.place.lat), 'Africa/Ouagadougou'];
+  const identifiers = [
+    email,
+    phoneNumber,
+    city,
+    String(phoneRecords.place.lat),
+    'Africa/Ouagadougou',
+  ];
   const markers = [...identifiers, questionMarker];
   expect(findMarkers(exportText, markers)).toEqual(markers);
 
   // Each source must contain its witness, which shows that it was read and covers this user.
   const sources = [
     { name: 'database', text: dumpDatabase(), witness: profile.id, excluded: markers },
-    { name: 'Redis', text: dumpRedis(), witness: 'rate', excluded: [...markers, profile.id] },
+    { name: 'Redis', text: dumpRedis(), witness: 'rate-limit', excluded: [...markers, profile.id] },
     { name: 'logs', text: readLogs(), witness: '/chat', excluded: [...markers, profile.id] },
     { name: 'phone', text: await dumpPhone(page), witness: 'cache/index', excluded: markers },
     {
