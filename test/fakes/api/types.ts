@@ -25,7 +25,11 @@ export interface FakeRequest<Body = unknown> {
 }
 
 /** An empty response and an event stream have no data to return. */
-type HandlerResult<Data> = [Data] extends [never] ? void : unknown extends Data ? unknown : Data;
+type HandlerResult<Data> = [Data] extends [never]
+  ? void
+  : keyof Data extends never
+    ? unknown
+    : Data;
 
 export type Handler<HandledRoute extends Route> = HandledRoute extends `${infer Verb} ${infer Path}`
   ? Lowercase<Verb> extends infer Method extends ApiMethod
