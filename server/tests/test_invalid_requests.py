@@ -18,7 +18,7 @@ OPERATIONS_WITH_INPUT = [
 JSON_OPERATIONS = [
     operation
     for operation in OPERATIONS
-    if "requestBody" in operation.definition and operation.get_body()[0] == "application/json"
+    if "requestBody" in operation.definition and operation.content_type == "application/json"
 ]
 
 INVALID_VALUES = [

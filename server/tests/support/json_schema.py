@@ -3,12 +3,13 @@
 from hypothesis import find, settings
 from hypothesis import strategies as st
 
+FILE_PLACEHOLDER = "<file>"
 FORMAT_STRATEGIES = {
     "uuid": st.uuids().map(str),
     "date": st.dates().map(lambda value: value.isoformat()),
     "date-time": st.datetimes().map(lambda value: value.isoformat() + "Z"),
     "uri": st.just("https://example.com/"),
-    "binary": st.text(min_size=1),
+    "binary": st.just(FILE_PLACEHOLDER),
 }
 
 

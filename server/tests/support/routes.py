@@ -8,10 +8,17 @@ from urllib.parse import quote, urlencode
 from hypothesis import strategies as st
 
 from shamash.app import create_app
-from tests.support.json_schema import build_strategy, find_simplest_example, resolve_schema
+from tests.support.audio import encode_tone
+from tests.support.json_schema import (
+    FILE_PLACEHOLDER,
+    build_strategy,
+    find_simplest_example,
+    resolve_schema,
+)
 
 DOCUMENT = create_app().openapi()
 ID_PLACEHOLDER = "<record id>"
+SAMPLE_AUDIO = encode_tone()
 
 PUBLIC_OPERATIONS = {
     "GET /health",
@@ -30,8 +37,14 @@ def encode_field(value):
     return text.encode(errors="surrogatepass")[:5000]
 
 
-def is_file(schema):
-    return "contentMediaType" in schema or schema.get("format") == "binary"
+def build_form_parts(fields):
+    """Audio is the only kind of file that the API accepts."""
+    return {
+        name: ("audio.aac", SAMPLE_AUDIO)
+        if value == FILE_PLACEHOLDER
+        else (None, encode_field(value))
+        for name, value in fields.items()
+    }
 
 
 @dataclass(frozen=True, eq=False)
@@ -39,6 +52,8 @@ class Operation:
     method: str
     path: str
     definition: dict
+    content_type: str
+    body_schema: dict
 
     def __str__(self):
         return f"{self.method} {self.path}"
@@ -53,17 +68,11 @@ class Operation:
             "required": [item["name"] for item in parameters if item["required"]],
         }
 
-    def get_body(self):
-        """Return the content type and the schema of the request body."""
-        content = self.definition.get("requestBody", {}).get("content", {"application/json": {}})
-        content_type, media = next(iter(content.items()))
-        return content_type, resolve_schema(media.get("schema", {}), DOCUMENT)
-
     def get_input_schemas(self):
         return {
             "path": self.get_parameters_schema("path"),
             "query": self.get_parameters_schema("query"),
-            "body": self.get_body()[1],
+            "body": self.body_schema,
         }
 
     def get_id_fields(self):
@@ -97,20 +106,13 @@ class Operation:
             if value is not None
         }
         url = f"{path}?{urlencode(query)}"
-        content_type, body = self.get_body()[0], request_input["body"]
-        if content_type == "multipart/form-data":
-            return await client.request(self.method, url, files=self.build_form_parts(body))
+        body = request_input["body"]
+        if self.content_type == "multipart/form-data":
+            return await client.request(self.method, url, files=build_form_parts(body))
         if raw_body is None and body is not None:
             raw_body = json.dumps(body)
-        headers = {"Content-Type": content_type}
+        headers = {"Content-Type": self.content_type}
         return await client.request(self.method, url, content=raw_body, headers=headers)
-
-    def build_form_parts(self, body):
-        fields = self.get_body()[1]["properties"]
-        return [
-            (name, ("upload" if is_file(fields[name]) else None, encode_field(value)))
-            for name, value in body.items()
-        ]
 
 
 @cache
@@ -121,9 +123,15 @@ def build_input_template(operation, text):
     return json.dumps(request_input)
 
 
-OPERATIONS = [
-    Operation(method.upper(), path, definition)
-    for path, definitions in DOCUMENT["paths"].items()
-    for method, definition in definitions.items()
-]
+def list_operations():
+    """Yield each operation once for every content type that it accepts."""
+    for path, definitions in DOCUMENT["paths"].items():
+        for method, definition in definitions.items():
+            content = definition.get("requestBody", {}).get("content", {"application/json": {}})
+            for content_type, media in content.items():
+                body_schema = resolve_schema(media.get("schema", {}), DOCUMENT)
+                yield Operation(method.upper(), path, definition, content_type, body_schema)
+
+
+OPERATIONS = list(list_operations())
 PROTECTED_OPERATIONS = [item for item in OPERATIONS if str(item) not in PUBLIC_OPERATIONS]
