@@ -5,9 +5,9 @@
     fr: Les courants et la loi juive
     he: הזרמים וההלכה
   terms:
-    en: [orthodox conservative reform, denominations, reconstructionist, masorti, difference between movements, is halacha binding]
-    fr: [courants du judaïsme, orthodoxe, massorti, libéral, réformé, reconstructionniste]
-    he: [זרמים ביהדות, אורתודוקסים, קונסרבטיבים, רפורמים, רקונסטרוקציוניסטים]
+    en: [orthodox conservative reform, denominations, reconstructionist, masorti, difference between movements, is halacha binding, what is judaism]
+    fr: [courants du judaïsme, orthodoxe, massorti, libéral, réformé, reconstructionniste, c’est quoi le judaïsme, qu’est-ce que le judaïsme]
+    he: [זרמים ביהדות, אורתודוקסים, קונסרבטיבים, רפורמים, רקונסטרוקציוניסטים, מהי יהדות, מה זה יהדות]
   summary:
     en: Today's movements arose from the nineteenth century onward as responses to modernity. They share the Torah, the calendar and a sense of one people, and differ chiefly on the authority of halakhah and how it changes. Each is diverse, and many Jews belong to none.
     fr: Les courants actuels sont nés à partir du XIXe siècle, en réponse à la modernité. Ils partagent la Torah, le calendrier et le sentiment d’un même peuple, et diffèrent surtout sur l’autorité de la halakha et son évolution. Chacun est divers, et bien des Juifs n’appartiennent à aucun.

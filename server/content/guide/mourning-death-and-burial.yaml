@@ -26,9 +26,9 @@
     fr: Entre le décès et l’enterrement
     he: בין הפטירה לקבורה
   terms:
-    en: [someone died, onen, keriah, tear clothing, baruch dayan haemet, who is a mourner]
-    fr: [décès d'un proche, onen, keria, déchirer le vêtement, baroukh dayan haémet]
-    he: [אונן, אנינות, קריעה, ברוך דיין האמת, על מי מתאבלים]
+    en: [someone died, onen, keriah, tear clothing, baruch dayan haemet, who is a mourner, father died, mother died, parent died]
+    fr: [décès d'un proche, onen, keria, déchirer le vêtement, baroukh dayan haémet, vient de mourir, est décédé]
+    he: [אונן, אנינות, קריעה, ברוך דיין האמת, על מי מתאבלים, אבא נפטר, אמא נפטרה]
   summary:
     en: One mourns a parent, spouse, sibling or child. Until the burial the mourner is free of prayers and blessings in order to attend to the dead. Mourners tear a garment, or in many non-Orthodox communities a ribbon, and say "barukh dayan ha'emet". A synagogue or burial society will guide the arrangements.
     fr: On porte le deuil d’un parent, d’un conjoint, d’un frère, d’une sœur ou d’un enfant. Jusqu’à l’enterrement, l’endeuillé est dispensé des prières et bénédictions pour s’occuper du défunt. Il déchire un vêtement, ou un ruban dans bien des communautés non orthodoxes, et dit « baroukh dayan haémet ». La synagogue ou la hevra kadicha guide les démarches.

@@ -5,9 +5,9 @@
     fr: Le repos et les 39 travaux
     he: השביתה ול״ט המלאכות
   terms:
-    en: [39 melachot, forbidden on shabbat, what is shabbat, keep shabbat, work on the sabbath, melacha, shomer shabbos]
-    fr: [39 travaux, interdits du chabbat, respecter chabbat, travailler le samedi, melakha]
-    he: [לט מלאכות, אבות מלאכה, מה אסור בשבת, שמירת שבת, עבודה בשבת]
+    en: [39 melachot, forbidden on shabbat, what is shabbat, keep shabbat, work on the sabbath, melacha, shomer shabbos, shabbat, shabbos, sabbath]
+    fr: [39 travaux, interdits du chabbat, respecter chabbat, travailler le samedi, melakha, chabbat]
+    he: [לט מלאכות, אבות מלאכה, מה אסור בשבת, שמירת שבת, עבודה בשבת, שבת]
   summary:
     en: Shabbat, from Friday sunset to Saturday nightfall, recalls creation and the exodus from Egypt. The Mishnah lists 39 kinds of creative work that stop, including cooking, writing, building, kindling and carrying. The measure is the kind of act, not the effort it takes.
     fr: Le Chabbat, du vendredi au coucher du soleil au samedi à la nuit, rappelle la création et la sortie d’Égypte. La Michna énumère 39 travaux créateurs interdits, dont cuire, écrire, construire, allumer et porter. Le critère est la nature de l’acte, non l’effort.

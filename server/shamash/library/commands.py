@@ -40,8 +40,8 @@ def import_library(
             download_files(export_url, export_paths, Path(directory), progress)
         summary = import_files(path or Path(directory), get_library_directory(), progress)
     typer.echo(
-        f"Imported {summary.passage_count} passages from {summary.version_count} files; "
-        f"refused {summary.refused_file_count} files."
+        f"Passages: {summary.passage_count}. Files imported: {summary.version_count}. "
+        f"Files refused: {summary.refused_file_count}."
     )
 
 
@@ -76,10 +76,10 @@ def search_library(
 @commands.command("check-guide")
 def check_guide() -> None:
     """Check that every primary reference of the guide is in the imported library."""
-    from shamash.library.paths import get_library_directory
+    from shamash.library.paths import GUIDE_DIRECTORY, get_library_directory
     from shamash.library.service import Library
 
-    library = Library(get_library_directory())
+    library = Library(get_library_directory(), GUIDE_DIRECTORY)
     store = library.get_store()
     if store is None:
         raise CommandError("No primary text is imported: run import-library.")
@@ -92,4 +92,4 @@ def check_guide() -> None:
     ]
     if problems:
         raise CommandError("\n  ".join(["References not in the library:", *problems]))
-    typer.echo(f"All {len(citations)} references of {len(topics)} topics are in the library.")
+    typer.echo(f"Topics: {len(topics)}. References: {len(citations)}, all in the library.")

@@ -39,12 +39,11 @@ def create_generation(library_directory: Path) -> Iterator[Path]:
         try:
             yield generation
             switch_generation(generation)
-        except BaseException:
-            shutil.rmtree(generation)
-            raise
-        for directory in library_directory.glob(f"{GENERATION_PREFIX}*"):
-            if directory not in (generation, previous_generation):
-                shutil.rmtree(directory)
+        finally:
+            kept_generations = (get_current_generation(library_directory), previous_generation)
+            for directory in library_directory.glob(f"{GENERATION_PREFIX}*"):
+                if directory not in kept_generations:
+                    shutil.rmtree(directory)
 
 
 def switch_generation(generation: Path) -> None:

@@ -57,6 +57,8 @@ def load_topics(guide_directory: Path) -> list[Topic]:
         except (yaml.YAMLError, ValidationError) as error:
             raise GuideError(f"{path.name}: {error}") from error
 
+    if not topics:
+        raise GuideError(f"No topic in {guide_directory}")
     id_counts = Counter(topic.id for topic in topics)
     if duplicate_ids := [topic_id for topic_id, count in id_counts.items() if count > 1]:
         raise GuideError(f"Duplicate topic ids: {', '.join(duplicate_ids)}")

@@ -1,7 +1,5 @@
 """Converts passages to citable sources."""
 
-import textwrap
-
 from shamash.core.language import Language, LocalizedText
 from shamash.library.passages import Genre, Passage, create_slug
 from shamash.library.search.references import load_work_titles
@@ -30,15 +28,20 @@ def get_passage_title(passage: Passage, language: Language) -> str:
     return titles[0] + passage.reference.removeprefix(passage.work_title)
 
 
+def truncate_text(text: str) -> str:
+    if len(text) <= MAX_TEXT_LENGTH:
+        return text
+    return text[:MAX_TEXT_LENGTH].rsplit(" ", 1)[0] + " […]"
+
+
 def create_passage_source(passage: Passage, language: Language) -> Source:
     text = passage.get_text(language, Language.EN, Language.HE) or passage.texts[Language.FR]
-    is_too_long = len(text.text) > MAX_TEXT_LENGTH
     return Source(
         id=create_passage_id(passage.reference),
         kind="passage",
         reference=passage.reference,
         title=get_passage_title(passage, language),
         subtitle=GENRE_LABELS[passage.genre].translate(language),
-        text=textwrap.shorten(text.text, MAX_TEXT_LENGTH) if is_too_long else text.text,
+        text=truncate_text(text.text),
         is_practical_ruling=passage.genre == "practical_code",
     )

@@ -11,6 +11,13 @@ Genre = Literal["practical_code", "code", "mishnah", "bible", "liturgy", "other"
 
 
 @dataclass(frozen=True)
+class Work:
+    title: str
+    hebrew_title: str | None
+    genre: Genre
+
+
+@dataclass(frozen=True)
 class PassageText:
     language: Language
     text: str

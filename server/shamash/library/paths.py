@@ -6,6 +6,7 @@ from shamash.core.settings import StorageSettings, load_settings
 GUIDE_DIRECTORY = CONTENT_DIRECTORY / "guide"
 GLOSSARY_DIRECTORY = CONTENT_DIRECTORY / "glossary"
 WORK_TITLES_PATH = CONTENT_DIRECTORY / "library" / "work-titles.txt"
+CHAPTER_SUBJECTS_PATH = CONTENT_DIRECTORY / "library" / "chapter-subjects.txt"
 DOWNLOAD_LIST_PATH = CONTENT_DIRECTORY / "library" / "sefaria-versions.txt"
 
 

@@ -5,12 +5,11 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from shamash.core.language import Language
-from shamash.library.guide import load_topics
+from shamash.library.guide import Topic, load_topics
 from shamash.library.guide_sources import create_ruling_source, create_topic_source
 from shamash.library.passage_sources import create_passage_source
 from shamash.library.paths import GLOSSARY_DIRECTORY, GUIDE_DIRECTORY
 from shamash.library.search import relevance
-from shamash.library.search.conversation import is_personal_statement
 from shamash.library.search.guide_index import GuideIndex, TopicMatch
 from shamash.library.search.index_loader import IndexLoader
 from shamash.library.search.passage_index import PassageIndex
@@ -20,14 +19,15 @@ from shamash.library.store import PassageStore
 from shamash.library.text.analyzer import Analyzer
 
 RANKED_PASSAGE_COUNT = 50
-MAX_QUOTED_PASSAGE_COUNT = 10
+MAX_REFERENCED_PASSAGE_COUNT = 10
+MAX_CITED_PASSAGE_COUNT = 2
 
 
 @dataclass(frozen=True)
-class Ranking:
-    relevant_topics: list[TopicMatch]
-    ranked_passage_indexes: list[int]
+class SearchResults:
+    topics: list[Topic]
     relevant_passage_indexes: list[int]
+    ranked_passage_indexes: list[int]
 
 
 class Library:
@@ -51,51 +51,78 @@ class Library:
     ) -> list[Source]:
         """Return the sources relevant to `question`; `previous_questions` is oldest first."""
         index = self._index_loader.get_index()
-        ranking = self._rank(index, question[:MAX_QUESTION_LENGTH], language, previous_questions)
+        results = self._search(index, question, language, previous_questions)
         sources = []
-        for match in ranking.relevant_topics:
-            sources.append(create_topic_source(match.topic, language))
-            sources += [create_ruling_source(ruling, language) for ruling in match.topic.rulings]
+        for topic in results.topics:
+            sources.append(create_topic_source(topic, language))
+            sources += [create_ruling_source(ruling, language) for ruling in topic.rulings]
         if index:
-            passages = map(index.store.get_passage, ranking.relevant_passage_indexes)
+            passages = map(index.store.get_passage, results.relevant_passage_indexes)
             sources += [create_passage_source(passage, language) for passage in passages]
         # Two topics may share a ruling.
         return list({source.id: source for source in sources}.values())
 
     def rank_references(self, question: str, language: Language) -> list[str]:
-        """Return the best passages for `question`, before the relevance thresholds."""
+        """Return the passages of `retrieve_sources`, followed by the next best ones."""
         index = self._index_loader.get_index()
         if index is None:
             return []
-        ranking = self._rank(index, question[:MAX_QUESTION_LENGTH], language, ())
-        return list(map(index.store.get_reference, ranking.ranked_passage_indexes))
+        results = self._search(index, question, language, ())
+        indexes = dict.fromkeys(results.relevant_passage_indexes + results.ranked_passage_indexes)
+        return list(map(index.store.get_reference, list(indexes)[:RANKED_PASSAGE_COUNT]))
 
-    def _rank(
+    def _search(
         self,
         index: PassageIndex | None,
         question: str,
         language: Language,
         previous_questions: Sequence[str],
-    ) -> Ranking:
+    ) -> SearchResults:
         def has_token(token: str) -> bool:
             return self._guide_index.has_token(token) or bool(index and index.has_token(token))
 
+        question = question[:MAX_QUESTION_LENGTH]
         query_builder = QueryBuilder(self._analyzer, has_token)
-        query = query_builder.build_query(question, language, previous_questions)
-        topic_matches = self._guide_index.rank_topics(query)
-        is_small_talk = is_personal_statement(question) and not query.is_about_judaism
-        topics = [] if is_small_talk else relevance.select_topics(query, topic_matches)
+        guide_query = query_builder.build_query(question, language, previous_questions)
+        if relevance.is_small_talk(guide_query):
+            return SearchResults([], [], [])
+        topic_matches = self._guide_index.rank_topics(guide_query)
+        relevant_matches = relevance.select_topics(guide_query, topic_matches)
+        topics = [match.topic for match in relevant_matches]
         if index is None:
-            return Ranking(topics, [], [])
+            return SearchResults(topics, [], [])
 
-        query = index.query_builder.build_query(question, language, previous_questions)
-        matches, coverage = index.rank_passages(query, topic_matches, RANKED_PASSAGE_COUNT)
-        relevant_matches = relevance.select_passages(query, matches, coverage, bool(topics))
-        quoted_indexes = index.find_quoted_passages(question)
-        ranked_indexes = dict.fromkeys([*quoted_indexes, *(match.index for match in matches)])
-        return Ranking(
-            topics,
-            list(ranked_indexes)[:RANKED_PASSAGE_COUNT],
-            quoted_indexes[:MAX_QUOTED_PASSAGE_COUNT]
-            or [match.index for match in relevant_matches],
-        )
+        query = index.build_query(question, language, previous_questions)
+        matches = index.rank_passages(query, topic_matches, RANKED_PASSAGE_COUNT)
+        ranked_indexes = [match.index for match in matches]
+        if indexes := index.find_referenced_passages(question):
+            # The name of a book also matches topics: keep those that cite the passage.
+            topics = [topic for topic in topics if cites_any_passage(topic, indexes, index.store)]
+            return SearchResults(
+                topics, indexes[:MAX_REFERENCED_PASSAGE_COUNT], indexes + ranked_indexes
+            )
+
+        best_indexes = relevance.select_passages(query, matches, has_topic=bool(topics))
+        if relevant_matches:
+            best_indexes = add_cited_passages(best_indexes, relevant_matches[0], index)
+        indexes = list(dict.fromkeys(index.find_quoted_passages(question) + best_indexes))
+        return SearchResults(topics, indexes[: relevance.MAX_PASSAGE_COUNT], ranked_indexes)
+
+
+def add_cited_passages(
+    best_indexes: list[int], match: TopicMatch, index: PassageIndex
+) -> list[int]:
+    """Add passages that a closely matching topic cites, whatever words they use."""
+    if match.coverage < relevance.MIN_COVERAGE:
+        return best_indexes
+    cited_index_lists = filter(None, map(index.store.resolve_reference, match.topic.references))
+    cited_indexes = [indexes[0] for indexes in cited_index_lists]
+    # The codes have no word for a modern subject, so there the best match by words is a chance one.
+    if match.is_named and not index.shares_chapter(best_indexes[:1], cited_indexes):
+        return cited_indexes + best_indexes
+    return best_indexes[:1] + cited_indexes[:MAX_CITED_PASSAGE_COUNT] + best_indexes
+
+
+def cites_any_passage(topic: Topic, passage_indexes: list[int], store: PassageStore) -> bool:
+    cited_index_lists = map(store.resolve_reference, topic.references)
+    return any(set(indexes).intersection(passage_indexes) for indexes in cited_index_lists)

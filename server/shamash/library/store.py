@@ -10,6 +10,7 @@ from typing import Any
 from pydantic import TypeAdapter
 
 from shamash.library.passages import Passage, create_slug
+from shamash.library.text.normalization import fold_text
 
 RANGE = re.compile(r"(.+) ([\d:]+)[-–]([\d:]+)")
 PASSAGE_ADAPTER = TypeAdapter(Passage)
@@ -23,6 +24,7 @@ CREATE TABLE passages (
 );
 CREATE UNIQUE INDEX passages_by_slug ON passages (slug);
 CREATE INDEX passages_by_chapter ON passages (chapter_slug);
+CREATE VIRTUAL TABLE passage_words USING fts5(text, content='');
 """
 
 
@@ -40,6 +42,13 @@ def write_store(path: Path, passages: list[Passage]) -> None:
     with closing(sqlite3.connect(path)) as connection, connection:
         connection.executescript(SCHEMA)
         connection.executemany("INSERT INTO passages VALUES (?, ?, ?, ?, ?)", rows)
+        connection.executemany(
+            "INSERT INTO passage_words (rowid, text) VALUES (?, ?)",
+            (
+                (index, fold_text(" ".join(text.text for text in passage.texts.values())))
+                for index, passage in enumerate(passages)
+            ),
+        )
 
 
 class PassageStore:
@@ -63,6 +72,12 @@ class PassageStore:
         query = "SELECT id FROM passages WHERE chapter_slug = ? ORDER BY id"
         return self._select(query, chapter_slug)
 
+    def find_phrase(self, phrase: str, max_count: int) -> list[int]:
+        """Return passages that contain the words of `phrase` in order, in any language."""
+        words = " ".join(re.findall(r"\w+", fold_text(phrase)))
+        query = "SELECT rowid FROM passage_words WHERE passage_words MATCH ? LIMIT ?"
+        return self._select(query, f'"{words}"', max_count)
+
     def resolve_reference(self, reference: str) -> list[int]:
         """Return the passages of a segment, a chapter or a range ("Exodus 20:8-11").
 
@@ -79,6 +94,6 @@ class PassageStore:
         index = self.find_passage_index(slug)
         return self.find_chapter_indexes(slug) if index is None else [index]
 
-    def _select(self, query: str, parameter: int | str) -> list[Any]:
+    def _select(self, query: str, *parameters: int | str) -> list[Any]:
         with self._lock:
-            return [value for (value,) in self._connection.execute(query, (parameter,))]
+            return [value for (value,) in self._connection.execute(query, parameters)]

@@ -11,7 +11,6 @@ from shamash.library.importing.errors import LibraryImportError
 
 CONCURRENT_DOWNLOAD_COUNT = 4
 TIMEOUT_SECONDS = 60
-CONNECTION_RETRY_COUNT = 2
 
 
 def read_download_list(path: Path) -> list[str]:
@@ -23,9 +22,8 @@ def download_files(
     base_url: str, export_paths: list[str], output_directory: Path, progress: Progress
 ) -> None:
     """Save each of `export_paths` under `output_directory`. Any failure stops the download."""
-    transport = httpx2.HTTPTransport(retries=CONNECTION_RETRY_COUNT)
     with (
-        httpx2.Client(transport=transport, timeout=TIMEOUT_SECONDS) as client,
+        httpx2.Client(timeout=TIMEOUT_SECONDS) as client,
         ThreadPoolExecutor(CONCURRENT_DOWNLOAD_COUNT) as executor,
     ):
 

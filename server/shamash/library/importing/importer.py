@@ -1,7 +1,7 @@
 """Imports Sefaria files as a new generation of the library."""
 
+import sqlite3
 from dataclasses import dataclass
-from functools import partial
 from pathlib import Path
 
 from rich.progress import Progress
@@ -9,8 +9,9 @@ from rich.progress import Progress
 from shamash.library.generations import create_generation
 from shamash.library.importing.errors import LibraryImportError, RefusedFileError
 from shamash.library.importing.export_format import Version, read_version
-from shamash.library.importing.merging import get_hebrew_titles, merge_versions
-from shamash.library.search.passage_index import PassageIndex, write_passage_index
+from shamash.library.importing.indexing import write_index
+from shamash.library.importing.merging import merge_versions
+from shamash.library.search.passage_index import PassageIndex
 
 
 @dataclass(frozen=True)
@@ -25,11 +26,13 @@ def import_files(source_path: Path, library_directory: Path, progress: Progress)
     paths = sorted(source_path.rglob("*.json")) if source_path.is_dir() else [source_path]
     with create_generation(library_directory) as generation:
         versions = read_versions(paths, progress)
-        passages = merge_versions(versions)
+        works, passages = merge_versions(versions)
         if not passages:
             raise LibraryImportError(f"No openly licensed Sefaria text in {source_path}")
-        track_progress = partial(progress.track, description="Indexing")
-        write_passage_index(generation, passages, get_hebrew_titles(versions), track_progress)
+        try:
+            write_index(generation, works, passages, progress)
+        except (OSError, sqlite3.Error) as error:
+            raise LibraryImportError(f"Cannot write the index in {generation}: {error}") from error
         # An index that does not open must fail the import, not the API processes.
         PassageIndex(generation)
     return ImportSummary(len(versions), len(paths) - len(versions), len(passages))

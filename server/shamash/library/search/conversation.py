@@ -9,6 +9,16 @@ QUESTION = re.compile(
     r"|quel(le)?s?|pourquoi|comment|combien|quand|quoi|expli\w+|detail\w*"
     r"|ו?(מה|למה|מדוע|איך|כיצד|מתי|כמה|האם|תסביר|הסבר|עוד))\b"
 )
+PRACTICE_QUESTION = re.compile(
+    r"(^|[.,?!] )(why |when )?(do|does|am|can|should) (i|we|one)\b"
+    r"|^(can|do|should) you (have|eat)\b"
+    r"|^(pourquoi|quand|que) \S+-on\b|^(מה|למה|מתי) (אומרים|עושים|נוהגים)\b"
+)
+GREETING = re.compile(
+    r"\W*((sh|ch)abb?at (sh|ch)alom|shalom|good shabbos|c?hag samea\S+|shana tova|how are you"
+    r"|who are you|what can you do|(comment )?ca va"
+    r"|שבת שלום|שלום|חג שמח|שנה טובה|מה שלומך|מה נשמע)\W*"
+)
 FIRST_PERSON_OPENING = re.compile(r"\W*(i|im|my|we|our|je|j|mon|ma|mes|nous|אני|אנחנו)\b")
 CONTINUATION_OPENING = re.compile(
     r"\W*((and|but|so|also|even|what about|how about|what if|et|mais|meme|qu'en est|אבל|גם|אז)\b|ו)"
@@ -21,6 +31,15 @@ BACK_REFERENCE = re.compile(
 
 def is_question(message: str) -> bool:
     return QUESTION.search(fold_text(message)) is not None
+
+
+def is_practice_question(message: str) -> bool:
+    """Whether `message` asks what one does, which in this app means under Jewish law."""
+    return PRACTICE_QUESTION.search(fold_text(message)) is not None
+
+
+def is_greeting(message: str) -> bool:
+    return GREETING.fullmatch(fold_text(message)) is not None
 
 
 def is_personal_statement(message: str) -> bool:

@@ -1,5 +1,8 @@
 """Ranks the guide's topics."""
 
+import math
+from collections import defaultdict
+from collections.abc import Callable
 from dataclasses import dataclass
 
 from shamash.core.language import Language
@@ -7,30 +10,59 @@ from shamash.library.guide import Topic
 from shamash.library.search.query import Query
 from shamash.library.search.term_index import TermIndex, find_best_indexes
 from shamash.library.text.analyzer import Analyzer
+from shamash.library.text.normalization import split_words
 
 CANDIDATE_COUNT = 5
-FULL_TEXT_WEIGHT = 1.0
+TITLE_WEIGHT = 0.5
+# A question names a topic when it contains a title or term that is this long, relative to it.
+MIN_NAME_SHARE = 0.6
+MAX_NAME_WORD_COUNT = 8
+NAME_BONUS = 2.0
 
 
 @dataclass(frozen=True)
 class TopicMatch:
     topic: Topic
     relative_score: float
+    is_named: bool
+    has_title_match: bool
     # The share of the query found in the topic's titles and terms, and anywhere in the topic.
     heading_coverage: float
     coverage: float
 
 
+def get_titles(topic: Topic, language: Language) -> list[str]:
+    return [topic.title.translate(language)]
+
+
+def get_headings(topic: Topic, language: Language) -> list[str]:
+    return get_titles(topic, language) + topic.terms.get(language, [])
+
+
+def get_full_text(topic: Topic, language: Language) -> list[str]:
+    texts = [topic.summary, *topic.positions.values(), *topic.customs.values()]
+    return get_headings(topic, language) + [text.translate(language) for text in texts]
+
+
 class GuideIndex:
     def __init__(self, topics: list[Topic], analyzer: Analyzer) -> None:
+        def build_index(get_texts: Callable[[Topic, Language], list[str]], b: float) -> TermIndex:
+            documents: list[list[str]] = [[] for _ in topics]
+            for topic, tokens in zip(topics, documents, strict=True):
+                for language in Language:
+                    for text in get_texts(topic, language):
+                        tokens += analyzer.extract_tokens(text, language)
+            return TermIndex.build(documents, k1=2.0, b=b)
+
         self._topics = topics
-        headings = [extract_heading_tokens(topic, analyzer) for topic in topics]
-        full_texts = [
-            heading + extract_body_tokens(topic, analyzer)
-            for topic, heading in zip(topics, headings, strict=True)
-        ]
-        self._heading_index = TermIndex.build(headings, k1=2.0, b=0.4)
-        self._full_text_index = TermIndex.build(full_texts, k1=2.0, b=0.5)
+        self._title_index = build_index(get_titles, b=1.0)
+        self._heading_index = build_index(get_headings, b=0.4)
+        self._full_text_index = build_index(get_full_text, b=0.5)
+        self._topic_indexes_by_name: dict[tuple[str, ...], set[int]] = defaultdict(set)
+        for index, topic in enumerate(topics):
+            for language in Language:
+                for heading in get_headings(topic, language):
+                    self._topic_indexes_by_name[split_name(heading)].add(index)
 
     def has_token(self, token: str) -> bool:
         return self._full_text_index.has_token(token)
@@ -38,31 +70,38 @@ class GuideIndex:
     def rank_topics(self, query: Query) -> list[TopicMatch]:
         heading_matches = self._heading_index.match_query(query)
         full_text_matches = self._full_text_index.match_query(query)
-        scores = heading_matches.scores + FULL_TEXT_WEIGHT * full_text_matches.scores
+        title_scores = self._title_index.match_query(query).scores
+        scores = heading_matches.scores + full_text_matches.scores + TITLE_WEIGHT * title_scores
+        named_indexes = self._find_named_topics(query)
+        scores[list(named_indexes)] += NAME_BONUS
+        indexes = find_best_indexes(scores, CANDIDATE_COUNT)
+        heading_coverages = heading_matches.get_coverages(indexes)
+        coverages = full_text_matches.get_coverages(indexes)
         return [
             TopicMatch(
                 self._topics[index],
                 relative_score=float(scores[index] / scores.max()),
-                heading_coverage=heading_matches.get_coverage(index),
-                coverage=full_text_matches.get_coverage(index),
+                is_named=index in named_indexes,
+                has_title_match=bool(title_scores[index] > 0),
+                heading_coverage=heading_coverages[rank],
+                coverage=1 if index in named_indexes else coverages[rank],
             )
-            for index in find_best_indexes(scores, CANDIDATE_COUNT)
+            for rank, index in enumerate(indexes)
         ]
 
+    def _find_named_topics(self, query: Query) -> set[int]:
+        """Match whole phrases, since some are made of stop words only: "Who is a Jew?"."""
+        words = split_name(query.text)
+        min_length = max(2, math.ceil(len(query.terms) * MIN_NAME_SHARE))
+        names = [
+            words[start : start + length]
+            for length in range(min_length, MAX_NAME_WORD_COUNT + 1)
+            for start in range(len(words) - length + 1)
+        ]
+        if len(query.terms) == 1:
+            names += [split_name(term.text) for term in query.terms.values()]
+        return {index for name in names for index in self._topic_indexes_by_name.get(name, ())}
 
-def extract_heading_tokens(topic: Topic, analyzer: Analyzer) -> list[str]:
-    return [
-        token
-        for language in Language
-        for text in [topic.title.translate(language), *topic.terms.get(language, [])]
-        for token in analyzer.extract_tokens(text, language)
-    ]
 
-
-def extract_body_tokens(topic: Topic, analyzer: Analyzer) -> list[str]:
-    return [
-        token
-        for language in Language
-        for text in [topic.summary, *topic.positions.values(), *topic.customs.values()]
-        for token in analyzer.extract_tokens(text.translate(language), language)
-    ]
+def split_name(text: str) -> tuple[str, ...]:
+    return tuple(split_words(text, Language.FR))

@@ -13,8 +13,9 @@ class IndexLoader:
     def __init__(self, library_directory: Path) -> None:
         self._library_directory = library_directory
         self._lock = threading.Lock()
-        self._generation = get_current_generation(library_directory)
-        self._index = PassageIndex(self._generation) if self._generation else None
+        self._generation: Path | None = None
+        self._index: PassageIndex | None = None
+        self.get_index()
 
     def get_index(self) -> PassageIndex | None:
         """Return the current index. While one thread opens a new one, the others get the old."""

@@ -1,16 +1,17 @@
-"""Builds and searches the index of one import."""
+"""Ranks the passages of one import."""
 
-import json
-import shutil
-from collections.abc import Callable, Iterable
-from dataclasses import dataclass
-from itertools import groupby
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from functools import cache
 from pathlib import Path
 
 import numpy as np
+from pydantic import TypeAdapter
 
-from shamash.library.passages import Genre, Passage
-from shamash.library.paths import GLOSSARY_DIRECTORY
+from shamash.core.language import Language
+from shamash.library.passages import Work
+from shamash.library.search import priors
 from shamash.library.search.guide_index import TopicMatch
 from shamash.library.search.query import Query, QueryBuilder
 from shamash.library.search.references import ReferenceParser
@@ -20,121 +21,118 @@ from shamash.library.search.term_index import (
     find_best_indexes,
     normalize_scores,
 )
-from shamash.library.store import PassageStore, write_store
+from shamash.library.store import PassageStore
 from shamash.library.text.analyzer import Analyzer
+from shamash.library.text.normalization import fold_text
 
-# Most questions are about practice, which the later codes state most directly.
-GENRE_PRIORS: dict[Genre, float] = {
-    "practical_code": 1.0,
-    "code": 0.8,
-    "mishnah": 0.75,
-    "bible": 0.75,
-    "liturgy": 0.75,
-    "other": 0.75,
-}
-UNTRANSLATED_PRIOR = 0.95
-
+# Weights relative to the passage's own BM25 score. Each score is scaled so that its best is 1.
 CHAPTER_WEIGHT = 1.0
-GUIDE_CHAPTER_WEIGHT = 0.6
+SUBJECT_WEIGHT = 0.45
+GUIDE_CHAPTER_WEIGHT = 0.5
 GUIDE_PASSAGE_WEIGHT = 0.2
+# A saying is found in one passage, whatever the rest of its chapter is about.
+ORIGIN_CONTEXT_FACTOR = 0.3
 # Each further passage of one chapter counts for less, so that the results span several chapters.
 SAME_CHAPTER_DECAY = 0.9
 CANDIDATE_COUNT = 400
+MAX_REFERENCE_COUNT = 5
+# A phrase that occurs more often than this is a formula, not a quotation.
+MAX_QUOTATION_COUNT = 5
 
 
 @dataclass(frozen=True)
 class PassageMatch:
     index: int
     relative_score: float
-
-
-def write_passage_index(
-    directory: Path,
-    passages: list[Passage],
-    hebrew_titles: dict[str, str | None],
-    track_progress: Callable[[list[Passage]], Iterable[Passage]],
-) -> None:
-    # Queries must be analyzed as the passages were, whatever becomes of the glossary later.
-    shutil.copytree(GLOSSARY_DIRECTORY, directory / "glossary", copy_function=shutil.copyfile)
-    analyzer = Analyzer(directory / "glossary")
-    documents = [extract_passage_tokens(passage, analyzer) for passage in track_progress(passages)]
-
-    chapter_documents: list[list[str]] = []
-    chapter_indexes: list[int] = []
-    pairs = zip(passages, documents, strict=True)
-    for _, chapter in groupby(pairs, key=lambda pair: pair[0].chapter_reference):
-        chapter_documents.append([])
-        for _, tokens in chapter:
-            chapter_documents[-1] += tokens
-            chapter_indexes.append(len(chapter_documents) - 1)
-
-    TermIndex.build(documents, k1=1.2, b=0.5).save(directory / "passages")
-    TermIndex.build(chapter_documents, k1=4.0, b=0.5).save(directory / "chapters")
-    np.save(directory / "chapter-indexes.npy", np.array(chapter_indexes, dtype=np.intp))
-    np.save(directory / "priors.npy", np.array(list(map(get_prior, passages)), dtype=np.float32))
-    (directory / "works.json").write_text(json.dumps(hebrew_titles))
-    write_store(directory / "passages.sqlite", passages)
-
-
-def extract_passage_tokens(passage: Passage, analyzer: Analyzer) -> list[str]:
-    return [
-        token
-        for text in passage.texts.values()
-        for token in analyzer.extract_tokens(text.text, text.language)
-    ]
-
-
-def get_prior(passage: Passage) -> float:
-    return GENRE_PRIORS[passage.genre] * (
-        UNTRANSLATED_PRIOR if list(passage.texts) == ["he"] else 1
-    )
+    # The share of the query that the passage contains.
+    coverage: float
 
 
 class PassageIndex:
     def __init__(self, directory: Path) -> None:
         self.store = PassageStore(directory / "passages.sqlite")
-        self._reference_parser = ReferenceParser(json.loads((directory / "works.json").read_text()))
+        self._works = TypeAdapter(list[Work]).validate_json((directory / "works.json").read_bytes())
+        self._reference_parser = ReferenceParser(self._works)
         self._passage_terms = TermIndex.load(directory / "passages")
         self._chapter_terms = TermIndex.load(directory / "chapters")
-        self._chapter_indexes = np.load(directory / "chapter-indexes.npy", mmap_mode="r")
-        self._priors = np.load(directory / "priors.npy", mmap_mode="r")
-        self.query_builder = QueryBuilder(Analyzer(directory / "glossary"), self.has_token)
+        self._subject_terms = TermIndex.load(directory / "subjects")
+        self._work_by_chapter = np.load(directory / "chapter-works.npy")
+        chapter_sizes = np.load(directory / "chapter-sizes.npy")
+        self._chapter_indexes = np.repeat(np.arange(len(chapter_sizes)), chapter_sizes)
+        # Only the guide's references are cached, so the cache is bounded by the guide.
+        self._resolve_guide_reference = cache(self.store.resolve_reference)
+        self._query_builder = QueryBuilder(Analyzer(directory / "glossary"), self.has_token)
 
     def has_token(self, token: str) -> bool:
         return self._passage_terms.has_token(token)
 
-    def find_quoted_passages(self, question: str) -> list[int]:
+    def build_query(
+        self, question: str, language: Language, previous_questions: Sequence[str]
+    ) -> Query:
+        subject = priors.remove_work_mentions(question)
+        has_work_mention = subject != fold_text(question)
+        query = self._query_builder.build_query(subject, language, previous_questions)
+        return replace(query, text=question, has_marker=query.has_marker or has_work_mention)
+
+    def find_referenced_passages(self, question: str) -> list[int]:
         """Return the imported passages that `question` names, as in "What is Avot 1:14?"."""
-        references = self._reference_parser.find_references(question)
+        references = self._reference_parser.find_references(question)[:MAX_REFERENCE_COUNT]
         return [index for name in references for index in self.store.resolve_reference(name)]
+
+    def find_quoted_passages(self, question: str) -> list[int]:
+        """Return the passages that contain the words that `question` puts in quotation marks."""
+        for phrase in priors.find_quoted_phrases(question):
+            indexes = self.store.find_phrase(phrase, MAX_QUOTATION_COUNT + 1)
+            if 0 < len(indexes) <= MAX_QUOTATION_COUNT:
+                return indexes
+        return []
+
+    def shares_chapter(self, indexes: list[int], other_indexes: list[int]) -> bool:
+        chapters = set(self._chapter_indexes[indexes])
+        return not chapters.isdisjoint(self._chapter_indexes[other_indexes])
 
     def rank_passages(
         self, query: Query, topic_matches: list[TopicMatch], count: int
-    ) -> tuple[list[PassageMatch], float]:
-        """Return the best passages, and the share of the query that their best chapter covers."""
-        chapter_matches = self._chapter_terms.match_query(query)
-        chapter_scores = CHAPTER_WEIGHT * normalize_scores(chapter_matches.scores)
-        scores = normalize_scores(self._passage_terms.match_query(query).scores)
-        scores += chapter_scores[self._chapter_indexes]
-        scores *= self._priors
+    ) -> list[PassageMatch]:
+        passage_matches = self._passage_terms.match_query(query)
+        chapter_scores = self._score_chapters(query)
+        scores = normalize_scores(passage_matches.scores) + chapter_scores[self._chapter_indexes]
+        scores *= self._get_chapter_priors(query)[self._chapter_indexes]
         scores += self._score_guide_references(topic_matches, len(chapter_scores))
 
-        matches = self._diversify(scores)[:count]
-        chapter_indexes = [self._chapter_indexes[match.index] for match in matches[:3]]
-        return matches, max(map(chapter_matches.get_coverage, chapter_indexes), default=0)
+        scores_by_index = self._diversify(normalize_scores(scores))
+        indexes = sorted(scores_by_index, key=lambda index: -scores_by_index[index])[:count]
+        return [
+            PassageMatch(index, scores_by_index[index], coverage)
+            for index, coverage in zip(indexes, passage_matches.get_coverages(indexes), strict=True)
+        ]
+
+    def _score_chapters(self, query: Query) -> Scores:
+        scores = CHAPTER_WEIGHT * normalize_scores(self._chapter_terms.match_query(query).scores)
+        scores += SUBJECT_WEIGHT * normalize_scores(self._subject_terms.match_query(query).scores)
+        if priors.is_origin_question(query.text):
+            scores *= ORIGIN_CONTEXT_FACTOR
+        return scores
+
+    def _get_chapter_priors(self, query: Query) -> Scores:
+        work_priors = priors.get_work_priors(self._works, query.text)
+        chapter_priors: Scores = work_priors[self._work_by_chapter]
+        other_occasions = self._subject_terms.score_tokens(priors.list_other_occasions(query))
+        chapter_priors[other_occasions > 0] *= priors.OTHER_OCCASION_PRIOR
+        return chapter_priors
 
     def _score_guide_references(
         self, topic_matches: list[TopicMatch], chapter_count: int
     ) -> Scores:
         """Favor the passages that the matching topics cite, and the rest of their chapters."""
-        passage_scores = np.zeros(len(self._priors), dtype=np.float32)
+        passage_scores = np.zeros(len(self._chapter_indexes), dtype=np.float32)
         chapter_scores = np.zeros(chapter_count, dtype=np.float32)
         for match in topic_matches:
             confidence = match.relative_score**3 * match.coverage
             indexes = [
                 index
                 for reference in match.topic.references
-                for index in self.store.resolve_reference(reference)
+                for index in self._resolve_guide_reference(reference)
             ]
             np.maximum.at(passage_scores, indexes, GUIDE_PASSAGE_WEIGHT * confidence)
             chapter_indexes = self._chapter_indexes[indexes]
@@ -142,14 +140,13 @@ class PassageIndex:
         passage_scores += chapter_scores[self._chapter_indexes]
         return passage_scores
 
-    def _diversify(self, scores: Scores) -> list[PassageMatch]:
+    def _diversify(self, scores: Scores) -> dict[int, float]:
         indexes = find_best_indexes(scores, CANDIDATE_COUNT)
-        factors: dict[int, float] = {}
-        matches = []
+        passage_counts: Counter[int] = Counter()
+        scores_by_index = {}
         for index, chapter_index, score in zip(
             indexes, self._chapter_indexes[indexes].tolist(), scores[indexes].tolist(), strict=True
         ):
-            factor = factors.get(chapter_index, 1.0)
-            factors[chapter_index] = factor * SAME_CHAPTER_DECAY
-            matches.append(PassageMatch(index, factor * score / float(scores[indexes[0]])))
-        return sorted(matches, key=lambda match: -match.relative_score)
+            scores_by_index[index] = score * SAME_CHAPTER_DECAY ** passage_counts[chapter_index]
+            passage_counts[chapter_index] += 1
+        return scores_by_index

@@ -5,44 +5,75 @@ from dataclasses import dataclass, field
 
 from shamash.core.language import Language
 from shamash.library.search import conversation
-from shamash.library.text.analyzer import Analyzer, Term, get_concept_token
-from shamash.library.text.glossary import ConceptKind
+from shamash.library.text.analyzer import Analyzer, Term, get_concept_token, get_pair_tokens
 
 MAX_QUESTION_LENGTH = 2000
 MAX_TERM_COUNT = 30
 MAX_CONTEXT_QUESTION_COUNT = 3
 MAX_FOLLOW_UP_TERM_COUNT = 4
 
-JEWISH_TERM_WEIGHT = 1.3
-RELATED_TERM_WEIGHT = 0.4
+JEWISH_TERM_WEIGHT = 1.2
+RELATED_WEIGHT = 0.4
+PAIR_WEIGHT = 0.35
+MAX_PAIR_DISTANCE = 2
 CONTEXT_WEIGHT = 0.7
+VIEWPOINT_WEIGHT = 0.3
+
+# "What do Reform Jews think?" asks about the subject of the previous question.
+VIEWPOINT_NAMES = {
+    "orthodox",
+    "conservative",
+    "reform",
+    "reconstructionist",
+    "ashkenazi",
+    "sephardi",
+}
 
 # The readings of one word. A document is scored on the one that it matches best.
 Alternatives = tuple[str, ...]
 
 
+@dataclass(frozen=True)
+class QueryTerm:
+    text: str
+    weight: float
+    # Broader concepts that stand in for an everyday word: the codes say "meat" for "chicken".
+    substitute_tokens: list[str]
+
+
 @dataclass
 class Query:
-    weights: dict[Alternatives, float] = field(default_factory=dict)
-    # What the terms imply ("chicken" implies "meat"). These add to scores but not to coverage.
-    related_weights: dict[Alternatives, float] = field(default_factory=dict)
-    concept_kinds: set[ConceptKind] = field(default_factory=set)
+    text: str
+    terms: dict[Alternatives, QueryTerm] = field(default_factory=dict)
+    # Related concepts and pairs of concepts, which only add to the scores.
+    extra_weights: dict[str, float] = field(default_factory=dict)
+    has_jewish_term: bool = False
+    has_marker: bool = False
 
     @property
     def is_about_judaism(self) -> bool:
-        return bool(self.concept_kinds & {"jewish", "markers"})
+        return self.has_jewish_term or self.has_marker
 
     def add_terms(self, terms: list[Term], weight: float) -> None:
         for term in terms:
-            self.concept_kinds.update(concept.kind for concept in term.concepts)
-            if not term.tokens or len(self.weights) == MAX_TERM_COUNT:
-                continue
-            term_weight = weight * (JEWISH_TERM_WEIGHT if is_jewish_term(term) else 1)
-            self.weights.setdefault(term.tokens, term_weight)
-            self.related_weights.pop(term.tokens, None)
-            for name in (name for concept in term.concepts for name in concept.related_names):
-                if (tokens := (get_concept_token(name),)) not in self.weights:
-                    self.related_weights.setdefault(tokens, term_weight * RELATED_TERM_WEIGHT)
+            if not term.tokens:
+                self.has_marker = True
+            elif term.tokens not in self.terms and len(self.terms) < MAX_TERM_COUNT:
+                self._add_term(term, weight)
+        for token in get_pair_tokens(terms[:MAX_TERM_COUNT], MAX_PAIR_DISTANCE):
+            self.extra_weights.setdefault(token, weight * PAIR_WEIGHT)
+
+    def _add_term(self, term: Term, weight: float) -> None:
+        related_tokens = [
+            get_concept_token(name) for concept in term.concepts for name in concept.related_names
+        ]
+        if is_jewish_term(term):
+            self.has_jewish_term = True
+            self.terms[term.tokens] = QueryTerm(term.text, weight * JEWISH_TERM_WEIGHT, [])
+        else:
+            self.terms[term.tokens] = QueryTerm(term.text, weight, related_tokens)
+        for token in related_tokens:
+            self.extra_weights.setdefault(token, self.terms[term.tokens].weight * RELATED_WEIGHT)
 
 
 def is_jewish_term(term: Term) -> bool:
@@ -59,16 +90,18 @@ class QueryBuilder:
         self, question: str, language: Language, previous_questions: Sequence[str]
     ) -> Query:
         """Return the terms of `question`, then of the earlier questions that it continues."""
-        query = Query()
-        weight = 1.0
-        for message in [question, *reversed(previous_questions[-MAX_CONTEXT_QUESTION_COUNT:])]:
+        query = Query(question, has_marker=conversation.is_practice_question(question))
+        messages = [question, *reversed(previous_questions[-MAX_CONTEXT_QUESTION_COUNT:])]
+        for position, message in enumerate(messages):
             text = message[:MAX_QUESTION_LENGTH]
             terms = self._extract_terms(text, language)
-            query.add_terms(terms, weight)
-            is_earlier_pleasantry = not terms and weight < 1
+            if is_viewpoint_question(terms):
+                query.add_terms(terms, VIEWPOINT_WEIGHT)
+                continue
+            query.add_terms(terms, CONTEXT_WEIGHT if position else 1)
+            is_earlier_pleasantry = position > 0 and not terms
             if not (is_follow_up(text, terms) or is_earlier_pleasantry):
                 break
-            weight = CONTEXT_WEIGHT
         return query
 
     def _extract_terms(self, text: str, language: Language) -> list[Term]:
@@ -79,6 +112,11 @@ class QueryBuilder:
             else self._analyzer.correct_spelling(term)
             for term in self._analyzer.extract_terms(text, latin_language)
         ]
+
+
+def is_viewpoint_question(terms: list[Term]) -> bool:
+    tokens = {token for term in terms for token in term.tokens}
+    return bool(tokens) and tokens <= set(map(get_concept_token, VIEWPOINT_NAMES))
 
 
 def is_follow_up(message: str, terms: list[Term]) -> bool:

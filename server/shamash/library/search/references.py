@@ -4,14 +4,11 @@ import re
 from functools import cache
 
 from shamash.core.language import Language
+from shamash.library.passages import Work
 from shamash.library.paths import WORK_TITLES_PATH
 from shamash.library.text.glossary import read_rows
-from shamash.library.text.normalization import (
-    fold_text,
-    is_hebrew,
-    normalize_transliteration,
-    strip_hebrew_prefixes,
-)
+from shamash.library.text.hebrew import is_hebrew, strip_prefixes
+from shamash.library.text.normalization import fold_text, normalize_transliteration
 from shamash.library.text.numerals import parse_hebrew_numeral
 
 TOKEN = re.compile(r"[^\W_]+|(?<=\d)[-–](?=\d)")
@@ -42,15 +39,15 @@ def create_title_key(tokens: list[str]) -> tuple[str, ...]:
 
 
 class ReferenceParser:
-    def __init__(self, hebrew_titles: dict[str, str | None]) -> None:
-        """`hebrew_titles` maps the title of each imported work to its Hebrew title."""
+    def __init__(self, works: list[Work]) -> None:
         # The value is the work and how many numbers must follow: "Shabbat 2" is rarely a tractate.
         self._works_by_key: dict[tuple[str, ...], tuple[str, int]] = {}
-        for title, hebrew_title in hebrew_titles.items():
+        for work in works:
+            title = work.title
             aliases = [
                 name for names in load_work_titles().get(title, {}).values() for name in names
             ]
-            for name in filter(None, [title, hebrew_title, *aliases]):
+            for name in filter(None, [title, work.hebrew_title, *aliases]):
                 short_key = create_title_key(split_tokens(MISHNAH_PREFIX.sub("", name)))
                 self._works_by_key.setdefault(short_key, (title, 2))
                 self._works_by_key[create_title_key(split_tokens(name))] = (title, 1)
@@ -70,7 +67,7 @@ class ReferenceParser:
         return references
 
     def _match_title(self, keys: tuple[str, ...]) -> tuple[tuple[str, int] | None, int]:
-        first_keys = strip_hebrew_prefixes(keys[0]) if is_hebrew(keys[0]) else [keys[0]]
+        first_keys = strip_prefixes(keys[0]) if is_hebrew(keys[0]) else [keys[0]]
         for length in range(len(keys), 0, -1):
             for first_key in first_keys:
                 if work := self._works_by_key.get((first_key, *keys[1:length])):
@@ -88,7 +85,9 @@ def parse_address(tokens: list[str], min_number_count: int) -> str | None:
     if chapter_number and segment_number:
         has_range = dash in ("-", "–") and parse_number(range_end)
         return f"{chapter_number}:{segment_number}" + (f"-{range_end}" if has_range else "")
-    return str(chapter_number) if chapter_number and min_number_count == 1 else None
+    # Letters that continue into a sentence are a word: דברים לא כשרים is not Deuteronomy 31.
+    is_word = not chapter.isdecimal() and segment != "" and tokens[0] not in SECTION_WORDS
+    return str(chapter_number) if chapter_number and min_number_count == 1 and not is_word else None
 
 
 def parse_number(token: str) -> int | None:

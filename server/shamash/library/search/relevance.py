@@ -1,18 +1,37 @@
-"""Decides which ranked results are relevant enough to cite. BM25 alone always finds something."""
+"""Decides which ranked results are relevant enough to cite. BM25 alone always finds something.
 
+The less a question shows that it is about Judaism, the more of it a result must cover.
+"""
+
+from shamash.library.search.conversation import is_greeting, is_personal_statement
 from shamash.library.search.guide_index import TopicMatch
 from shamash.library.search.passage_index import PassageMatch
 from shamash.library.search.query import Query
 
 MAX_TOPIC_COUNT = 2
 MIN_TOPIC_RELATIVE_SCORE = 0.75
-MIN_TOPIC_COVERAGE = 0.4
-# A question with no Jewish term or marker must be almost entirely in a topic's titles and terms.
-MIN_GENERAL_HEADING_COVERAGE = 0.75
-
-MAX_PASSAGE_COUNT = 5
+PASSAGE_CANDIDATE_COUNT = 12
+MAX_PASSAGE_COUNT = 6
 MIN_PASSAGE_RELATIVE_SCORE = 0.7
-MIN_CHAPTER_COVERAGE = 0.4
+
+MIN_COVERAGE_WITH_JEWISH_TERM = 0.2
+MIN_COVERAGE_WITH_MARKER = 0.55
+MIN_COVERAGE = 0.75
+# A passage is left out when it covers much less of the question than another one does.
+MIN_RELATIVE_COVERAGE = 0.7
+MIN_TERM_COUNT_WITHOUT_TOPIC = 3
+
+
+def is_small_talk(query: Query) -> bool:
+    """Whether the message is a greeting or a bare fact, unlike "My father died"."""
+    is_bare_fact = is_personal_statement(query.text) and len(query.terms) <= 1
+    return is_greeting(query.text) or (is_bare_fact and not query.is_about_judaism)
+
+
+def get_min_coverage(query: Query) -> float:
+    if query.has_jewish_term:
+        return MIN_COVERAGE_WITH_JEWISH_TERM
+    return MIN_COVERAGE_WITH_MARKER if query.has_marker else MIN_COVERAGE
 
 
 def select_topics(query: Query, matches: list[TopicMatch]) -> list[TopicMatch]:
@@ -22,15 +41,26 @@ def select_topics(query: Query, matches: list[TopicMatch]) -> list[TopicMatch]:
 def is_topic_relevant(query: Query, match: TopicMatch) -> bool:
     if match.relative_score < MIN_TOPIC_RELATIVE_SCORE:
         return False
-    if query.is_about_judaism:
-        return match.heading_coverage > 0 and match.coverage >= MIN_TOPIC_COVERAGE
-    return match.heading_coverage >= MIN_GENERAL_HEADING_COVERAGE
+    if match.is_named:
+        return True
+    if not query.is_about_judaism and not (match.has_title_match and len(query.terms) > 1):
+        return False
+    coverage = (match.heading_coverage + match.coverage) / 2
+    return match.heading_coverage > 0 and coverage >= get_min_coverage(query)
 
 
-def select_passages(
-    query: Query, matches: list[PassageMatch], chapter_coverage: float, has_topic: bool
-) -> list[PassageMatch]:
-    if not has_topic and not (query.is_about_judaism and chapter_coverage >= MIN_CHAPTER_COVERAGE):
+def select_passages(query: Query, matches: list[PassageMatch], has_topic: bool) -> list[int]:
+    """Return the indexes of the relevant passages among `matches`."""
+    candidates = [
+        match
+        for match in matches[:PASSAGE_CANDIDATE_COUNT]
+        if match.relative_score >= MIN_PASSAGE_RELATIVE_SCORE
+    ]
+    best_coverage = max((match.coverage for match in candidates), default=0)
+    required_coverage = max(get_min_coverage(query), MIN_COVERAGE_WITH_MARKER)
+    # One or two everyday words occur in some passage by chance.
+    is_specific = query.is_about_judaism or len(query.terms) >= MIN_TERM_COUNT_WITHOUT_TOPIC
+    if not has_topic and not (is_specific and best_coverage >= required_coverage):
         return []
-    best_matches = matches[:MAX_PASSAGE_COUNT]
-    return [match for match in best_matches if match.relative_score >= MIN_PASSAGE_RELATIVE_SCORE]
+    min_coverage = best_coverage * MIN_RELATIVE_COVERAGE
+    return [match.index for match in candidates if match.coverage >= min_coverage]

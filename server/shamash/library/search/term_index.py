@@ -14,24 +14,30 @@ from shamash.library.search.query import Alternatives, Query
 
 Scores = NDArray[np.float32]
 
+SUBSTITUTE_COVERAGE = 0.6
+
 
 @dataclass(frozen=True)
 class Matches:
+    query: Query
     scores: Scores
-    scores_by_term: list[Scores]
+    scores_by_term: dict[Alternatives, Scores]
+    scores_by_extra_token: dict[str, Scores]
 
-    def get_coverage(self, document_index: int) -> float:
-        """Return the share of the query's terms that a document has; rare terms count more."""
-        rarities = [
-            math.log(1 + len(scores) / (1 + np.count_nonzero(scores)))
-            for scores in self.scores_by_term
-        ]
-        matched_rarities = [
-            rarity
-            for rarity, scores in zip(rarities, self.scores_by_term, strict=True)
-            if scores[document_index] > 0
-        ]
-        return sum(matched_rarities) / sum(rarities) if rarities else 0
+    def get_coverages(self, document_indexes: list[int]) -> list[float]:
+        """Return the share of the query's terms that each document has; rare terms count more."""
+        covered_weights = np.zeros(len(document_indexes))
+        total_weight = 0.0
+        for alternatives, term in self.query.terms.items():
+            scores = self.scores_by_term[alternatives]
+            weight = term.weight * math.log(1 + len(scores) / (1 + np.count_nonzero(scores > 0)))
+            shares = (scores[document_indexes] > 0).astype(float)
+            for token in self.scores_by_extra_token.keys() & term.substitute_tokens:
+                has_substitute = self.scores_by_extra_token[token][document_indexes] > 0
+                shares = np.maximum(shares, has_substitute * SUBSTITUTE_COVERAGE)
+            covered_weights += weight * shares
+            total_weight += weight
+        return list(map(float, covered_weights / (total_weight or 1)))
 
 
 class TermIndex:
@@ -57,17 +63,27 @@ class TermIndex:
         return token in self._retriever.vocab_dict
 
     def match_query(self, query: Query) -> Matches:
-        scores = self._retriever.get_scores_from_ids([])
-        scores_by_term = []
-        for alternatives, weight in query.weights.items():
-            scores_by_term.append(self._score_term(alternatives))
-            scores += weight * scores_by_term[-1]
-        for alternatives, weight in query.related_weights.items():
-            scores += weight * self._score_term(alternatives)
-        return Matches(scores, scores_by_term)
+        scores_by_term = {
+            alternatives: self._score_term(alternatives) for alternatives in query.terms
+        }
+        scores_by_extra_token = {
+            token: self.score_tokens([token])
+            for token in query.extra_weights
+            if self.has_token(token) and (token,) not in query.terms
+        }
+        scores = self.score_tokens([])
+        for alternatives, term_scores in scores_by_term.items():
+            scores += query.terms[alternatives].weight * term_scores
+        for token, token_scores in scores_by_extra_token.items():
+            scores += query.extra_weights[token] * token_scores
+        return Matches(query, scores, scores_by_term, scores_by_extra_token)
+
+    def score_tokens(self, tokens: list[str]) -> Scores:
+        scores: Scores = self._retriever.get_scores_from_ids(self._retriever.get_tokens_ids(tokens))
+        return scores
 
     def _score_term(self, alternatives: Alternatives) -> Scores:
-        return reduce(np.maximum, (self._retriever.get_scores([token]) for token in alternatives))
+        return reduce(np.maximum, (self.score_tokens([token]) for token in alternatives))
 
 
 def normalize_scores(scores: Scores) -> Scores:

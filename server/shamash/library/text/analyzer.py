@@ -4,28 +4,20 @@ A word or phrase of the glossary becomes its concept's token, which all language
 French question matches a Hebrew passage. Any other word becomes its stem.
 """
 
-import threading
 from collections import defaultdict
 from functools import lru_cache
 from pathlib import Path
 from typing import NamedTuple
 
-import Stemmer
 from rapidfuzz import fuzz, process
 
 from shamash.core.language import Language
+from shamash.library.text import word_keys
 from shamash.library.text.glossary import Concept, load_concepts, load_stop_words
-from shamash.library.text.normalization import (
-    fold_text,
-    is_hebrew,
-    normalize_transliteration,
-    split_words,
-    stem_hebrew,
-    strip_hebrew_prefixes,
-)
+from shamash.library.text.normalization import fold_text, normalize_transliteration, split_words
 
-WORD_CACHE_SIZE = 100_000
-MIN_TRANSLITERATION_LENGTH = 4
+WORD_CACHE_SIZE = 50_000
+EXACT_FORM_PREFIX = "="
 MIN_MISSPELLING_LENGTH = 6
 MIN_MISSPELLING_SIMILARITY = 85
 
@@ -47,10 +39,23 @@ class Word(NamedTuple):
     keys: frozenset[str]
     term: Term
     candidate_phrases: list[Phrase]
+    # The keys of the second word of every candidate phrase.
+    next_keys: frozenset[str]
 
 
 def get_concept_token(concept_name: str) -> str:
     return f"#{concept_name}"
+
+
+def get_pair_tokens(terms: list[Term], max_distance: int) -> list[str]:
+    """Return a token for each two concepts that stand close together, in either order."""
+    tokens = [term.tokens[0] if term.concepts else None for term in terms if term.tokens]
+    return [
+        min(first, second) + max(first, second)
+        for distance in range(1, max_distance + 1)
+        for first, second in zip(tokens, tokens[distance:], strict=False)
+        if first and second and first != second
+    ]
 
 
 def create_concept_term(text: str, concepts: list[Concept]) -> Term:
@@ -61,12 +66,10 @@ def create_concept_term(text: str, concepts: list[Concept]) -> Term:
 
 class Analyzer:
     def __init__(self, glossary_directory: Path) -> None:
-        self._stemmers = {"en": Stemmer.Stemmer("english"), "fr": Stemmer.Stemmer("french")}
-        # A PyStemmer instance must not be called from two threads at once.
-        self._stemmer_lock = threading.Lock()
-        self._stop_words = {
-            language: {fold_text(word) for word in load_stop_words(glossary_directory, language)}
+        self._stop_word_keys = {
+            word_keys.get_exact_key(fold_text(word), language)
             for language in Language
+            for word in load_stop_words(glossary_directory, language)
         }
         self._concepts_by_key: dict[str, list[Concept]] = defaultdict(list)
         self._phrases_by_first_key: dict[str, list[Phrase]] = defaultdict(list)
@@ -90,7 +93,8 @@ class Analyzer:
         return terms
 
     def extract_tokens(self, text: str, language: Language) -> list[str]:
-        return [token for term in self.extract_terms(text, language) for token in term.tokens]
+        terms = self.extract_terms(text, language)
+        return [token for term in terms for token in term.tokens] + get_pair_tokens(terms, 1)
 
     def detect_latin_language(self, text: str, user_language: Language) -> Language:
         """Return the language of the Latin-script words in `text`; `user_language` breaks ties."""
@@ -98,7 +102,8 @@ class Analyzer:
         return max(
             candidates,
             key=lambda language: sum(
-                word in self._stop_words[language] for word in split_words(text, language)
+                word_keys.get_exact_key(word, language) in self._stop_word_keys
+                for word in split_words(text, language)
             ),
         )
 
@@ -115,72 +120,48 @@ class Analyzer:
         return create_concept_term(term.text, self._concepts_by_key[match[0]]) if match else term
 
     def _add_form(self, form: str, language: Language, concept: Concept) -> None:
-        word_keys = [
-            self._get_keys(word, language, is_transliterated=concept.kind == "jewish")
-            for word in split_words(form, language)
-        ]
-        if len(word_keys) == 1:
-            # A marker is matched in its exact spelling: "permit" is not "permitted".
-            for key in word_keys[0][:1] if concept.kind == "markers" else word_keys[0]:
+        words = split_words(form, language)
+        if len(words) > 1:
+            keys = [word_keys.get_phrase_form_keys(word, language) for word in words]
+            for key in keys[0]:
+                self._phrases_by_first_key[key].append(
+                    Phrase(keys, create_concept_term(form, [concept]))
+                )
+        elif form.startswith(EXACT_FORM_PREFIX) or concept.kind == "markers":
+            self._concepts_by_key[word_keys.get_exact_key(words[0], language)].append(concept)
+        else:
+            is_transliterated = concept.kind == "jewish" and language == Language.EN
+            for key in word_keys.get_form_keys(words[0], language, is_transliterated):
                 self._concepts_by_key[key].append(concept)
-            return
-        phrase = Phrase(list(map(frozenset, word_keys)), create_concept_term(form, [concept]))
-        for key in word_keys[0]:
-            self._phrases_by_first_key[key].append(phrase)
-
-    def _get_keys(self, word: str, language: Language, is_transliterated: bool) -> list[str]:
-        """Return the lookup keys of `word`, from the most to the least exact."""
-        if is_hebrew(word):
-            return [f"={word}", stem_hebrew(word)]
-        keys = [f"={language}:{word}", self._stem_latin(word, language)]
-        transliteration = normalize_transliteration(word)
-        if is_transliterated and len(word) >= MIN_TRANSLITERATION_LENGTH:
-            keys.append(f"~{transliteration}")
-        return keys
-
-    def _stem_latin(self, word: str, language: Language) -> str:
-        with self._stemmer_lock:
-            if language != Language.FR:
-                return f"en:{self._stemmers['en'].stemWord(word)}"
-            stem = self._stemmers["fr"].stemWord(word)
-        # Without their accents, French participles keep an "e" that the stemmer would remove.
-        return f"fr:{stem.removesuffix('e') if len(stem) > 4 else stem}"
 
     def _analyze_word(self, word: str, language: Language) -> Word:
-        if is_hebrew(word):
-            readings = strip_hebrew_prefixes(word)
-            long_readings = [word, *(reading for reading in readings[1:] if len(reading) > 2)]
-            stems = list(dict.fromkeys(map(stem_hebrew, long_readings)))
-            # A two-letter reading is the least likely: שלחן is a table, not של and חן.
-            keys = [*(f"={reading}" for reading in long_readings), *stems, f"={readings[-1]}"]
-            is_stop_word = word in self._stop_words[Language.HE] or (
-                f"={word}" not in self._concepts_by_key
-                and word[0] in "וש"
-                and word[1:] in self._stop_words[Language.HE]
-            )
-        else:
-            keys = self._get_keys(word, language, is_transliterated=True)
-            stems = [keys[1]]
-            is_stop_word = word in self._stop_words[language]
-
-        concepts = next(filter(None, map(self._concepts_by_key.get, keys)), None)
-        if is_stop_word or len(word) == 1:
-            term = Term(word, ())
-        elif concepts:
-            term = create_concept_term(word, concepts)
-        else:
-            term = Term(word, tuple(stems))
-        phrases = [phrase for key in keys for phrase in self._phrases_by_first_key.get(key, [])]
+        keys = word_keys.get_phrase_keys(word, language)
+        phrases = [
+            phrase for key in sorted(keys) for phrase in self._phrases_by_first_key.get(key, [])
+        ]
         phrases.sort(key=lambda phrase: -len(phrase.word_keys))
-        return Word(frozenset(keys), term, phrases)
+        next_keys = frozenset(key for phrase in phrases for key in phrase.word_keys[1])
+        return Word(keys, self._create_word_term(word, language), phrases, next_keys)
+
+    def _create_word_term(self, word: str, language: Language) -> Term:
+        for key in word_keys.get_lookup_keys(word, language):
+            if key in self._stop_word_keys:
+                return Term(word, ())
+            if concepts := self._concepts_by_key.get(key):
+                return create_concept_term(word, concepts)
+        if len(word) == 1 or word.isdigit():
+            return Term(word, ())
+        return Term(word, tuple(word_keys.get_stems(word, language)))
 
 
 def match_term(words: list[Word], index: int) -> tuple[Term, int]:
     """Return the term that starts at `words[index]` and its number of words."""
-    for word_keys, term in words[index].candidate_phrases:
-        end = index + len(word_keys)
+    if index + 1 == len(words) or words[index].next_keys.isdisjoint(words[index + 1].keys):
+        return words[index].term, 1
+    for phrase_keys, term in words[index].candidate_phrases:
+        end = index + len(phrase_keys)
         if end <= len(words) and all(
-            keys & word.keys for keys, word in zip(word_keys, words[index:end], strict=True)
+            keys & word.keys for keys, word in zip(phrase_keys, words[index:end], strict=True)
         ):
-            return term, len(word_keys)
+            return term, len(phrase_keys)
     return words[index].term, 1
