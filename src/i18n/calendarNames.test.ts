@@ -29,6 +29,7 @@ test('a festival day is numbered', () => {
 test.each([
   ['2027-02-04', 'Shabbat Mishpatim'],
   ['2027-07-15', 'Shabbat Chukat–Balak'],
+  ['2027-04-21', 'Pesach · Shabbat'],
   ['2027-06-10', 'Shavuot · Shabbat'],
   ['2028-09-20', 'Rosh Hashanah · Shabbat Ha’azinu'],
 ])('the rest period after %s is named %s', (date, expected) => {

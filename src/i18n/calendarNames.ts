@@ -51,8 +51,10 @@ export function formatRestPeriodName({ restDays }: RestPeriod, language: Languag
     if (!day.isYomTov && day.parashah.length > 0) {
       return t('names.shabbat', { name: formatParashah(day.parashah, language) });
     }
+    // Next to Yom Tov, the name of Chol HaMoed would only repeat the festival's.
+    const namesHoliday = day.isYomTov || restDays.length === 1;
     return day.events
-      .filter(event => event.type === 'shabbat' || event.type === 'holiday')
+      .filter(event => event.type === 'shabbat' || (event.type === 'holiday' && namesHoliday))
       .map(event => formatShortEventName(event, language));
   });
   return [...new Set(names)].join(' · ');

@@ -8,7 +8,7 @@ import type { Language } from '../domain/language';
 import './dates';
 import { getI18n } from './i18n';
 
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 const MISSING_TIME = '—';
 
 const DATE_PATTERNS = {

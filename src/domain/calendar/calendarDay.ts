@@ -23,6 +23,7 @@ export interface Fast {
   start: Instant | null;
   end: Instant | null;
   startsOnPreviousEvening: boolean;
+  isForFirstbornOnly: boolean;
   /** The havdalah of the previous night is said over wine after this fast. */
   isFollowedByHavdalah: boolean;
 }

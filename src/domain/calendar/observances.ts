@@ -66,6 +66,7 @@ export function getFast(
     start: eveningStart ? eveningStart.start : times.dawn,
     end: times.nightfall,
     startsOnPreviousEvening: Boolean(eveningStart),
+    isForFirstbornOnly: hasEvent(today.events, 'taanitBechorot'),
     isFollowedByHavdalah: yesterday?.havdalah?.isPostponedByFast ?? false,
   };
 }

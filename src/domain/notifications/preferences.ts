@@ -4,6 +4,10 @@ export const REMINDER_KINDS = [...PRAYER_NAMES, 'candles', 'havdalah'] as const;
 
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
+export function isReminderKind(kind: string): kind is ReminderKind {
+  return REMINDER_KINDS.some(reminderKind => reminderKind === kind);
+}
+
 export const MAX_OFFSET_MINUTES = 120;
 
 export interface ReminderPreference {

@@ -42,14 +42,11 @@ describe('the week', () => {
   });
 
   test('rolls over at midnight while open', async () => {
-    jest.useFakeTimers();
-    const services = await openCalendar({ now: '2027-02-04T23:59:30+01:00' });
+    const services = await openCalendar({ now: '2027-02-04T23:59:59+01:00' });
 
     services.clock.setNow('2027-02-05T00:00+01:00');
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
-    jest.useRealTimers();
 
-    expect(getRow(/^Today · Friday, 5 February/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Today · Friday, 5 February/)).toBeOnTheScreen();
   });
 
   test("follows the device's 12-hour clock", async () => {
@@ -117,6 +114,12 @@ describe('a day', () => {
     await openToday('2027-12-24T09:00+01:00');
 
     expect(screen.getByText(/Chanukah candles before the Shabbat candles/)).toBeOnTheScreen();
+  });
+
+  test('says whom the fast of Erev Pesach concerns', async () => {
+    await openToday('2027-04-21T09:00+02:00');
+
+    expect(screen.getByText('At dawn · firstborn only')).toBeOnTheScreen();
   });
 
   test("says that Shabbat ends when Tisha B'Av starts on Saturday night", async () => {

@@ -9,6 +9,7 @@ import type { CalendarDay } from '../../domain/calendar/calendarDay';
 import type { Calendar } from '../../hooks/calendar/useCalendar';
 import { formatHebrewDayAndMonth } from '../../i18n/calendarNames';
 import { joinPhrases } from '../../i18n/observanceText';
+import { NO_BREAK_SPACE } from '../../i18n/timeFormatter';
 import { listDayBadges } from './dayBadges';
 
 export function DayRow({ day, calendar }: { day: CalendarDay; calendar: Calendar }) {
@@ -18,9 +19,8 @@ export function DayRow({ day, calendar }: { day: CalendarDay; calendar: Calendar
   const isToday = day.date === calendar.today;
   const hebrewDate = formatHebrewDayAndMonth(day.hebrewDate, language);
   const badges = listDayBadges(day, calendar);
-  // The no-break space keeps a prayer and its time on one line.
   const prayerTimes = day.prayers.map(
-    ({ name, start }) => `${t(`prayers.${name}`)}\u00a0${formatTime(start)}`,
+    ({ name, start }) => `${t(`prayers.${name}`)}${NO_BREAK_SPACE}${formatTime(start)}`,
   );
   const accessibleName = joinPhrases([
     isToday && t('week.today'),

@@ -8,7 +8,7 @@ import { getRecordStore } from '../../services/storage/recordStore';
 
 async function answerOffer(label: string) {
   fireEvent.press(await screen.findByRole('button', { name: label }));
-  await waitFor(() => expect(screen.queryByText(/minutes before sunset\?/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/minutes before sunset\?/)).not.toBeOnTheScreen());
 }
 
 test("Jerusalem's custom is adopted with one tap, for device coordinates too", async () => {

@@ -14,6 +14,7 @@ import {
 import type { Calendar } from '../../hooks/calendar/useCalendar';
 import { formatRestPeriodName } from '../../i18n/calendarNames';
 import { formatObservanceName } from '../../i18n/observanceText';
+import { NO_BREAK_SPACE } from '../../i18n/timeFormatter';
 
 /** Every candle lighting and the havdalah of the current or next Shabbat or festival. */
 export function RestPeriodCard({ calendar }: { calendar: Calendar }) {
@@ -32,7 +33,7 @@ export function RestPeriodCard({ calendar }: { calendar: Calendar }) {
           <AppText variant="overline" color="heroMuted">
             {formatRestPeriodName(period, calendar.formatter.language)}
           </AppText>
-          <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+          <View className="flex-row flex-wrap gap-x-4 gap-y-2">
             {listRestPeriodTimes(period).map(time => (
               <TimeColumn
                 key={time.day.date}
@@ -66,11 +67,18 @@ function TimeColumn({ time: { kind, day, at }, isNext, calendar }: TimeColumnPro
   // The weekday is that of the clock time, which in the far north can be past midnight.
   const weekday = formatDate(at === null ? day.date : getDate(at), 'shortWeekday');
   const isAtMidnight = (isAfterNightfall || kind === 'havdalah') && day.times.isNightfallAtMidnight;
+  const [digits, dayPeriod] = formatTime(at).split(NO_BREAK_SPACE);
+  const color = isNext ? 'heroHighlight' : 'heroText';
 
   return (
-    <View className="min-w-24 max-w-full">
-      <AppText variant="title" color={isNext ? 'heroHighlight' : 'heroText'}>
-        {formatTime(at)}
+    <View className="min-w-20 max-w-full">
+      <AppText variant="title" color={color}>
+        {digits}
+        {dayPeriod && (
+          <AppText variant="captionStrong" color={color}>
+            {NO_BREAK_SPACE + dayPeriod}
+          </AppText>
+        )}
       </AppText>
       <AppText variant="caption" color="heroMuted">
         {`${name}, ${weekday}`}

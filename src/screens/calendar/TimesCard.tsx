@@ -53,7 +53,12 @@ export function TimesCard() {
           value={start === null ? t('time.none') : `${formatTime(start)} – ${formatTime(end)}`}
         />
       ))}
-      {fast && <TimeLine label={t('fast.ends')} value={formatTime(fast.end)} />}
+      {fast && (
+        <TimeLine
+          label={joinPhrases([t('fast.ends'), fast.isForFirstbornOnly && t('fast.firstbornOnly')])}
+          value={formatTime(fast.end)}
+        />
+      )}
       <Button
         label={t('timesCard.open')}
         variant="tinted"

@@ -36,6 +36,7 @@ export function listObservanceRows(day: CalendarDay, calendar: Calendar): Observ
     times.isNightfallAtMidnight ? 'times.atMidnight' : 'havdalah.atNightfall',
   );
   const dawnText = t(times.isDawnAtMidnight ? 'times.atMidnight' : 'fast.atDawn');
+  const firstbornText = fast?.isForFirstbornOnly && t('fast.firstbornOnly');
   const isFriday = day.weekday === Weekday.Friday;
   const minutes = calendar.settings.lightingOffsetMinutes;
 
@@ -50,7 +51,10 @@ export function listObservanceRows(day: CalendarDay, calendar: Calendar): Observ
     fast && {
       icon: UtensilsCrossed,
       title: t('fast.starts'),
-      subtitle: fast.startsOnPreviousEvening ? t('fast.previousEvening') : dawnText,
+      subtitle: joinPhrases([
+        fast.startsOnPreviousEvening ? t('fast.previousEvening') : dawnText,
+        firstbornText,
+      ]),
       at: fast.start,
     },
     ...day.chametzDeadlines.map(({ action, hour, at }) => ({
@@ -83,7 +87,11 @@ export function listObservanceRows(day: CalendarDay, calendar: Calendar): Observ
     fast && {
       icon: Utensils,
       title: t('fast.ends'),
-      subtitle: joinPhrases([nightfallText, fast.isFollowedByHavdalah && t('havdalah.postponed')]),
+      subtitle: joinPhrases([
+        nightfallText,
+        firstbornText,
+        fast.isFollowedByHavdalah && t('havdalah.postponed'),
+      ]),
       at: fast.end,
     },
     havdalah && {

@@ -21,6 +21,7 @@ import { usePlace } from '../../hooks/places/usePlace';
 import type { MoreStackParamList } from '../../navigation/MoreStack';
 import type { TabScreenProps } from '../../navigation/routes';
 import { AccountCard } from '../privacy/AccountCard';
+import { RemindersLinkRow } from '../reminders/RemindersLinkRow';
 import { SignOutSheet } from './SignOutSheet';
 
 export function MoreScreen({ navigation }: TabScreenProps<MoreStackParamList, 'More'>) {
@@ -59,6 +60,7 @@ export function MoreScreen({ navigation }: TabScreenProps<MoreStackParamList, 'M
           subtitle={place?.name}
           onPress={() => navigation.navigate('Location')}
         />
+        <RemindersLinkRow />
         <ListRow
           icon={Languages}
           title={t('language.label')}

@@ -29,7 +29,7 @@ test('acceptance check 10: Mincha is pending on each weekday and not on Shabbat'
 
   await press('switch', 'Mincha');
 
-  expect(await findText('Next: Mincha, today 13:19')).toBeOnTheScreen();
+  expect(await findText('Next alert: Mincha, today 13:19')).toBeOnTheScreen();
   expect(screen.getByText('10 minutes before')).toBeOnTheScreen();
   expect((await listPendingIds(services)).slice(0, 6)).toEqual(
     ['04', '05', '07', '08', '09', '10'].map(day => `mincha-2027-02-${day}`),
@@ -76,7 +76,7 @@ test('a scheduling failure is shown, and Retry repairs it', async () => {
   notifier.shouldFail = () => false;
   fireEvent.press(retryButton);
 
-  expect(await findText(/^Next: Mincha/)).toBeOnTheScreen();
+  expect(await findText(/^Next alert: Mincha/)).toBeOnTheScreen();
 });
 
 describe('another offset', () => {
@@ -91,7 +91,7 @@ describe('another offset', () => {
   test('reschedules the reminders', async () => {
     await enterOffset('120');
 
-    expect(await findText('Next: Mincha, today 11:29')).toBeOnTheScreen();
+    expect(await findText('Next alert: Mincha, today 11:29')).toBeOnTheScreen();
   });
 
   test.each(['121', '', '1.5'])('is refused when it is "%s"', async text => {
@@ -104,7 +104,7 @@ describe('another offset', () => {
 test('the lighting offset moves the candle-lighting reminder', async () => {
   const { notifier } = await openReminders();
   await press('switch', 'Candle lighting');
-  await findText(/^Next: Candle lighting/);
+  await findText(/^Next alert: Candle lighting/);
   const [before] = await notifier.pending();
 
   await press('button', 'Increase Light before sunset');
@@ -118,10 +118,10 @@ test('the scheduled list shows what is pending', async () => {
   await openReminders();
   await press('switch', 'Havdalah');
 
-  await press('button', /^Next: Havdalah/);
+  await press('button', /^Next alert: Havdalah/);
 
   expect(await screen.findAllByText(/^Havdalah at/)).toHaveLength(14);
-  expect(screen.getByText('Reminder to open Shamash')).toBeOnTheScreen();
+  expect(screen.getByText('Keep your reminders coming')).toBeOnTheScreen();
 });
 
 test('a test reminder is scheduled while every kind is off', async () => {

@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Skeleton } from '../../components/Skeleton';
+import { isReminderKind } from '../../domain/notifications/preferences';
 import { useCalendar } from '../../hooks/calendar/useCalendar';
 import { useScheduledReminders } from '../../hooks/reminders/useScheduledReminders';
 
@@ -22,7 +23,9 @@ export function ScheduleSummary() {
     return <Skeleton className="h-16 rounded-card" />;
   }
 
-  const alerts = upcoming.filter(request => request.kind !== 'renewal');
+  const alerts = upcoming.flatMap(({ kind, fireAt }) =>
+    isReminderKind(kind) ? { kind, fireAt } : [],
+  );
   const next = alerts[0];
   const last = alerts[alerts.length - 1];
   if (!next || !last) {

@@ -3,7 +3,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { NotificationRequest } from '../../domain/notifications/notificationRequest';
+import { isReminderKind } from '../../domain/notifications/preferences';
 import { useCalendar } from '../../hooks/calendar/useCalendar';
 import { useScheduledReminders } from '../../hooks/reminders/useScheduledReminders';
 import { joinPhrases } from '../../i18n/observanceText';
@@ -63,12 +63,12 @@ function RequestsByDate({ requests, formatter }: RequestsByDateProps) {
         {dayRequests.map(({ id, kind, title, fireAt, isSilent }) => (
           <ListRow
             key={id}
-            {...(kind === 'renewal' || kind === 'test'
-              ? { icon: RefreshCw, tone: 'neutral' }
-              : KIND_ICONS[kind])}
-            title={t(`kinds.${kind}`)}
-            subtitle={joinPhrases([title, isSilent && t('scheduled.silent')])}
-            value={<AppText variant="bodyStrong">{formatter.formatTime(fireAt)}</AppText>}
+            {...(isReminderKind(kind) ? KIND_ICONS[kind] : { icon: RefreshCw, tone: 'neutral' })}
+            title={title}
+            subtitle={joinPhrases([
+              t('scheduled.fireTime', { time: formatter.formatTime(fireAt) }),
+              isSilent && t('scheduled.silent'),
+            ])}
           />
         ))}
       </ListGroup>

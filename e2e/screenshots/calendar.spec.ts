@@ -1,0 +1,48 @@
+import type { Place } from '../../src/domain/place';
+import { CITIES } from '../../test/factories/calendar';
+import { expect, test } from '../support/screenshotFixtures';
+
+const { helsinki, jerusalem, london, newYork, paris, tromso } = CITIES;
+
+/** Each scenario captures the week, then the detail of its first day. */
+const SCENARIOS: [name: string, place: Place, now: string][] = [
+  ['friday', paris, '2027-02-05T11:00+01:00'],
+  ['pesach', newYork, '2027-04-21T09:00-04:00'],
+  ['second-day', london, '2029-05-21T15:00+01:00'],
+  ['chanukah', paris, '2027-12-24T09:00+01:00'],
+  ['tisha-bav', paris, '2029-07-21T18:00+02:00'],
+  ['white-night', helsinki, '2027-06-19T12:00+03:00'],
+  ['midnight-sun', tromso, '2027-06-18T12:00+02:00'],
+];
+
+for (const [name, place, now] of SCENARIOS) {
+  test(`calendar: ${name}`, async ({ phone, t, captureState }) => {
+    const is24HourClock = place !== newYork;
+    await phone.launchSignedIn({ place, now, timezone: place.timezone, is24HourClock });
+    await phone.openTab(t('common:tabs.calendar'));
+    await captureState(`calendar-week-${name}`);
+
+    await phone.pressButton(new RegExp(`^${t('calendar:week.today')} ·`));
+    await expect(phone.findText(t('calendar:day.prayerWindows'))).toBeVisible();
+    await captureState(`calendar-day-${name}`);
+  });
+}
+
+test('calendar: another timezone and the method', async ({ phone, t, captureState }) => {
+  await phone.launchSignedIn({ timezone: 'America/New_York' });
+  await phone.openTab(t('common:tabs.calendar'));
+  await captureState('calendar-week-other-timezone');
+
+  await phone.pressButton(new RegExp(`^${t('calendar:week.today')} ·`));
+  await phone.findText(t('calendar:day.footnote', { place: 'Paris' })).scrollIntoViewIfNeeded();
+  await captureState('calendar-day-end');
+
+  await phone.pressButton(t('calendar:method.title'));
+  await captureState('calendar-method');
+});
+
+test('calendar: the lighting custom', async ({ phone, t, captureState }) => {
+  await phone.launchSignedIn({ place: jerusalem, timezone: jerusalem.timezone });
+  await expect(phone.findButton(t('calendar:custom.accept', { minutes: 40 }))).toBeVisible();
+  await captureState('calendar-lighting-custom');
+});

@@ -1,0 +1,64 @@
+import type { TFunction } from 'i18next';
+
+import type { LaunchOptions, Phone } from '../support/phone';
+import { expect, test } from '../support/screenshotFixtures';
+
+async function openReminders(phone: Phone, t: TFunction, options: LaunchOptions = {}) {
+  await phone.launchSignedIn({ timezone: 'Europe/Paris', ...options });
+  await phone.openTab(t('common:tabs.calendar'));
+  await phone.pressButton(t('reminders:title'));
+}
+
+function toggleReminder(phone: Phone, name: string) {
+  return phone.page.getByRole('switch', { name }).click();
+}
+
+test('reminders: settings and the scheduled list', async ({ phone, t, captureState }) => {
+  await openReminders(phone, t);
+  await captureState('reminders-off');
+
+  for (const kind of ['havdalah', 'candles', 'mincha'] as const) {
+    await toggleReminder(phone, t(`reminders:kinds.${kind}`));
+  }
+  const summary = phone.findButton(/13:19/);
+  await summary.scrollIntoViewIfNeeded();
+  await captureState('reminders-on');
+
+  await phone.findButton(t('reminders:test.action')).scrollIntoViewIfNeeded();
+  await captureState('reminders-end');
+
+  await phone.page
+    .getByRole('radio', { name: t('reminders:offset.other') })
+    .first()
+    .click();
+  await phone.page.getByLabel(t('reminders:offset.fieldLabel')).fill('200');
+  await phone.pressButton(t('common:actions.save'));
+  await captureState('reminders-offset-invalid');
+  await phone.pressButton(t('common:actions.cancel'));
+
+  await summary.click();
+  await expect(phone.findText(t('reminders:scheduled.footnote'))).toBeVisible();
+  await captureState('reminders-scheduled');
+
+  await phone.updateDevice({ notifications: 'denied' });
+  await expect(phone.findText(t('reminders:scheduled.emptyTitle'))).toBeVisible();
+  await captureState('reminders-scheduled-empty');
+});
+
+test('reminders: notifications denied', async ({ phone, t, captureState }) => {
+  await openReminders(phone, t, { promptAnswer: 'denied' });
+  await toggleReminder(phone, t('reminders:kinds.shacharit'));
+  await expect(phone.findText(t('reminders:denied.title'))).toBeVisible();
+  await captureState('reminders-denied');
+});
+
+test('reminders: inexact alarms and a failure', async ({ phone, t, captureState }) => {
+  await openReminders(phone, t);
+  await phone.page.evaluate(() => {
+    window.preview.services.notifier.hasExactAlarmPermission = false;
+    window.preview.services.notifier.shouldFail = () => true;
+  });
+  await toggleReminder(phone, t('reminders:kinds.shacharit'));
+  await expect(phone.findText(t('reminders:failed.title'))).toBeVisible();
+  await captureState('reminders-failed-and-inexact');
+});
