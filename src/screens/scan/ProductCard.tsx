@@ -41,8 +41,8 @@ export function ProductCard({ product, barcode, lists }: ProductCardProps) {
             {formatProductDetails(product.brand, barcode)}
           </AppText>
         </View>
-        {/* "Pareve" beside a product that is not kosher would read as an approval. */}
-        {category && status !== 'not_kosher' && <CategoryBadge category={category} />}
+        {/* "Pareve" beside a product that an authority rejects would read as an approval. */}
+        {category && status === 'certified' && <CategoryBadge category={category} />}
         {hasOwnCategories && (
           <Badge label={t('result.categoriesDiffer')} tone="accent" icon={Scale} />
         )}

@@ -6,7 +6,6 @@ import { Keyboard } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { SkeletonList } from '../../components/SkeletonList';
 import type { KosherProduct } from '../../domain/kosher/product';
 import { createProductQuery } from '../../domain/kosher/scan';
@@ -15,6 +14,7 @@ import { useProductSearch } from '../../hooks/kosher/useProducts';
 import { type DatasetReader, MAX_SEARCH_RESULT_COUNT } from '../../services/kosher/datasetReader';
 import { DatasetReadError } from './DatasetReadError';
 import { formatProductDetails } from './formatProductDetails';
+import { ProductRow } from './ProductRow';
 import { SummaryBadge } from './StatusBadge';
 import { useScanNavigation } from './useScanNavigation';
 
@@ -61,13 +61,14 @@ export function ProductSearchResults({ reader, query }: { reader: DatasetReader;
     <>
       <ListGroup>
         {products.map(product => (
-          <ListRow
+          <ProductRow
             key={product.id}
-            title={product.name}
-            subtitle={formatProductDetails(product.brand, createProductQuery(product).barcode)}
-            value={<SummaryBadge products={[product]} />}
+            name={product.name}
+            details={formatProductDetails(product.brand, createProductQuery(product).barcode)}
             onPress={() => openProduct(product)}
-          />
+          >
+            <SummaryBadge products={[product]} />
+          </ProductRow>
         ))}
       </ListGroup>
       {products.length === MAX_SEARCH_RESULT_COUNT && <Footnote>{t('search.truncated')}</Footnote>}

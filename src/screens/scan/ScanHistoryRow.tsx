@@ -1,9 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
@@ -15,6 +13,7 @@ import { useDatasetStatus } from '../../hooks/kosher/useKosherDataset';
 import { useProductLookup } from '../../hooks/kosher/useProducts';
 import { formatPastDate } from '../../i18n/dates';
 import { formatProductDetails } from './formatProductDetails';
+import { ProductRow } from './ProductRow';
 import { SummaryBadge } from './StatusBadge';
 import { useScanNavigation } from './useScanNavigation';
 
@@ -26,36 +25,29 @@ export function ScanHistoryRow({ scan, now }: { scan: ScanRecord; now: number })
   const { reader } = useDatasetStatus();
   const { data: currentProducts, isLoading } = useProductLookup(reader, scan.productIds);
   const product = scan.products[0] ?? currentProducts?.[0];
-  const name = product?.name ?? scan.barcode;
+  const name = product?.name ?? scan.barcode ?? '';
   const date = formatPastDate(scan.scannedAt, now, useLanguage());
 
+  const deleteButton = (
+    <IconButton
+      icon={Trash}
+      label={t('history.delete', { name })}
+      variant="plain"
+      onPress={() => deleteScan(scan)}
+    />
+  );
   return (
-    <View className="flex-row items-center pe-2">
-      <Pressable
-        role="button"
-        className="flex-1 py-3 pe-1 ps-4 active:opacity-60"
-        onPress={() => navigation.push('ScanResult', { query: scan, savedScan: scan })}
-      >
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {name}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {formatProductDetails(product?.brand, date)}
-        </AppText>
-        <View className="flex-row flex-wrap gap-2 pt-2">
-          {isLoading && <Skeleton className="h-6 w-24" />}
-          {currentProducts && <SummaryBadge products={currentProducts} />}
-          {currentProducts && hasStatusChanged(scan.products, currentProducts) && (
-            <Badge label={t('history.changed')} tone="accent" icon={TriangleAlert} />
-          )}
-        </View>
-      </Pressable>
-      <IconButton
-        icon={Trash}
-        label={t('history.delete', { name })}
-        variant="plain"
-        onPress={() => deleteScan(scan)}
-      />
-    </View>
+    <ProductRow
+      name={name}
+      details={formatProductDetails(product?.brand, date)}
+      control={deleteButton}
+      onPress={() => navigation.push('ScanResult', { query: scan, savedScan: scan })}
+    >
+      {isLoading && <Skeleton className="h-6 w-24" />}
+      {currentProducts && <SummaryBadge products={currentProducts} />}
+      {currentProducts && hasStatusChanged(scan.products, currentProducts) && (
+        <Badge label={t('history.changed')} tone="accent" icon={TriangleAlert} />
+      )}
+    </ProductRow>
   );
 }

@@ -17,7 +17,7 @@ export interface SymbolMarkProps {
   text: string;
   outline?: keyof typeof OUTLINES;
   fontSize?: number;
-  /** The vertical center of the text, in a tile of 56. */
+  /** The vertical center of the text, in a drawing that is 56 units high. */
   centerY?: number;
   language?: 'en' | 'he';
 }
@@ -33,7 +33,7 @@ export function SymbolMark({
   const { colors } = useTheme();
   return (
     <View aria-hidden className="rounded-tile bg-surfaceMuted">
-      <Svg width={56} height={56} viewBox="0 0 56 56">
+      <Svg width={56} height={56} viewBox="-3 -3 62 62">
         <G fill="none" stroke={colors.text} strokeWidth={2.2} strokeLinejoin="round">
           {OUTLINES[outline]}
         </G>

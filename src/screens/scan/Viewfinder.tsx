@@ -48,9 +48,11 @@ export function Viewfinder({ hasTorch }: { hasTorch: boolean }) {
       )}
       <ViewfinderHeader
         isTorchOn={isTorchOn}
-        onToggleTorch={hasTorch && query === null ? () => setIsTorchOn(!isTorchOn) : undefined}
+        onToggleTorch={
+          hasTorch && query === null && !hasFailed ? () => setIsTorchOn(!isTorchOn) : undefined
+        }
       />
-      <ViewfinderFrame isScanning={query === null && !hasFailed} />
+      <ViewfinderFrame barcode={query?.barcode} hasFailed={hasFailed} />
       <View className="shrink overflow-hidden rounded-t-sheet bg-background">
         <ScrollView key={query?.barcode} bounces={false}>
           <View className="gap-3 px-5 pt-5" style={{ paddingBottom }}>
@@ -70,8 +72,8 @@ export function Viewfinder({ hasTorch }: { hasTorch: boolean }) {
                     }}
                   />
                 )}
-                <LookupLinks />
                 <DatasetSummaryRow />
+                <LookupLinks />
               </>
             )}
           </View>

@@ -1,24 +1,50 @@
+import Barcode from 'lucide-react-native/icons/barcode';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 
-const MIN_AREA_HEIGHT = 120;
+const MIN_FRAME_AREA_HEIGHT = 140;
+const MIN_SCANNING_AREA_HEIGHT = 180;
+
+interface ViewfinderFrameProps {
+  /** The digits that were read, while their result is shown. */
+  barcode?: string | null;
+  hasFailed: boolean;
+}
 
 /** Fills the space above the panel. A tall result may leave no room for the frame. */
-export function ViewfinderFrame({ isScanning }: { isScanning: boolean }) {
+export function ViewfinderFrame({ barcode, hasFailed }: ViewfinderFrameProps) {
   const { t } = useTranslation('scan');
-  const [areaHeight, setAreaHeight] = useState(MIN_AREA_HEIGHT);
+  const [areaHeight, setAreaHeight] = useState(MIN_FRAME_AREA_HEIGHT);
+  const isScanning = !barcode && !hasFailed;
+
   return (
     <View
       className="flex-1"
-      style={{ minHeight: isScanning ? 180 : 0 }}
+      style={{ minHeight: isScanning ? MIN_SCANNING_AREA_HEIGHT : 0 }}
       onLayout={event => setAreaHeight(event.nativeEvent.layout.height)}
     >
-      {areaHeight >= MIN_AREA_HEIGHT && (
+      {areaHeight >= MIN_FRAME_AREA_HEIGHT && (
         <View className="absolute inset-0 items-center justify-center gap-3 px-5 py-4">
-          <View className="h-40 w-4/5 shrink rounded-card border-[3px] border-heroHighlight" />
+          <View
+            aria-hidden
+            className="h-40 w-4/5 shrink items-center justify-center rounded-card border-[3px] border-heroHighlight"
+          >
+            {barcode ? (
+              <View className="items-center rounded-tile bg-candleWax px-5 pb-2 pt-1">
+                <Icon icon={Barcode} size={56} color="heroStart" />
+                <AppText variant="label" color="heroStart" maxFontSizeMultiplier={1}>
+                  {barcode}
+                </AppText>
+              </View>
+            ) : (
+              hasFailed && <Icon icon={CameraOff} size={40} color="heroMuted" />
+            )}
+          </View>
           {isScanning && (
             <View className="rounded-card bg-scrim px-4 py-2">
               <AppText variant="captionStrong" color="heroText" align="center">

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/TabHeader';
+import { HeaderScrim } from './HeaderScrim';
 import { useScanNavigation } from './useScanNavigation';
 
 interface ViewfinderHeaderProps {
@@ -44,9 +45,9 @@ export function ViewfinderHeader({ isTorchOn, onToggleTorch }: ViewfinderHeaderP
       />
     </>
   );
-  // The scrim keeps the white controls legible over a bright camera image.
   return (
-    <View className="bg-scrim" style={{ paddingTop: insets.top }}>
+    <View style={{ paddingTop: insets.top }}>
+      <HeaderScrim />
       <TabHeader title={t('title')} titleColor="heroText" actions={actions} />
     </View>
   );

@@ -39,7 +39,7 @@ def index_terms(terms_by_value: dict[Value, str]) -> dict[str, Value]:
 COLUMN_BY_TERM = index_terms(
     {
         Column.BARCODE: "barcode, barcodes, ean, ean 13, upc, upc code, gtin, code-barres, "
-        "code-barre, codes-barres, code à barres, code ean, ברקוד, ברקודים",
+        "code-barre, codes-barres, code à barres, code ean, gencod, ברקוד, ברקודים",
         Column.NAME: "name, product, product name, nom, produit, nom du produit, nom produit, "
         "désignation, libellé, שם, מוצר, שם מוצר, שם המוצר",
         Column.BRAND: "brand, brand name, marque, מותג, שם המותג, יצרן",
