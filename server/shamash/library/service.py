@@ -84,9 +84,9 @@ class Library:
         question = question[:MAX_QUESTION_LENGTH]
         query_builder = QueryBuilder(self._analyzer, has_token)
         guide_query = query_builder.build_query(question, language, previous_questions)
-        if relevance.is_small_talk(guide_query):
-            return SearchResults([], [], [])
         topic_matches = self._guide_index.rank_topics(guide_query)
+        if relevance.is_small_talk(guide_query, topic_matches):
+            return SearchResults([], [], [])
         relevant_matches = relevance.select_topics(guide_query, topic_matches)
         topics = [match.topic for match in relevant_matches]
         if index is None:

@@ -22,10 +22,11 @@ MIN_RELATIVE_COVERAGE = 0.7
 MIN_TERM_COUNT_WITHOUT_TOPIC = 3
 
 
-def is_small_talk(query: Query) -> bool:
-    """Whether the message is a greeting or a bare fact, unlike "My father died"."""
-    is_bare_fact = is_personal_statement(query.text) and len(query.terms) <= 1
-    return is_greeting(query.text) or (is_bare_fact and not query.is_about_judaism)
+def is_small_talk(query: Query, matches: list[TopicMatch]) -> bool:
+    """Whether the message is a greeting or a fact about the user, unlike "My father died"."""
+    names_situation = len(query.terms) > 1 and any(match.is_named for match in matches)
+    is_on_topic = query.is_about_judaism or names_situation
+    return is_greeting(query.text) or (is_personal_statement(query.text) and not is_on_topic)
 
 
 def get_min_coverage(query: Query) -> float:
