@@ -1,0 +1,1 @@
+"""Recipe generation, kashrut validation and saved recipes."""

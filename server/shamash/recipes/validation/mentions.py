@@ -1,0 +1,113 @@
+"""Finds the foods that a text mentions, after negations and qualifiers are applied."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+
+from shamash.recipes.validation.phrase_index import Phrase
+from shamash.recipes.validation.vocabulary import Role, Term, load_vocabulary
+from shamash.recipes.validation.words import Word, split_words
+
+UNKNOWN_WORD = Term(Role.FOOD)
+PUNCTUATION = Term(Role.BOUNDARY)
+# "And", "in", "to" and "from".
+HEBREW_BOUNDARY_PREFIXES = frozenset("ובלמ")
+
+
+@dataclass(frozen=True, slots=True)
+class Mention:
+    """A vocabulary term, or a word that the vocabulary lacks, which has no tags."""
+
+    term: Term
+    words: Sequence[Word]
+    phrase: Phrase
+    hebrew_prefix: str = ""
+    is_definite: bool = False
+
+    @property
+    def text(self) -> str:
+        return " ".join(word.spelling for word in self.words)
+
+
+def match_terms(words: Sequence[Word], *, is_ingredient_name: bool) -> list[Mention]:
+    terms = load_vocabulary().terms
+    mentions: list[Mention] = []
+    index = 0
+    while index < len(words):
+        word = words[index]
+        match = terms.match_longest(words, index)
+        if match and (not match.value.is_ambiguous or (is_ingredient_name and index == 0)):
+            follows_article = bool(mentions) and mentions[-1].term.role == Role.ARTICLE
+            mention = Mention(
+                match.value,
+                words[index : index + len(match.phrase)],
+                match.phrase,
+                match.hebrew_prefix,
+                is_definite=follows_article or match.hebrew_prefix.endswith("ה"),
+            )
+        else:
+            term = UNKNOWN_WORD if word.normalized.isalpha() else PUNCTUATION
+            mention = Mention(term, [word], (word.normalized,))
+        mentions.append(mention)
+        index += len(mention.words)
+    return mentions
+
+
+def remove_negated_foods(mentions: Sequence[Mention]) -> list[Mention]:
+    """Remove the foods of "without butter or cream" and of "egg-free"."""
+    remaining: list[Mention] = []
+    is_negating = False
+    follows_negated_food = False
+    for mention in mentions:
+        role = mention.term.role
+        if role == Role.FOOD and is_negating:
+            is_negating, follows_negated_food = False, True
+            continue
+        if role == Role.NEGATION_SUFFIX and remaining and remaining[-1].term.role == Role.FOOD:
+            remaining.pop()
+            continue
+        is_negating = role == Role.NEGATION or (role == Role.DISJUNCTION and follows_negated_food)
+        follows_negated_food = False
+        remaining.append(mention)
+    return remaining
+
+
+def split_noun_phrases(mentions: Sequence[Mention]) -> Iterator[list[Mention]]:
+    """Split at function words and punctuation, except before a lone qualifier: "milk (vegan)"."""
+    noun_phrase: list[Mention] = []
+    for index, mention in enumerate(mentions):
+        if mention.term.role in (Role.FOOD, Role.QUALIFIER):
+            if HEBREW_BOUNDARY_PREFIXES.intersection(mention.hebrew_prefix):
+                yield noun_phrase
+                noun_phrase = []
+            noun_phrase.append(mention)
+        elif not (mention.text in ",(–—" and is_lone_qualifier(mentions[index + 1 : index + 3])):
+            yield noun_phrase
+            noun_phrase = []
+    yield noun_phrase
+
+
+def is_lone_qualifier(mentions: Sequence[Mention]) -> bool:
+    roles = [mention.term.role for mention in mentions]
+    return roles[:1] == [Role.QUALIFIER] and Role.FOOD not in roles
+
+
+def apply_qualifiers(noun_phrase: Sequence[Mention]) -> Iterator[Mention]:
+    qualifiers = [mention.term for mention in noun_phrase if mention.term.role == Role.QUALIFIER]
+    removed_tags = frozenset[str]().union(*(qualifier.tags for qualifier in qualifiers))
+    for mention in noun_phrase:
+        if mention.term.role != Role.FOOD:
+            continue
+        if mention.term.tags & removed_tags:
+            term = Term(Role.FOOD, mention.term.tags - removed_tags, is_substitute=True)
+            yield replace(mention, term=term)
+        else:
+            yield mention
+
+
+def find_mentions(text: str, *, is_ingredient_name: bool = False) -> list[Mention]:
+    mentions = match_terms(split_words(text), is_ingredient_name=is_ingredient_name)
+    return [
+        mention
+        for noun_phrase in split_noun_phrases(remove_negated_foods(mentions))
+        for mention in apply_qualifiers(noun_phrase)
+    ]

@@ -1,0 +1,103 @@
+"""Loads the vocabulary in content/recipes. docs/recipes.md describes the file format."""
+
+import itertools
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from enum import StrEnum
+from functools import cache
+from pathlib import Path
+
+from shamash.core.paths import CONTENT_DIRECTORY
+from shamash.recipes.validation.phrase_index import Phrase, PhraseIndex
+from shamash.recipes.validation.words import split_words
+
+VOCABULARY_DIRECTORY = CONTENT_DIRECTORY / "recipes"
+ALTERNATIVES = re.compile(r"(\{.*?\})")
+SOURCE = re.compile(r"<(.*?)>")
+NO_TAGS = "none"
+
+
+class Role(StrEnum):
+    FOOD = "food"
+    QUALIFIER = "qualifier"
+    NEGATION = "negation"
+    NEGATION_SUFFIX = "negation_suffix"
+    DISJUNCTION = "disjunction"
+    ARTICLE = "article"
+    BOUNDARY = "boundary"
+
+
+@dataclass(frozen=True, slots=True)
+class Term:
+    role: Role
+    # The tags that a food has, or that a qualifier removes.
+    tags: frozenset[str] = frozenset()
+    # The term is a food only at the start of an ingredient's name.
+    is_ambiguous: bool = False
+    # The term replaces the food that it is named after, as almond milk does.
+    is_substitute: bool = False
+
+
+@dataclass(frozen=True)
+class Vocabulary:
+    terms: PhraseIndex[Term]
+    # The names of the groups that a user can avoid, and the tags of their members.
+    groups: PhraseIndex[frozenset[str]]
+
+
+def parse_phrase(text: str) -> Phrase:
+    return tuple(word.normalized for word in split_words(text))
+
+
+def expand_alternatives(pattern: str) -> Iterator[str]:
+    """Yield "a c" and "b c" for "{a|b} c"."""
+    choices = [part.strip("{}").split("|") for part in ALTERNATIVES.split(pattern)]
+    return ("".join(parts).strip() for parts in itertools.product(*choices))
+
+
+def read_entries(path: Path) -> Iterator[tuple[frozenset[str], str]]:
+    """Yield each phrase in `path` with the labels in the header of its section."""
+    labels: frozenset[str] = frozenset()
+    for line in path.read_text(encoding="utf-8").splitlines():
+        if line.startswith("["):
+            labels = frozenset(line.strip("[]").split()) - {NO_TAGS}
+        elif line and not line.startswith("#"):
+            for pattern in line.split(","):
+                yield from ((labels, text) for text in expand_alternatives(pattern))
+
+
+def read_foods() -> dict[Phrase, Term]:
+    paths = sorted((VOCABULARY_DIRECTORY / "foods").glob("*.txt"))
+    entries = [(tags, text) for path in paths for tags, text in read_entries(path)]
+    tags_by_phrase: dict[Phrase, frozenset[str]] = {}
+    for tags, text in entries:
+        phrase = parse_phrase(text)
+        tags_by_phrase[phrase] = tags_by_phrase.get(phrase, frozenset()) | tags
+
+    foods = {}
+    for _, text in entries:
+        phrase = parse_phrase(text)
+        source = SOURCE.search(text)
+        source_tags = tags_by_phrase.get(parse_phrase(source[1]), ()) if source else ()
+        foods[phrase] = Term(
+            Role.FOOD,
+            tags_by_phrase[phrase].union(source_tags),
+            is_ambiguous=text.startswith("^"),
+            is_substitute=source is not None,
+        )
+    return foods
+
+
+@cache
+def load_vocabulary() -> Vocabulary:
+    vocabulary = Vocabulary(PhraseIndex(), PhraseIndex())
+    for phrase, term in read_foods().items():
+        vocabulary.terms.add_phrase(phrase, term)
+    for tags, text in read_entries(VOCABULARY_DIRECTORY / "qualifiers.txt"):
+        vocabulary.terms.add_phrase(parse_phrase(text), Term(Role.QUALIFIER, tags))
+    for (role,), text in read_entries(VOCABULARY_DIRECTORY / "function-words.txt"):
+        vocabulary.terms.add_phrase(parse_phrase(text), Term(Role(role)))
+    for tags, text in read_entries(VOCABULARY_DIRECTORY / "groups.txt"):
+        vocabulary.groups.add_phrase(parse_phrase(text), tags)
+    return vocabulary
