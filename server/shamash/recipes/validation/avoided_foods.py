@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
-from shamash.recipes.validation.mentions import Mention, match_terms
+from shamash.recipes.validation.mentions import Mention, match_terms, merge_tags
 from shamash.recipes.validation.vocabulary import Role, load_vocabulary
 from shamash.recipes.validation.words import Word, list_forms, split_words
 
@@ -35,7 +35,7 @@ class AvoidedFood:
         for start in range(len(words) - word_count + 1):
             window = words[start : start + word_count]
             if self.is_named_by([word for word, _ in window]):
-                tags = frozenset[str]().union(*(mention.term.tags for _, mention in window))
+                tags = merge_tags(mention for _, mention in window)
                 if not self.food_tags or self.food_tags & tags:
                     return " ".join(word.spelling for word, _ in window)
         return None
@@ -47,28 +47,26 @@ class AvoidedFood:
         )
 
 
-def parse_avoided_food(name: str) -> AvoidedFood | None:
-    """Function words are ignored, so "no nuts" and "gluten-free" name groups too."""
-    mentions = [
-        mention
-        for mention in match_terms(split_words(name), is_ingredient_name=True)
-        if mention.term.role in (Role.FOOD, Role.QUALIFIER)
-    ]
-    words = [word for mention in mentions for word in mention.words]
-    if not words:
-        return None
-
+def find_group_tags(mentions: Sequence[Mention]) -> frozenset[str]:
+    """Return the tags of the group that `mentions` name, as "no nuts" and "gluten-free" do."""
+    negations = (Role.NEGATION, Role.NEGATION_SUFFIX, Role.ARTICLE)
+    words = [word for item in mentions if item.term.role not in negations for word in item.words]
     group = load_vocabulary().groups.match_longest(words, 0)
-    group_tags = frozenset[str]()
     if group and len(group.phrase) == len(words):
-        group_tags = group.value
-    food_tags = frozenset[str]()
-    for mention in mentions:
-        if mention.term.role == Role.QUALIFIER:
-            group_tags |= mention.term.tags
-        else:
-            food_tags |= mention.term.tags
-    return AvoidedFood(group_tags, food_tags, [list_stems(word) for word in words])
+        return group.value
+    return merge_tags(item for item in mentions if item.term.role == Role.QUALIFIER)
+
+
+def parse_avoided_food(name: str) -> AvoidedFood | None:
+    mentions = match_terms(split_words(name), is_ingredient_name=True)
+    named = [item for item in mentions if item.term.role in (Role.FOOD, Role.QUALIFIER)]
+    if not named:
+        return None
+    return AvoidedFood(
+        group_tags=find_group_tags(mentions),
+        food_tags=merge_tags(item for item in named if item.term.role == Role.FOOD),
+        stems_by_position=[list_stems(word) for item in named for word in item.words],
+    )
 
 
 def parse_avoided_foods(entries: Iterable[str]) -> list[AvoidedFood]:

@@ -1,6 +1,6 @@
 """Finds the foods that a text mentions, after negations and qualifiers are applied."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from shamash.recipes.validation.phrase_index import Phrase
@@ -9,6 +9,7 @@ from shamash.recipes.validation.words import Word, split_words
 
 UNKNOWN_WORD = Term(Role.FOOD)
 PUNCTUATION = Term(Role.BOUNDARY)
+APPOSITION_MARKS = frozenset(",(–—")
 # "And", "in", "to" and "from".
 HEBREW_BOUNDARY_PREFIXES = frozenset("ובלמ")
 
@@ -26,6 +27,10 @@ class Mention:
     @property
     def text(self) -> str:
         return " ".join(word.spelling for word in self.words)
+
+
+def merge_tags(mentions: Iterable[Mention]) -> frozenset[str]:
+    return frozenset(tag for mention in mentions for tag in mention.term.tags)
 
 
 def match_terms(words: Sequence[Word], *, is_ingredient_name: bool) -> list[Mention]:
@@ -80,7 +85,9 @@ def split_noun_phrases(mentions: Sequence[Mention]) -> Iterator[list[Mention]]:
                 yield noun_phrase
                 noun_phrase = []
             noun_phrase.append(mention)
-        elif not (mention.text in ",(–—" and is_lone_qualifier(mentions[index + 1 : index + 3])):
+        elif not (
+            mention.text in APPOSITION_MARKS and is_lone_qualifier(mentions[index + 1 : index + 3])
+        ):
             yield noun_phrase
             noun_phrase = []
     yield noun_phrase
@@ -92,8 +99,7 @@ def is_lone_qualifier(mentions: Sequence[Mention]) -> bool:
 
 
 def apply_qualifiers(noun_phrase: Sequence[Mention]) -> Iterator[Mention]:
-    qualifiers = [mention.term for mention in noun_phrase if mention.term.role == Role.QUALIFIER]
-    removed_tags = frozenset[str]().union(*(qualifier.tags for qualifier in qualifiers))
+    removed_tags = merge_tags(item for item in noun_phrase if item.term.role == Role.QUALIFIER)
     for mention in noun_phrase:
         if mention.term.role != Role.FOOD:
             continue

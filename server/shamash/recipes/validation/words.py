@@ -5,12 +5,8 @@ import unicodedata
 from dataclasses import dataclass
 from functools import lru_cache
 
-from shamash.library.text.normalization import (
-    HEBREW_FINAL_LETTERS,
-    fold_text,
-    is_hebrew,
-    strip_hebrew_prefixes,
-)
+from shamash.library.text.hebrew import FINAL_LETTERS, is_hebrew, strip_prefixes
+from shamash.library.text.normalization import fold_text
 
 # An apostrophe or a geresh belongs to a Hebrew word (צ׳דר) and separates Latin words (d'agneau).
 TOKEN = re.compile(
@@ -57,7 +53,7 @@ class Word:
 def normalize_word(word: str) -> str:
     if word.lower() in ACCENT_SENSITIVE_WORDS:
         return word.lower()
-    return re.sub("['\"״]", "", fold_text(word)).translate(HEBREW_FINAL_LETTERS)
+    return re.sub("['\"״]", "", fold_text(word)).translate(FINAL_LETTERS)
 
 
 def split_words(text: str) -> list[Word]:
@@ -69,7 +65,7 @@ def split_words(text: str) -> list[Word]:
 @lru_cache(maxsize=8192)
 def list_forms(word: str) -> tuple[tuple[str, str], ...]:
     """Return each (Hebrew prefix, dictionary form) of a normalized `word`, most literal first."""
-    stems = strip_hebrew_prefixes(word) if is_hebrew(word) else [word]
+    stems = strip_prefixes(word) if is_hebrew(word) else [word]
     rules = HEBREW_SUFFIX_RULES if is_hebrew(word) else LATIN_SUFFIX_RULES
     forms = [
         (word.removesuffix(stem), form)

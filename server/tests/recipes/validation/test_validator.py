@@ -1,0 +1,185 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from shamash.core.language import Language
+from shamash.recipes.validation.mentions import find_mentions
+from shamash.recipes.validation.messages import describe_violation
+from shamash.recipes.validation.validator import Rule, Violation, find_violations
+from tests.support.recipes import build_recipe
+
+
+def find_rules(recipe, avoid=()):
+    return [violation.rule for violation in find_violations(recipe, avoid)]
+
+
+@pytest.mark.parametrize(
+    ("category", "ingredient", "expected"),
+    [
+        ("dairy", "Beef", [Rule.MEAT_IN_DAIRY]),
+        ("dairy", "Salmon", []),
+        ("meat", "Butter", [Rule.DAIRY_IN_MEAT]),
+        ("meat", "Worcestershire sauce", [Rule.FISH_WITH_MEAT]),
+        ("meat", "Pork", [Rule.NON_KOSHER]),
+        ("pareve", "Beef", [Rule.MEAT_IN_PAREVE]),
+        ("pareve", "Butter", [Rule.DAIRY_IN_PAREVE]),
+        ("pareve", "Flour", []),
+    ],
+)
+def test_category_rules(category, ingredient, expected):
+    assert find_rules(build_recipe(ingredient, category=category)) == expected
+
+
+@pytest.mark.parametrize(
+    ("allows_kitniyot", "expected"),
+    [(False, [Rule.CHAMETZ, Rule.KITNIYOT]), (True, [Rule.CHAMETZ])],
+)
+def test_passover_rules_follow_the_kitniyot_custom(allows_kitniyot, expected):
+    recipe = build_recipe("Flour", "Rice", holiday="passover", allowsKitniyot=allows_kitniyot)
+
+    assert find_rules(recipe) == expected
+
+
+def test_a_violation_in_a_step_has_the_words_and_the_step_number():
+    recipe = build_recipe(steps=["Boil.", "Top with Goat Cheese."])
+
+    assert find_violations(recipe) == [Violation(Rule.DAIRY_IN_PAREVE, "Goat Cheese", 2)]
+
+
+def test_the_title_is_checked():
+    assert find_rules(build_recipe(title="Bacon soup")) == [Rule.NON_KOSHER]
+
+
+def test_the_quantity_is_checked():
+    recipe = build_recipe(ingredients=[{"name": "Fat", "qty": "a knob of butter"}])
+
+    assert find_rules(recipe) == [Rule.DAIRY_IN_PAREVE]
+
+
+@pytest.mark.parametrize(
+    "step",
+    [
+        "Cream the margarine and sugar.",
+        "Cream together the oil and sugar.",
+        "Serve without butter or cream.",
+        "Use oil instead of butter.",
+        "Check with a meat thermometer.",
+        "Verser dans les moules et enfourner.",
+        "Utiliser de l’huile au lieu de beurre.",
+        "Ajouter une noix de margarine, mais sans beurre ni crème.",
+        "מחממים סיר כבד ומוסיפים את חלב הקוקוס.",
+        "מרדדים למעגל ומגישים בלי גבינה.",
+    ],
+)
+def test_a_pareve_step_passes(step):
+    assert find_rules(build_recipe(steps=[step])) == []
+
+
+@pytest.mark.parametrize(
+    "step",
+    [
+        "Butter the dish.",
+        "Cream the butter and sugar.",
+        "Whip the cream, then chill.",
+        "Melt butter into the vegan chocolate.",
+        "Add vegan chocolate and milk.",
+        "Add milk (or a dairy-free drink).",
+        "Stir without stopping and add milk.",
+        "Butter almonds lightly.",
+        "Beurrez le moule.",
+        "Parsemer d’emmental.",
+        "מטגנים בחמאה.",
+        "מוסיפים חמאה לשוקולד הפרווה.",
+        "מוסיפים חלב וקוקוס.",
+    ],
+)
+def test_a_dairy_step_fails(step):
+    assert find_rules(build_recipe(steps=[step])) == [Rule.DAIRY_IN_PAREVE]
+
+
+@pytest.mark.parametrize(
+    ("ingredient", "step"),
+    [
+        ("Coconut milk", "Pour in the milk."),
+        ("Vegan butter", "Melt the butter."),
+        ("Lait d’amande", "Verser le lait."),
+        ("חלב סויה", "מוסיפים את החלב."),
+    ],
+)
+def test_a_step_may_shorten_the_name_of_a_substitute(ingredient, step):
+    assert find_rules(build_recipe(ingredient, steps=[step])) == []
+
+
+@pytest.mark.parametrize(
+    ("ingredient", "step"),
+    [
+        ("Coconut milk", "Serve with cold milk."),
+        ("Butter beans", "Melt the butter."),
+        ("Cream of tartar", "Whip the cream."),
+    ],
+)
+def test_a_similar_ingredient_does_not_hide_dairy_in_a_step(ingredient, step):
+    assert find_rules(build_recipe(ingredient, steps=[step])) == [Rule.DAIRY_IN_PAREVE]
+
+
+@pytest.mark.parametrize(
+    ("avoided", "ingredient"),
+    [
+        ("nuts", "Almond flour"),
+        ("no nuts", "Pecans"),
+        ("gluten", "Pearl barley"),
+        ("gluten-free", "Couscous"),
+        ("eggs and sesame", "Tahini"),
+        ("Mushrooms", "Dried porcini"),
+        ("coriander", "Fresh cilantro"),
+        ("raisins", "Golden raisin"),
+        ("raisin", "Golden raisins"),
+        ("bell peppers", "Red bell pepper"),
+        ("almonds", "Almond milk"),
+        ("fruits à coque", "Poudre de noisettes"),
+        ("oeufs", "Jaunes d’œufs"),
+        ("céleri", "Branches de celeri"),
+        ("אגוזים", "שקדים פרוסים"),
+        ("ביצים", "מיונז"),
+        ("גזר", "מיץ גזרים"),
+        ("onion", "בצל סגול"),
+    ],
+)
+def test_an_avoided_food_is_found(avoided, ingredient):
+    assert find_rules(build_recipe(ingredient), [avoided]) == [Rule.AVOIDED]
+
+
+@pytest.mark.parametrize(
+    ("avoided", "ingredient"),
+    [
+        ("nuts", "Nutmeg"),
+        ("nuts", "Butternut squash"),
+        ("eggs", "Eggplant"),
+        ("eggs", "Egg-free mayonnaise"),
+        ("butter", "Peanut butter"),
+        ("milk", "Coconut milk"),
+        ("gluten", "Gluten-free pasta"),
+        ("gluten", "Rice flour"),
+        ("sugar", "Sugar-free jam"),
+        ("noix", "Noix de muscade"),
+        ("אגוזים", "אגוז מוסקט"),
+        ("?!", "Salt"),
+    ],
+)
+def test_a_similar_name_is_not_an_avoided_food(avoided, ingredient):
+    assert find_rules(build_recipe(ingredient), [avoided]) == []
+
+
+@pytest.mark.parametrize("language", Language)
+@pytest.mark.parametrize("rule", Rule)
+def test_every_message_names_the_food_and_the_step(rule, language):
+    message = describe_violation(Violation(rule, "Tofu", 7), language)
+
+    assert "Tofu" in message
+    assert "7" in message
+
+
+@settings(derandomize=True, database=None, deadline=None)
+@given(st.text())
+def test_no_earlier_sentence_hides_a_food(text):
+    assert "dairy" in find_mentions(f"{text}. Add butter")[-1].term.tags

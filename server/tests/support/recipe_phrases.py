@@ -1,0 +1,22 @@
+"""Tables of ingredient names, labelled with the restricted classes that they belong to."""
+
+from shamash.recipes.validation.mentions import find_mentions
+
+RESTRICTED_CLASSES = {"meat", "dairy", "fish", "chametz", "kitniyot"}
+
+
+def read_phrase_table(path):
+    rows = []
+    for line in path.read_text(encoding="utf-8").splitlines():
+        if line.startswith("["):
+            expected_classes = set(line.strip("[]").split()) - {"none"}
+        elif line and not line.startswith("#"):
+            rows += [(phrase, expected_classes) for phrase in line.split(" | ")]
+    return rows
+
+
+def classify_ingredient(name):
+    """A non-kosher food is refused in every recipe, so its other classes are irrelevant."""
+    mentions = find_mentions(name, is_ingredient_name=True)
+    tags = {tag for mention in mentions for tag in mention.term.tags}
+    return {"nonkosher"} if "nonkosher" in tags else tags & RESTRICTED_CLASSES
