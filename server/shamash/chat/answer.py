@@ -24,6 +24,10 @@ class Answer:
         self.sources: list[MessageSource] = []
         self._citations = CitationFilter(context.sources)
 
+    @property
+    def invalid_citation_count(self) -> int:
+        return self._citations.invalid_citation_count
+
     async def generate_text(self, model: ModelClient) -> AsyncGenerator[TextEvent, None]:
         async with aclosing(model.stream_text(build_answer_prompt(self.context))) as reply:
             is_about_times = self.get_action() == AnswerAction.TIMES

@@ -25,6 +25,7 @@ class CitationFilter:
         self._sources_by_number = dict(enumerate(sources, start=1))
         self._pending_text = ""
         self.cited_sources: list[Source] = []
+        self.invalid_citation_count = 0
         self.tags: set[str] = set()
 
     def filter_chunk(self, chunk: str) -> str:
@@ -41,5 +42,6 @@ class CitationFilter:
             return ""
         numbers = dict.fromkeys(map(int, re.findall(r"\d+", match["numbers"])))
         sources = [self._sources_by_number[n] for n in numbers if n in self._sources_by_number]
+        self.invalid_citation_count += len(numbers) - len(sources)
         self.cited_sources += [source for source in sources if source not in self.cited_sources]
         return "".join(f"[{self.cited_sources.index(source) + 1}]" for source in sources)

@@ -1,5 +1,6 @@
 """Users' reports on answers, and the editors' view of them."""
 
+import re
 from datetime import datetime
 from uuid import UUID
 
@@ -15,6 +16,8 @@ from shamash.core.database import open_session
 from shamash.core.errors import NotFoundError
 from shamash.core.schemas import Schema
 from shamash.llm.redaction import redact_text
+
+_CONTROL_CHARACTER = re.compile(r"[\x00-\x09\x0b-\x1f\x7f-\x9f]")
 
 
 class EditorReport(Schema):
@@ -64,3 +67,16 @@ async def load_reports(limit: int) -> list[EditorReport]:
         )
         for report, answer, question_text in rows
     ]
+
+
+def format_report(report: EditorReport) -> str:
+    """Return `report` for a terminal, without the control characters that it would execute."""
+    fields = {
+        "Comment": report.comment,
+        "Question": report.question,
+        "Answer": report.answer,
+        "Sources": "; ".join(report.references),
+    }
+    lines = [f"{name}: {value}".replace("\n", "\n    ") for name, value in fields.items() if value]
+    heading = f"{report.created_at:%Y-%m-%d %H:%M}  {report.reason}  {report.movement}"
+    return _CONTROL_CHARACTER.sub("", "\n  ".join([heading, *lines])) + "\n"

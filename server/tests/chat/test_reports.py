@@ -1,4 +1,5 @@
 from shamash.chat.reports import load_reports
+from tests.support.processes import run_command
 
 
 async def report_answer(client, answer, **body):
@@ -35,3 +36,11 @@ async def test_deleting_the_conversation_deletes_its_report(client, ask):
 
 async def test_second_user_cannot_report_an_answer(second_client, ask):
     assert (await report_answer(second_client, await ask())).status_code == 404
+
+
+async def test_command_prints_a_report_without_control_characters(client, ask):
+    await report_answer(client, await ask(), comment="Wrong\x1b]0;title\x07")
+
+    output = run_command("list-reports").stdout
+
+    assert "  Comment: Wrong]0;title\n  Question: Why not drive?\n" in output
