@@ -1,25 +1,37 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
-import { TabHeader } from '../components/TabHeader';
+import { ChatProvider } from '../contexts/ChatContext';
+import { AskScreen } from '../screens/ask/AskScreen';
+import { ConversationSearchScreen } from '../screens/ask/ConversationSearchScreen';
+import { SourceScreen } from '../screens/source/SourceScreen';
+import { ThreadScreen } from '../screens/thread/ThreadScreen';
+import type { TabScreenProps } from './routes';
 import { STACK_SCREEN_OPTIONS } from './screenOptions';
 
 export type AskStackParamList = {
   Ask: undefined;
+  ConversationSearch: undefined;
+  /** A new conversation has no title yet. */
+  Thread: { id: string; title?: string };
+  Source: { id: string; title: string };
 };
+
+export type AskScreenProps<Name extends keyof AskStackParamList> = TabScreenProps<
+  AskStackParamList,
+  Name
+>;
 
 const Stack = createNativeStackNavigator<AskStackParamList>();
 
-function AskScreen() {
-  const { t } = useTranslation();
-  return <Screen hasTabBar header={<TabHeader title={t('tabs.ask')} />} />;
-}
-
 export function AskStack() {
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-      <Stack.Screen name="Ask" component={AskScreen} />
-    </Stack.Navigator>
+    <ChatProvider>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Screen name="Ask" component={AskScreen} />
+        <Stack.Screen name="ConversationSearch" component={ConversationSearchScreen} />
+        <Stack.Screen name="Thread" component={ThreadScreen} />
+        <Stack.Screen name="Source" component={SourceScreen} />
+      </Stack.Navigator>
+    </ChatProvider>
   );
 }

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { DayScreen } from '../screens/calendar/DayScreen';
 import { LocationScreen } from '../screens/location/LocationScreen';
+import { MemoryScreen } from '../screens/memory/MemoryScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { ScheduledRemindersScreen } from '../screens/reminders/ScheduledRemindersScreen';
 import type { RootStackParamList } from './routes';
@@ -16,6 +17,7 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Day" component={DayScreen} />
       <Stack.Screen name="Location" component={LocationScreen} />
+      <Stack.Screen name="Memory" component={MemoryScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="ScheduledReminders" component={ScheduledRemindersScreen} />
     </Stack.Navigator>

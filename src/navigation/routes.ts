@@ -21,6 +21,7 @@ export type RootStackParamList = {
   Location: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Day: { date: CivilDate };
+  Memory: undefined;
   Reminders: undefined;
   ScheduledReminders: undefined;
 };

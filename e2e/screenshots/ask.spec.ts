@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+
+import { VERSE_DETAIL } from '../../test/factories/chat';
+import { askQuestion, findComposer, sendQuestion } from '../support/ask';
+import { controlNextReply } from '../support/fakeModel';
+import { test } from '../support/screenshotFixtures';
+
+const QUESTIONS = {
+  en: {
+    driving: 'Can I drive to synagogue on Shabbat?',
+    times: 'What time is candle lighting?',
+    product: 'Are these crackers kosher?',
+    emergency: 'My father has chest pain',
+    fact: 'I’m vegetarian',
+  },
+  fr: {
+    driving: 'Puis-je conduire le Chabbat ?',
+    times: 'À quelle heure allumer les bougies ?',
+    product: 'Ces biscuits sont-ils casher ?',
+    emergency: 'Mon père ne respire plus',
+    fact: 'Je suis végétarienne',
+  },
+  he: {
+    driving: 'מותר לנסוע בשבת לבית הכנסת?',
+    times: 'מתי הדלקת נרות?',
+    product: 'האם החטיף הזה כשר?',
+    emergency: 'לאבא שלי יש כאבים בחזה',
+    fact: 'אני צמחונית',
+  },
+};
+
+const SOURCE_ROUTE = '**/api/library/sources/*';
+
+const failRequests = (page: Page, url: string) => page.route(url, route => route.abort());
+
+test('Ask tab', async ({ phone, page, t, language, captureState }) => {
+  const questions = QUESTIONS[language];
+  await phone.launchSignedIn({ movement: 'conservative' });
+  await phone.findText(t('ask:suggestions.title')).waitFor();
+  await captureState('ask-first-use');
+
+  for (const question of [questions.product, questions.times, questions.driving]) {
+    await askQuestion(phone, t, question);
+    await phone.pressButton(t('actions.back'));
+  }
+  await captureState('ask-conversations');
+
+  await phone.findButton(questions.driving).click({ delay: 700 });
+  await captureState('ask-conversation-menu');
+  await phone.pressButton(t('actions.rename'));
+  await captureState('ask-rename');
+  await phone.pressButton(t('actions.cancel'));
+
+  await phone.updateDevice({ isOnline: false });
+  await findComposer(phone, t).scrollIntoViewIfNeeded();
+  await captureState('ask-offline');
+  await phone.updateDevice({ isOnline: true });
+
+  await phone.pressButton(t('ask:search.title'));
+  await captureState('ask-search');
+  await page.getByRole('textbox', { name: t('ask:search.label') }).fill('zzz');
+  await phone.findText(t('ask:search.noMatches')).waitFor();
+  await captureState('ask-search-empty');
+});
+
+test('Ask tab without its list', async ({ phone, page, t, captureState }) => {
+  let failRequest = () => {};
+  const failure = new Promise<void>(resolve => (failRequest = resolve));
+  await page.route('**/api/conversations?*', route => failure.then(() => route.abort()));
+  await phone.launchSignedIn();
+  await captureState('ask-loading');
+
+  failRequest();
+  await phone.findButton(t('actions.retry')).scrollIntoViewIfNeeded();
+  await captureState('ask-error');
+});
+
+test('answer and sources', async ({ phone, page, t, language, captureState }) => {
+  await phone.launchSignedIn({ movement: 'conservative' });
+  await askQuestion(phone, t, QUESTIONS[language].driving);
+  await captureState('ask-answer');
+
+  await phone.pressButton(t('ask:menu.title'));
+  await captureState('ask-answer-menu');
+  await phone.pressButton(t('ask:menu.report'));
+  await page.getByRole('radio').first().click();
+  await captureState('ask-report');
+  await phone.pressButton(t('actions.cancel'));
+
+  await failRequests(page, SOURCE_ROUTE);
+  await page.getByRole('link').first().click();
+  await phone.findButton(t('actions.retry')).waitFor();
+  await captureState('ask-source-error');
+  await page.unroute(SOURCE_ROUTE);
+  await phone.pressButton(t('actions.retry'));
+  await phone.findText(t('ask:source.ruling')).waitFor();
+  await captureState('ask-source-ruling');
+
+  await phone.pressButton(t('actions.back'));
+  await page.getByRole('link').nth(1).click();
+  await phone.findText(t('ask:source.guide')).waitFor();
+  await captureState('ask-source-guide');
+
+  await phone.pressButton(t('actions.back'));
+  await phone.updateDevice({ isOnline: false });
+  await captureState('ask-thread-offline');
+});
+
+test('passage', async ({ phone, page, t, language, captureState }) => {
+  await phone.launchSignedIn();
+  await askQuestion(phone, t, QUESTIONS[language].driving);
+  // The test stack has no imported library.
+  await page.route(SOURCE_ROUTE, route => route.fulfill({ json: VERSE_DETAIL }));
+  await page.getByRole('link').first().click();
+  await phone.findText(VERSE_DETAIL.credit).waitFor();
+  await captureState('ask-source-passage');
+
+  await phone.pressButton(t('actions.back'));
+  await phone.updateDevice({ isOnline: false });
+  await page.getByRole('link').nth(1).click();
+  await captureState('ask-source-offline');
+});
+
+test('answer in progress', async ({ phone, page, t, language, captureState }) => {
+  const match = QUESTIONS[language].driving;
+  await phone.launchSignedIn({ movement: 'conservative' });
+  await controlNextReply({ match, firstTokenDelayMs: 12_000, fault: 'busy' });
+  await sendQuestion(phone, t, match);
+  await phone.findText(t('ask:answer.consulting')).waitFor();
+  await captureState('ask-consulting');
+
+  await phone.findButton(t('actions.retry')).waitFor();
+  await captureState('ask-failed');
+
+  await controlNextReply({ match, fault: 'stall' });
+  await phone.pressButton(t('actions.retry'));
+  await page.getByRole('link').first().waitFor();
+  await captureState('ask-streaming');
+
+  await phone.pressButton(t('ask:composer.stop'));
+  await captureState('ask-stopped');
+});
+
+test('actions and notices', async ({ phone, t, language, captureState }) => {
+  await phone.launchSignedIn();
+  for (const kind of ['times', 'product', 'emergency', 'fact'] as const) {
+    await askQuestion(phone, t, QUESTIONS[language][kind]);
+    if (kind === 'fact') {
+      await phone.findButton(t('ask:answer.remembered', { facts: '' })).waitFor();
+    }
+    await captureState(`ask-${kind}`);
+    await phone.pressButton(t('actions.back'));
+  }
+});

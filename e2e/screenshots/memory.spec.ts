@@ -1,0 +1,44 @@
+import { test } from '../support/screenshotFixtures';
+
+const FACTS = {
+  en: ['Follows Sephardi custom', 'Studying Mishnah Berakhot with a partner', 'Vegetarian'],
+  fr: ['Suit le rite séfarade', 'Étudie la Michna Berakhot chaque semaine', 'Végétarienne'],
+  he: ['מנהג ספרד', 'לומדת משנה ברכות בחברותא', 'צמחונית'],
+};
+
+test('memory', async ({ phone, page, t, language, captureState }) => {
+  await page.route('**/api/memory', route => route.abort());
+  await phone.launchSignedIn();
+  await phone.openTab(t('tabs.more'));
+  await phone.pressButton(t('memory:row.on'));
+  await phone.findButton(t('actions.retry')).waitFor();
+  await captureState('memory-error');
+
+  await page.unroute('**/api/memory');
+  await phone.pressButton(t('actions.retry'));
+  await phone.findText(t('memory:empty.title')).waitFor();
+  await captureState('memory-empty');
+
+  for (const [index, fact] of FACTS[language].entries()) {
+    await phone.pressButton(t('memory:add.action'));
+    await page.getByRole('textbox', { name: t('memory:factLabel') }).fill(fact);
+    if (index === 0) {
+      await captureState('memory-add');
+    }
+    await phone.pressButton(t('actions.save'));
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  }
+  await phone.findText(t('memory:add.saved')).waitFor({ state: 'hidden' });
+  await captureState('memory-facts');
+
+  await phone.pressButton(t('memory:forget.action'));
+  await captureState('memory-forget');
+  await phone.pressButton(t('actions.cancel'));
+
+  await page.getByRole('switch').click();
+  await phone.findText(t('memory:toggle.off')).waitFor();
+  await captureState('memory-off');
+
+  await phone.updateDevice({ isOnline: false });
+  await captureState('memory-offline');
+});

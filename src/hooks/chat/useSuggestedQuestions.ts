@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import type en from '../../i18n/locales/en/ask.json';
+import { useSeasonalTopics } from '../calendar/useSeasonalTopics';
+import { useNow } from '../useNow';
+
+type SuggestedFestival = keyof typeof en.suggestions.festivals;
+
+const THURSDAY = 4;
+const GENERAL_TOPICS = [
+  'mezuzah',
+  'blessing',
+  'waiting',
+  'mourner',
+  'tzedakah',
+  'talmud',
+  'shema',
+] as const;
+
+/** Coming festivals first, then Shabbat from Thursday on, then topics that change daily. */
+export function useSuggestedQuestions(): string[] {
+  const { t } = useTranslation('ask');
+  const { festivals } = useSeasonalTopics();
+  const weekday = new Date(useNow()).getDay();
+  const topics = [...GENERAL_TOPICS.slice(weekday), ...GENERAL_TOPICS.slice(0, weekday)];
+  return [
+    ...festivals.map(({ id }) => t(`suggestions.festivals.${id as SuggestedFestival}`)),
+    ...(weekday >= THURSDAY ? [t('suggestions.shabbat')] : []),
+    ...topics.map(topic => t(`suggestions.general.${topic}`)),
+  ];
+}

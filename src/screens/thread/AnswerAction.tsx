@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import type { ChatMessage } from '../../services/chat/chatTypes';
+import { TimesCard } from '../calendar/TimesCard';
+
+/** The feature of the app that completes an answer. */
+export function AnswerAction({ action }: { action: ChatMessage['action'] }) {
+  const { t } = useTranslation('ask');
+  const navigation = useNavigation();
+
+  switch (action) {
+    case 'times':
+      return <TimesCard />;
+    case 'scanner':
+      return (
+        <Button
+          label={t('actions.scanner')}
+          icon={ScanBarcode}
+          variant="tinted"
+          isCompact
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'ScanTab', params: { screen: 'Scan' } })
+          }
+        />
+      );
+    default:
+      return null;
+  }
+}

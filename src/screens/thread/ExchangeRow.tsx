@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { useChat } from '../../contexts/ChatContext';
+import { useLanguage } from '../../contexts/LanguageContext';
+import { detectTextLanguage } from '../../domain/chat/textLanguage';
+import type { ChatMessage, Exchange } from '../../services/chat/chatTypes';
+import { EmergencyHelp } from './EmergencyHelp';
+import { RememberedNotice } from './RememberedNotice';
+import { RetryRow } from './RetryRow';
+import { StoredAnswer } from './StoredAnswer';
+import { StreamingAnswer } from './StreamingAnswer';
+
+interface ExchangeRowProps extends Exchange {
+  /** The facts that came from this question; empty when there is none. */
+  rememberedFacts: string;
+  onOpenMenu: (answer: ChatMessage) => void;
+}
+
+export const ExchangeRow = memo(function ExchangeRow(props: ExchangeRowProps) {
+  const { question, answer, attempt, rememberedFacts, onOpenMenu } = props;
+  const chat = useChat();
+  const language = detectTextLanguage(question.text, useLanguage());
+  const status = attempt?.status ?? answer?.status ?? 'failed';
+  const isEmergency = [question, answer].some(message => message?.notices.includes('emergency'));
+
+  return (
+    <View className="gap-3 pb-4">
+      <View className="max-w-[85%] self-end rounded-card rounded-ee-md bg-primary px-4 py-2.5">
+        <AppText color="onPrimary" language={language} selectable>
+          {question.text}
+        </AppText>
+      </View>
+      {isEmergency && <EmergencyHelp />}
+      {/* The text of a failed attempt is hidden: half of a ruling can mislead. */}
+      {attempt && status !== 'failed' && <StreamingAnswer attempt={attempt} />}
+      {answer && !attempt && <StoredAnswer answer={answer} onOpenMenu={onOpenMenu} />}
+      {(status === 'failed' || status === 'stopped') && (
+        <RetryRow
+          isStopped={status === 'stopped'}
+          error={attempt?.error}
+          onRetry={() => chat.requestAnswer(question)}
+        />
+      )}
+      {rememberedFacts !== '' && <RememberedNotice facts={rememberedFacts} />}
+    </View>
+  );
+});
