@@ -20,6 +20,7 @@ import { usePreferences } from '../../hooks/account/usePreferences';
 import { usePlace } from '../../hooks/places/usePlace';
 import type { MoreStackParamList } from '../../navigation/MoreStack';
 import type { TabScreenProps } from '../../navigation/routes';
+import { MemoryLinkRow } from '../memory/MemoryLinkRow';
 import { AccountCard } from '../privacy/AccountCard';
 import { RemindersLinkRow } from '../reminders/RemindersLinkRow';
 import { SignOutSheet } from './SignOutSheet';
@@ -61,6 +62,7 @@ export function MoreScreen({ navigation }: TabScreenProps<MoreStackParamList, 'M
           onPress={() => navigation.navigate('Location')}
         />
         <RemindersLinkRow />
+        <MemoryLinkRow />
         <ListRow
           icon={Languages}
           title={t('language.label')}

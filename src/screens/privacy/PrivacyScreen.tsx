@@ -23,6 +23,7 @@ import { useExportData } from '../../hooks/account/useAccountMutations';
 import { useDescribeError } from '../../hooks/useDescribeError';
 import type { MoreStackParamList } from '../../navigation/MoreStack';
 import type { TabScreenProps } from '../../navigation/routes';
+import { MemoryLinkRow } from '../memory/MemoryLinkRow';
 import { AccountCard } from './AccountCard';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
@@ -87,6 +88,7 @@ export function PrivacyScreen({ navigation }: TabScreenProps<MoreStackParamList,
 
       <SectionLabel>{t('privacy.choicesSection')}</SectionLabel>
       <ListGroup>
+        <MemoryLinkRow />
         {isAnonymous && (
           <ListRow
             icon={Mail}
