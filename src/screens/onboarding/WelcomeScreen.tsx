@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import clsx from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StatusBar, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,16 +22,17 @@ const PANELS = [
   { name: 'privacy', Illustration: PrivacyIllustration },
 ] as const;
 const MIN_SWIPE_DISTANCE = 30;
-/** The part of the window's height that the text and the footer take. */
-const TEXT_AREA_HEIGHT = 340;
-const MAX_HERO_HEIGHT = 480;
+/** The illustration gives up its height first, so the text scrolls only as a last resort. */
+const HERO_STYLE = { flexBasis: 480, flexShrink: 1000, minHeight: 180 };
+/** The illustration's share of the hero's height. */
+const ILLUSTRATION_SCALE = 0.72;
 
 export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingStackParamList>) {
   const { t } = useTranslation(['account', 'common']);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const direction = useDirection();
-  const heroHeight = Math.min(useWindowDimensions().height - TEXT_AREA_HEIGHT, MAX_HERO_HEIGHT);
+  const [heroHeight, setHeroHeight] = useState(HERO_STYLE.flexBasis);
   const [panelIndex, setPanelIndex] = useState(0);
   const { name, Illustration } = PANELS[panelIndex] ?? PANELS[0];
 
@@ -59,15 +60,16 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingS
         <View className="flex-1">
           <View
             className="items-center justify-center overflow-hidden rounded-b-[40px] bg-heroStart"
-            style={{ height: heroHeight, paddingTop: insets.top }}
+            style={[HERO_STYLE, { paddingTop: insets.top }]}
+ onLayout={event => setHeroHeight(event.nativeEvent.layout.height)}
           >
             <HeroBackground glow="center" />
             <Animated.View key={name} entering={FadeIn}>
-              <Illustration height={(heroHeight - insets.top) * 0.72} />
+              <Illustration height={(heroHeight - insets.top) * ILLUSTRATION_SCALE} />
             </Animated.View>
           </View>
           <ScrollView>
-            <View aria-live="polite" className="gap-3 px-5 pb-3 pt-6">
+            <View aria-live="polite" className="min-h-48 gap-3 px-5 pb-3 pt-6">
               <AppText role="heading" variant="title">
                 {t(`welcome.${name}.title`)}
               </AppText>

@@ -8,7 +8,7 @@ import type { EncryptedStorage } from './encryptedStorage';
 export const COLLECTION_PREFIX = 'collection/';
 const SEQUENCE_DIGIT_COUNT = 10;
 /** Decryption blocks the JavaScript thread, so a large collection loads in batches. */
-const LOAD_BATCH_SIZE = 100;
+export const LOAD_BATCH_SIZE = 50;
 
 export interface CollectionState<Item> {
   /** Newest first, by first insertion. While `isLoading`, only the newest are present. */

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../domain/batches';
 import type { AppServices } from '../appServices';
 import { Observable } from '../observable';
 import { createTaskQueue } from '../taskQueue';
@@ -10,7 +11,7 @@ import {
   type VersionedData,
 } from './definitions';
 import { EncryptedStorage, type StorageStatus } from './encryptedStorage';
-import { COLLECTION_PREFIX, RecordCollection } from './recordCollection';
+import { COLLECTION_PREFIX, LOAD_BATCH_SIZE, RecordCollection } from './recordCollection';
 
 export const RECORD_STORAGE_NAME = 'records';
 const VALUE_PREFIX = 'value/';
@@ -103,12 +104,12 @@ export class RecordStore {
     for (const [key, entry] of this.values.getValue()) {
       exported[key.slice(VALUE_PREFIX.length)] = entry.data;
     }
-    const records = await this.enqueue(async () =>
-      this.storage.read((await this.storage.listKeys(COLLECTION_PREFIX)).sort()),
-    );
-    for (const [key, entry] of records) {
-      const [, name = ''] = key.split('/');
-      ((exported[name] ??= []) as unknown[]).push(entry.data);
+    const keys = await this.enqueue(() => this.storage.listKeys(COLLECTION_PREFIX));
+    for (const batch of splitIntoBatches(keys.sort(), LOAD_BATCH_SIZE)) {
+      for (const [key, entry] of await this.enqueue(() => this.storage.read(batch))) {
+        const [, name = ''] = key.split('/');
+        ((exported[name] ??= []) as unknown[]).push(entry.data);
+      }
     }
     return exported;
   }
