@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import Share from 'react-native-share';
 
 import { nativeSharing } from './nativeSharing';
@@ -16,4 +17,19 @@ test('shareFile passes the URI and the MIME type', async () => {
   expect(Share.open).toHaveBeenLastCalledWith(
     expect.objectContaining({ url: 'file:///cache/a.json', type: 'application/json' }),
   );
+});
+
+test('shareFile waits for the return from the Android app that receives the file', async () => {
+  AppState.currentState = 'background';
+  const addEventListener = jest.mocked(AppState.addEventListener);
+  const onShared = jest.fn();
+  const sharing = nativeSharing
+    .shareFile({ uri: 'file:///cache/a.json', mimeType: 'application/json' })
+    .then(onShared);
+  await new Promise(resolve => setTimeout(resolve));
+  expect(onShared).not.toHaveBeenCalled();
+
+  addEventListener.mock.lastCall?.[1]('active');
+  await sharing;
+  expect(onShared).toHaveBeenCalled();
 });

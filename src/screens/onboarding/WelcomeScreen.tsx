@@ -61,7 +61,7 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingS
           <View
             className="items-center justify-center overflow-hidden rounded-b-[40px] bg-heroStart"
             style={[HERO_STYLE, { paddingTop: insets.top }]}
- onLayout={event => setHeroHeight(event.nativeEvent.layout.height)}
+            onLayout={event => setHeroHeight(event.nativeEvent.layout.height)}
           >
             <HeroBackground glow="center" />
             <Animated.View key={name} entering={FadeIn}>

@@ -133,8 +133,18 @@ describe('encryption', () => {
   it('opens entries that were written in format 1', async () => {
     const { keychain, storage, restart } = await createDevice();
     await keychain.setItem('dataKey', '01'.repeat(32));
-    await storage.setMany({ keyCheck: 'v1:ef324b3fc6e034942e110d67205ddff633fe71cae3039d23822ee0929374fdd189f68f900bbb5620', 'value/city': 'v1:75eeea79729b2f17a9e764193228d2c8a5098087d69ced9b8268628f1b32058a4398927cdf0e568dd284b416a4334852dd9d4375c34a42f25e62935d8822a652eb2567bd', 'collection/notes/0000000001/a': 'v1:0d160e8c35abc45e3f69e297a1e301ce34ab76e430e14256fbb918c473f95f0811a57728c67ae6c658f3ca76514bc4a2fdf381f3c80fe31d03c62ab79c7eab638676659b359755a4b318550b6a97c74b010520e42c61185783' });
-    expect(await (await restart()).exportAll()).toEqual({ city: 'Paris', notes: [{ id: 'a', text: 'שלום' }] });
+    await storage.setMany({
+      keyCheck:
+        'v1:ef324b3fc6e034942e110d67205ddff633fe71cae3039d23822ee0929374fdd189f68f900bbb5620',
+      'value/city':
+        'v1:75eeea79729b2f17a9e764193228d2c8a5098087d69ced9b8268628f1b32058a4398927cdf0e568dd284b416a4334852dd9d4375c34a42f25e62935d8822a652eb2567bd',
+      'collection/notes/0000000001/a':
+        'v1:0d160e8c35abc45e3f69e297a1e301ce34ab76e430e14256fbb918c473f95f0811a57728c67ae6c658f3ca76514bc4a2fdf381f3c80fe31d03c62ab79c7eab638676659b359755a4b318550b6a97c74b010520e42c61185783',
+    });
+    expect(await (await restart()).exportAll()).toEqual({
+      city: 'Paris',
+      notes: [{ id: 'a', text: 'שלום' }],
+    });
   });
 
   it('encrypts equal values differently', async () => {
