@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { KosherProduct } from '../src/domain/kosher/product';
 import type { ScanRecord } from '../src/domain/kosher/scan';
@@ -7,6 +7,7 @@ import type { PermissionStatus } from '../src/services/permissions';
 import { createFakeServices, type FakeServices } from './createFakeServices';
 import { buildProduct } from './factories/kosher';
 import { renderSignedInApp } from './renderApp';
+import { enterText, openTab, pressButton } from './userActions';
 
 interface ScannerOptions {
   products?: KosherProduct[];
@@ -32,13 +33,9 @@ export async function openScanner({
       await arrange?.(services);
     },
   });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Scan' }));
+  await openTab('Scan');
   await screen.findByRole('button', { name: 'Scan history' });
   return services;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function scanBarcode({ barcodeCamera }: FakeServices, code: string): Promise<void> {
@@ -47,6 +44,6 @@ export async function scanBarcode({ barcodeCamera }: FakeServices, code: string)
 }
 
 export async function typeBarcode(text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Barcode'), text);
+  await enterText('Barcode', text);
   await pressButton('Check product');
 }

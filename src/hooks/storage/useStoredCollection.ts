@@ -11,16 +11,17 @@ export function useCollection<Item extends StoredRecord>(
   return useRecordStore().getCollection(definition);
 }
 
-/** Loads the collection's records, newest first, and renders again after each write. */
+/** Loads the newest `count` records, all by default, and renders again after each write. */
 export function useStoredRecords<Item extends StoredRecord>(
   definition: Definition<Item>,
+  count = Infinity,
 ): CollectionState<Item> & { retry: () => void } {
   const collection = useCollection(definition);
   const state = useSyncExternalStore(collection.state.subscribe, collection.state.getValue);
   const load = useCallback(() => {
     // A failure is reported through `state.error`.
-    collection.getAll().catch(() => undefined);
-  }, [collection]);
+    collection.loadNewest(count).catch(() => undefined);
+  }, [collection, count]);
   useEffect(load, [load]);
   return { ...state, retry: load };
 }

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../test/createFakeServices';
-import { openScanner, pressButton } from '../../../test/scanHelpers';
+import { openScanner } from '../../../test/scanHelpers';
+import { pressButton } from '../../../test/userActions';
 
 const ROUTE = 'GET /kosher/dataset';
 const ONE_PRODUCT = '1 product, available offline';

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { BISCUITS_BARCODE, buildCertification, buildProduct } from '../../../test/factories/kosher';
-import { openScanner, pressButton, scanBarcode, typeBarcode } from '../../../test/scanHelpers';
+import { openScanner, scanBarcode, typeBarcode } from '../../../test/scanHelpers';
+import { pressButton } from '../../../test/userActions';
 import type { Certification } from '../../domain/kosher/product';
 
 const UNKNOWN_MESSAGE = 'Not in our lists — check the packaging symbol';

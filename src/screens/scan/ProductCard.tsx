@@ -32,20 +32,20 @@ export function ProductCard({ product, barcode, lists }: ProductCardProps) {
 
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View className="grow basis-44">
-          <AppText role="heading" variant="heading">
+      <View className="gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <AppText role="heading" variant="heading" className="grow basis-44">
             {product.name}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatProductDetails(product.brand, barcode)}
-          </AppText>
+          {/* "Pareve" beside a product that an authority rejects would read as an approval. */}
+          {category && status === 'certified' && <CategoryBadge category={category} />}
+          {hasOwnCategories && (
+            <Badge label={t('result.categoriesDiffer')} tone="accent" icon={Scale} />
+          )}
         </View>
-        {/* "Pareve" beside a product that an authority rejects would read as an approval. */}
-        {category && status === 'certified' && <CategoryBadge category={category} />}
-        {hasOwnCategories && (
-          <Badge label={t('result.categoriesDiffer')} tone="accent" icon={Scale} />
-        )}
+        <AppText variant="caption" color="textMuted">
+          {formatProductDetails(product.brand, barcode)}
+        </AppText>
       </View>
       {status === 'disputed' && (
         <Notice

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildCertification, buildProduct } from '../../../test/factories/kosher';
-import { openScanner, pressButton } from '../../../test/scanHelpers';
+import { openScanner } from '../../../test/scanHelpers';
+import { enterText, pressButton } from '../../../test/userActions';
 
 const PRODUCTS = [
   buildProduct({ id: 'n1', name: 'Rye crackers' }),
@@ -17,7 +18,7 @@ async function searchOffline(query: string) {
   await screen.findByText('2 products, available offline');
   act(() => network.setOnline(false));
   await pressButton('Search by name');
-  fireEvent.changeText(await screen.findByLabelText('Product or brand'), query);
+  await enterText('Product or brand', query);
 }
 
 test('opens a product that has no barcode', async () => {

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildProduct, buildScan } from '../../../test/factories/kosher';
-import { openScanner, pressButton } from '../../../test/scanHelpers';
+import { openScanner } from '../../../test/scanHelpers';
+import { pressButton } from '../../../test/userActions';
 
 const TEA = buildProduct({ id: 'n1', name: 'Tea' });
 const JAM = buildProduct({ id: 'n2', name: 'Jam' });

@@ -22,6 +22,8 @@ import { SCREEN_PADDING } from '../../theme/layout';
 import { ScanHistoryRow } from './ScanHistoryRow';
 import { useScanNavigation } from './useScanNavigation';
 
+const PAGE_SIZE = 50;
+
 const compareDescending = (first: string, second: string) =>
   Number(first < second) - Number(first > second);
 
@@ -31,7 +33,8 @@ export function ScanHistoryScreen() {
   const now = useNow();
   const paddingBottom = useScrollPaddingBottom({ hasTabBar: false });
   const describeError = useDescribeError();
-  const { records, isLoading, error, retry } = useStoredRecords(storedScans);
+  const [loadCount, setLoadCount] = useState(PAGE_SIZE);
+  const { records, isLoading, error, retry } = useStoredRecords(storedScans, loadCount);
   const clearScans = useClearScans();
   const [isConfirming, setIsConfirming] = useState(false);
   // Undo stores a scan as the newest record, but it returns to its position by date.
@@ -65,6 +68,8 @@ export function ScanHistoryScreen() {
       <FlashList
         data={scans}
         keyExtractor={scan => scan.id}
+        onEndReached={() => setLoadCount(scans.length + PAGE_SIZE)}
+        onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
         ListEmptyComponent={renderEmptyList()}

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { BISCUITS_BARCODE } from '../../../test/factories/kosher';
-import { openScanner, pressButton, scanBarcode, typeBarcode } from '../../../test/scanHelpers';
+import { openScanner, scanBarcode, typeBarcode } from '../../../test/scanHelpers';
+import { pressButton } from '../../../test/userActions';
 
 const BISCUITS = 'Oat & honey biscuits';
 

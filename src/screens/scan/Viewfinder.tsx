@@ -51,9 +51,10 @@ export function Viewfinder({ hasTorch }: { hasTorch: boolean }) {
         onToggleTorch={
           hasTorch && query === null && !hasFailed ? () => setIsTorchOn(!isTorchOn) : undefined
         }
+        onCloseResult={query ? () => setQuery(null) : undefined}
       />
       <ViewfinderFrame barcode={query?.barcode} hasFailed={hasFailed} />
-      <View className="shrink overflow-hidden rounded-t-sheet bg-background">
+      <View className="shrink overflow-hidden rounded-t-sheet border-x border-t border-border bg-background">
         <ScrollView key={query?.barcode} bounces={false}>
           <View className="gap-3 px-5 pt-5" style={{ paddingBottom }}>
             {query ? (

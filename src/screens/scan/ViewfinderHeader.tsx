@@ -1,6 +1,7 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,15 +15,29 @@ interface ViewfinderHeaderProps {
   isTorchOn: boolean;
   /** Undefined hides the torch button. */
   onToggleTorch?: () => void;
+  /** Set while a result is shown, whose own buttons may be scrolled out of view. */
+  onCloseResult?: () => void;
 }
 
-export function ViewfinderHeader({ isTorchOn, onToggleTorch }: ViewfinderHeaderProps) {
-  const { t } = useTranslation('scan');
+export function ViewfinderHeader({
+  isTorchOn,
+  onToggleTorch,
+  onCloseResult,
+}: ViewfinderHeaderProps) {
+  const { t } = useTranslation(['scan', 'common']);
   const navigation = useScanNavigation();
   const insets = useSafeAreaInsets();
 
   const actions = (
     <>
+      {onCloseResult && (
+        <IconButton
+          icon={X}
+          label={t('common:actions.close')}
+          variant="hero"
+          onPress={onCloseResult}
+        />
+      )}
       {onToggleTorch && (
         <IconButton
           icon={Flashlight}

@@ -39,10 +39,13 @@ export class RecordCollection<Item extends StoredRecord> {
   }
 
   /** Resolves to every record, newest first. Records are decrypted once and then kept in memory. */
-  readonly getAll = async (): Promise<readonly Item[]> => {
+  readonly getAll = (): Promise<readonly Item[]> => this.loadNewest(Infinity);
+
+  /** Decrypts the newest `count` records, and resolves to all that are in memory, newest first. */
+  readonly loadNewest = async (count: number): Promise<readonly Item[]> => {
     try {
       const ids = await this.enqueue(async () => [...(await this.loadKeys()).keys()].reverse());
-      const unloadedIds = ids.filter(id => !this.recordsById.has(id));
+      const unloadedIds = ids.slice(0, count).filter(id => !this.recordsById.has(id));
       for (const batch of splitIntoBatches(unloadedIds, LOAD_BATCH_SIZE)) {
         await this.enqueue(() => this.loadRecords(batch));
         this.publish({ error: null });

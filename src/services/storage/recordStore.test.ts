@@ -74,6 +74,15 @@ describe('values', () => {
 });
 
 describe('collections', () => {
+  test('loadNewest decrypts only the requested number of records', async () => {
+    const { store, restart } = await createDevice();
+    await store.getCollection(storedNotes).putMany(createNotes(3));
+
+    const notes = await (await restart()).getCollection(storedNotes).loadNewest(2);
+
+    expect(notes.map(note => note.id)).toEqual(['note-2', 'note-1']);
+  });
+
   it('lists records newest first after a restart', async () => {
     const { store, restart } = await createDevice();
     await store.getCollection(storedNotes).putMany(createNotes(250));
