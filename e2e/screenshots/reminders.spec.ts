@@ -1,9 +1,9 @@
-import type { TFunction } from 'i18next';
+import type { i18n as I18n } from 'i18next';
 
 import type { LaunchOptions, Phone } from '../support/phone';
 import { expect, test } from '../support/screenshotFixtures';
 
-async function openReminders(phone: Phone, t: TFunction, options: LaunchOptions = {}) {
+async function openReminders(phone: Phone, t: I18n['t'], options: LaunchOptions = {}) {
   await phone.launchSignedIn({ timezone: 'Europe/Paris', ...options });
   await phone.openTab(t('common:tabs.calendar'));
   await phone.pressButton(t('reminders:title'));

@@ -4,6 +4,7 @@ import { createFakeServices, type FakeServices } from '../../../test/createFakeS
 import { CITIES } from '../../../test/factories/calendar';
 import { renderSignedInApp } from '../../../test/renderApp';
 import type { AccountSeed } from '../../../test/seedAccount';
+import { openTab } from '../../../test/userActions';
 
 const DAY_ROW = /Shacharit.*Mincha.*Maariv/;
 
@@ -15,7 +16,7 @@ async function openCalendar(
     services.clock.setNow(now);
   }
   await renderSignedInApp({ services, ...seed });
-  fireEvent.press(screen.getByRole('tab', { name: 'Calendar' }));
+  await openTab('Calendar');
   await screen.findByRole('heading', { name: 'This week' });
   return services;
 }

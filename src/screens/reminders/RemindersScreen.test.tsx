@@ -2,22 +2,19 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '../../../test/createFakeServices';
 import { renderSignedInApp } from '../../../test/renderApp';
+import { openTab, pressButton } from '../../../test/userActions';
 
 async function openReminders(services = createFakeServices()) {
   await renderSignedInApp({ services });
-  fireEvent.press(screen.getByRole('tab', { name: 'Calendar' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Reminders' }));
+  await openTab('More');
+  await pressButton(/^Reminders/);
   await screen.findByText('No reminders yet');
   return services;
 }
 
-async function press(role: 'button' | 'switch' | 'radio', name: string | RegExp) {
+async function pressControl(role: 'button' | 'switch' | 'radio', name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
-}
-
-function findText(text: string | RegExp) {
-  return screen.findByText(text);
 }
 
 async function listPendingIds({ notifier }: FakeServices) {
@@ -27,9 +24,9 @@ async function listPendingIds({ notifier }: FakeServices) {
 test('acceptance check 10: Mincha is pending on each weekday and not on Shabbat', async () => {
   const services = await openReminders();
 
-  await press('switch', 'Mincha');
+  await pressControl('switch', 'Mincha');
 
-  expect(await findText('Next alert: Mincha, today 13:19')).toBeOnTheScreen();
+  expect(await screen.findByText('Next alert: Mincha, today 13:19')).toBeOnTheScreen();
   expect(screen.getByText('10 minutes before')).toBeOnTheScreen();
   expect((await listPendingIds(services)).slice(0, 6)).toEqual(
     ['04', '05', '07', '08', '09', '10'].map(day => `mincha-2027-02-${day}`),
@@ -40,7 +37,7 @@ test('permission is requested by the first toggle, not by opening the screen', a
   const { permissions } = await openReminders();
   expect(permissions.statuses.notifications).toBe('undetermined');
 
-  await press('switch', 'Candle lighting');
+  await pressControl('switch', 'Candle lighting');
 
   expect(permissions.statuses.notifications).toBe('granted');
 });
@@ -49,8 +46,8 @@ test('a denied permission is explained, with a link to Settings', async () => {
   const { permissions } = await openReminders();
   permissions.promptAnswer = 'denied';
 
-  await press('switch', 'Mincha');
-  await press('button', 'Open Settings');
+  await pressControl('switch', 'Mincha');
+  await pressControl('button', 'Open Settings');
 
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   expect(permissions.openSettingsCallCount).toBe(1);
@@ -60,8 +57,8 @@ test('denied exact alarms are explained, with a link to their setting', async ()
   const { notifier } = await openReminders();
   notifier.hasExactAlarmPermission = false;
 
-  await press('switch', 'Mincha');
-  await press('button', 'Open Settings');
+  await pressControl('switch', 'Mincha');
+  await pressControl('button', 'Open Settings');
 
   expect(screen.getByText('Reminders may arrive late')).toBeOnTheScreen();
   expect(notifier.exactAlarmSettingsOpenCount).toBe(1);
@@ -70,28 +67,28 @@ test('denied exact alarms are explained, with a link to their setting', async ()
 test('a scheduling failure is shown, and Retry repairs it', async () => {
   const { notifier } = await openReminders();
   notifier.shouldFail = () => true;
-  await press('switch', 'Mincha');
+  await pressControl('switch', 'Mincha');
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
 
   notifier.shouldFail = () => false;
   fireEvent.press(retryButton);
 
-  expect(await findText(/^Next alert: Mincha/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Next alert: Mincha/)).toBeOnTheScreen();
 });
 
 describe('another offset', () => {
   async function enterOffset(text: string) {
     await openReminders();
-    await press('switch', 'Mincha');
-    await press('radio', 'Other');
+    await pressControl('switch', 'Mincha');
+    await pressControl('radio', 'Other');
     fireEvent.changeText(screen.getByLabelText('Minutes before, from 0 to 120'), text);
-    await press('button', 'Save');
+    await pressControl('button', 'Save');
   }
 
   test('reschedules the reminders', async () => {
     await enterOffset('120');
 
-    expect(await findText('Next alert: Mincha, today 11:29')).toBeOnTheScreen();
+    expect(await screen.findByText('Next alert: Mincha, today 11:29')).toBeOnTheScreen();
   });
 
   test.each(['121', '', '1.5'])('is refused when it is "%s"', async text => {
@@ -103,11 +100,11 @@ describe('another offset', () => {
 
 test('the lighting offset moves the candle-lighting reminder', async () => {
   const { notifier } = await openReminders();
-  await press('switch', 'Candle lighting');
-  await findText(/^Next alert: Candle lighting/);
+  await pressControl('switch', 'Candle lighting');
+  await screen.findByText(/^Next alert: Candle lighting/);
   const [before] = await notifier.pending();
 
-  await press('button', 'Increase Light before sunset');
+  await pressControl('button', 'Increase Light before sunset');
 
   await waitFor(async () =>
     expect((await notifier.pending())[0]!.fireAt).toBe(before!.fireAt - 60_000),
@@ -116,9 +113,9 @@ test('the lighting offset moves the candle-lighting reminder', async () => {
 
 test('the scheduled list shows what is pending', async () => {
   await openReminders();
-  await press('switch', 'Havdalah');
+  await pressControl('switch', 'Havdalah');
 
-  await press('button', /^Next alert: Havdalah/);
+  await pressControl('button', /^Next alert: Havdalah/);
 
   expect(await screen.findAllByText(/^Havdalah at/)).toHaveLength(14);
   expect(screen.getByText('Keep your reminders coming')).toBeOnTheScreen();
@@ -127,8 +124,8 @@ test('the scheduled list shows what is pending', async () => {
 test('a test reminder is scheduled while every kind is off', async () => {
   const services = await openReminders();
 
-  await press('button', 'Send a test reminder');
+  await pressControl('button', 'Send a test reminder');
 
-  expect(await findText('A test reminder will arrive in a few seconds.')).toBeOnTheScreen();
+  expect(await screen.findByText('A test reminder will arrive in a few seconds.')).toBeOnTheScreen();
   expect(await listPendingIds(services)).toEqual(['test']);
 });

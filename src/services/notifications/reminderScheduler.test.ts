@@ -80,9 +80,9 @@ test('a background delivery extends the plan in a process without screens', asyn
 
 test('an unreadable keychain leaves the pending notifications as they are', async () => {
   const { notifier, services } = await createSynchronizedScheduler();
-  const keychain = { ...services.keychain, getItem: () => Promise.reject(new Error('locked')) };
+  services.keychain.isReadable = false;
 
-  await getReminderScheduler({ ...services, keychain }).synchronize();
+  await getReminderScheduler({ ...services }).synchronize();
 
   expect(notifier.calls).toEqual([]);
 });
