@@ -46,6 +46,8 @@ export default defineConfig({
     commonJsJsxPlugin,
     rnw({ jsxImportSource: 'nativewind', babel: getBabelOptions }),
   ],
+  // Vite's default adds `jsnext:main`, a second copy of moment that its locale files do not reach.
+  resolve: { mainFields: ['browser', 'module'] },
   css: { postcss: { plugins: [tailwindcss(path.join(rootDirectory, 'tailwind.config.js'))] } },
   define: { USES_FAKE_MODEL: JSON.stringify((process.env.MODEL_NAME ?? 'fake') === 'fake') },
   server,
