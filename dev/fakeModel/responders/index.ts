@@ -1,5 +1,10 @@
 import type { JsonResponder } from '../responder';
+import { deckResponder } from './deck';
 import { memoryResponder } from './memory';
 import { recordingResponders } from './recordings';
 
-export const JSON_RESPONDERS: JsonResponder[] = [memoryResponder, ...recordingResponders];
+export const JSON_RESPONDERS: JsonResponder[] = [
+  deckResponder,
+  memoryResponder,
+  ...recordingResponders,
+];

@@ -1,0 +1,1 @@
+"""Study decks: those that editors publish, and those that the model generates."""

@@ -1,0 +1,1 @@
+from tests.support.scripted_model import model  # noqa: F401
