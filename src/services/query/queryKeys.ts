@@ -11,6 +11,10 @@ export const queryKeys = {
     messages: (conversationId: string) => ['chat', 'messages', conversationId],
     source: (sourceId: string, language: string) => ['chat', 'source', sourceId, language],
   },
+  decks: {
+    download: ['decks', 'download'],
+    stored: ['decks', 'stored'],
+  },
   memory: ['memory'],
   kosher: {
     cameraDevice: ['kosher', 'cameraDevice'],

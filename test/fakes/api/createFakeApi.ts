@@ -1,6 +1,7 @@
 import type { Network } from '../../../src/services/network';
 import { FakeAccounts } from './accountHandlers';
 import { FakeChat } from './chatHandlers';
+import { FakeDecks } from './deckHandlers';
 import { FakeApi } from './fakeApi';
 import { FakeKosher } from './kosherHandlers';
 import { FakeMemory } from './memoryHandlers';
@@ -11,6 +12,7 @@ export function createFakeApi(network: Network) {
   const features = {
     accounts: new FakeAccounts(),
     chat: new FakeChat(),
+    decks: new FakeDecks(),
     memory: new FakeMemory(),
     kosher: new FakeKosher(),
     places: new FakePlaces(),
