@@ -27,6 +27,7 @@ export function usePagedList<Item extends { id: string }>(
     initialPageParam: firstCursor,
     getNextPageParam: page => page.nextCursor,
     enabled: false,
+    meta: { isCachedOffline: false },
   });
 
   const items = useMemo(() => {

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { askQuestion, pressButton, QUESTION } from '../../../test/askSteps';
+import { askQuestion, QUESTION } from '../../../test/askSteps';
 import { renderSignedInApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 
 const renderWithConversations = (...titles: string[]) =>
   renderSignedInApp({

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/askSteps';
 import { renderSignedInApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 
 async function openMemory(...texts: string[]) {
   const services = await renderSignedInApp({

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { askQuestion, pressButton } from '../../../test/askSteps';
+import { askQuestion } from '../../../test/askSteps';
 import { renderSignedInApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 
 async function openAnswerMenu() {
   const services = await renderSignedInApp();

@@ -5,7 +5,7 @@ import type { Schemas } from '../api/apiClient';
 import { ApiError, isApiError } from '../api/apiError';
 import type { Clock } from '../clock';
 import { Observable } from '../observable';
-import { prependListItems } from '../query/pagedList';
+import { createEmptyList, prependListItems } from '../query/pagedList';
 import { queryKeys } from '../query/queryKeys';
 import type { AnswerDraft, Attempt, ChatMessage, Question } from './chatTypes';
 import { storedUnsentQuestions } from './storedUnsentQuestions';
@@ -38,8 +38,7 @@ export class ChatClient {
   /** Returns the id of the new conversation. */
   startConversation(text: string): string {
     const conversationId = uuid.v4();
-    const emptyPage = { items: [], nextCursor: null };
-    this.session.queryClient.setQueryData(queryKeys.chat.messages(conversationId), emptyPage);
+    createEmptyList(this.session.queryClient, queryKeys.chat.messages(conversationId));
     this.askQuestion(conversationId, text);
     return conversationId;
   }

@@ -11,6 +11,12 @@ export interface Page<Item> {
 
 export const getOlderPagesKey = (queryKey: QueryKey) => [...queryKey, 'older'];
 
+/** Starts a list that the server does not have yet, so that no screen requests it. */
+export function createEmptyList(queryClient: QueryClient, queryKey: QueryKey): void {
+  queryClient.setQueryDefaults(queryKey, { meta: { isCachedOffline: true } });
+  queryClient.setQueryData(queryKey, { items: [], nextCursor: null });
+}
+
 /** Applies `updateItems` to the items of every loaded page. */
 export function updateListItems<Item>(
   queryClient: QueryClient,
