@@ -21,6 +21,8 @@ from shamash.memory.service import load_prompt_facts
 
 HISTORY_EXCHANGE_COUNT = 5
 
+AnswerMessage = aliased(Message)
+
 
 @dataclass(frozen=True)
 class AcceptedQuestion:
@@ -42,12 +44,19 @@ def create_title(question: str) -> str:
 async def upsert_conversation(
     session: AsyncSession, user: User, request: ChatRequest
 ) -> Conversation:
+    now = get_current_time()
     conversation: Conversation | None = await session.scalar(
         insert(Conversation)
-        .values(id=request.conversation_id, user_id=user.id, title=create_title(request.text))
+        .values(
+            id=request.conversation_id,
+            user_id=user.id,
+            title=create_title(request.text),
+            created_at=now,
+            updated_at=now,
+        )
         .on_conflict_do_update(
             index_elements=[Conversation.id],
-            set_={"updated_at": get_current_time()},
+            set_={"updated_at": now},
             where=Conversation.user_id == user.id,
         )
         .returning(Conversation)
@@ -83,10 +92,9 @@ async def upsert_question(session: AsyncSession, request: ChatRequest) -> Messag
 
 async def load_history(session: AsyncSession, question: Message) -> list[Exchange]:
     """Return the last answered questions before `question`, oldest first."""
-    answer = aliased(Message)
     rows = await session.execute(
-        select(Message.text, answer.text)
-        .join(answer, answer.question_id == Message.id)
+        select(Message.text, AnswerMessage.text)
+        .join(AnswerMessage, AnswerMessage.question_id == Message.id)
         .where(
             Message.conversation_id == question.conversation_id,
             Message.created_at < question.created_at,
@@ -108,15 +116,19 @@ async def accept_question(
 ) -> AcceptedQuestion:
     conversation = await upsert_conversation(session, user, request)
     question = await upsert_question(session, request)
+    is_new_conversation = conversation.created_at == conversation.updated_at
+    history = [] if is_new_conversation else await load_history(session, question)
+
+    # Retrieval runs in a thread while this coroutine waits for the database.
+    previous_questions = [exchange.question for exchange in history]
+    retrieval = asyncio.get_running_loop().run_in_executor(
+        None, library.retrieve_sources, question.text, user.language, previous_questions
+    )
     stored_answer = await load_complete_answer(session, question)
-    history = await load_history(session, question)
     memory_facts = await load_prompt_facts(session, user)
     await session.commit()
+    sources = await retrieval
 
-    previous_questions = [exchange.question for exchange in history]
-    sources = await asyncio.to_thread(
-        library.retrieve_sources, question.text, user.language, previous_questions
-    )
     context = AnswerContext(
         question.text, user.language, user.movement, sources, memory_facts, history
     )
