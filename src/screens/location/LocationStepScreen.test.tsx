@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '../../../test/createFakeServices';
 import { renderSignedInApp } from '../../../test/renderApp';
+import { enterText, pressButton } from '../../../test/userActions';
 import { storedPlace } from '../../services/places/storedPlace';
 import { getRecordStore, RECORD_STORAGE_NAME } from '../../services/storage/recordStore';
 
@@ -15,10 +16,7 @@ beforeEach(() => {
 
 const renderStep = () => renderSignedInApp({ services, place: null });
 const readPlace = () => getRecordStore(services).readValue(storedPlace);
-const typeQuery = (text: string) =>
-  fireEvent.changeText(screen.getByLabelText('Search for a city'), text);
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+const typeQuery = (text: string) => enterText('Search for a city', text);
 
 async function confirmDevicePlace() {
   await pressButton('Use this location');
@@ -29,7 +27,7 @@ describe('city search', () => {
   test('stores the chosen city', async () => {
     await renderStep();
 
-    typeQuery('mons');
+    await typeQuery('mons');
     await pressButton(/Monsey/);
 
     await screen.findByRole('tab', { name: 'Calendar' });
@@ -48,7 +46,7 @@ describe('city search', () => {
   test('says so when no city matches', async () => {
     await renderStep();
 
-    typeQuery('Atlantis');
+    await typeQuery('Atlantis');
 
     expect(await screen.findByText('No city found')).toBeOnTheScreen();
   });
@@ -57,7 +55,7 @@ describe('city search', () => {
     await renderStep();
     services.http.refuse('GET /places/search', { status: 500, times: 2 });
 
-    typeQuery('mons');
+    await typeQuery('mons');
     await pressButton('Retry');
 
     expect(await screen.findByText('Monsey')).toBeOnTheScreen();
@@ -66,7 +64,7 @@ describe('city search', () => {
   test('runs a query typed offline once the connection returns', async () => {
     await renderStep();
     act(() => services.network.setOnline(false));
-    typeQuery('mons');
+    await typeQuery('mons');
     expect(screen.getByText(/City search needs a connection/)).toBeOnTheScreen();
 
     act(() => services.network.setOnline(true));
@@ -78,7 +76,7 @@ describe('city search', () => {
     await renderStep();
     services.openStorage(RECORD_STORAGE_NAME).isWritable = false;
 
-    typeQuery('mons');
+    await typeQuery('mons');
     await pressButton(/Monsey/);
 
     expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
