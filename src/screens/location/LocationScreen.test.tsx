@@ -12,5 +12,5 @@ test('choosing a city returns to More, which shows the new Place', async () => {
   await pressButton(/Monsey/);
 
   expect(await screen.findByText('Times are now for Monsey')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Location.*Monsey/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Location' })).toHaveTextContent(/Monsey/);
 });
