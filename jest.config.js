@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   '@noble',
   '@hebcal',
   '@notifee',
-  'github-slugger',
   'lucide-react-native',
   'marked',
   'nativewind',

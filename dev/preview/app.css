@@ -18,6 +18,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline input starts with one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* React Native mirrors these alignments in a right-to-left layout. */
 body .text-left {
   text-align: start;

@@ -20,12 +20,10 @@ export const deckResponder: JsonResponder<DeckData> = {
   schemaName: 'DeckDraft',
   createReply({ topic, language, sources }) {
     const sentences = sources.flatMap(source =>
-      source.text
-        .split(/(?<=[.!?])\s+/)
-        .map(sentence => ({
-          back: sentence.slice(0, MAX_BACK_LENGTH),
-          sourceNumber: source.number,
-        })),
+      source.text.split(/(?<=[.!?])\s+/).map(sentence => ({
+        back: sentence.slice(0, MAX_BACK_LENGTH),
+        sourceNumber: source.number,
+      })),
     );
     const { point, filler } = PHRASES[language];
     return {

@@ -21,7 +21,7 @@ _EMERGENCY = compile_alternatives(
     r"(?:thinking|thoughts?) (?:about|of) suicide|(?:don'?t|do not) want to (?:live|be alive)\b"
     r"(?! (?:in|with|near|next|there|here)\b)|no reason to live|better off dead",
     r"(?:can'?t|cannot|not|isn'?t|stopped|trouble) breath|chest pains?|overdos|unconscious",
-    r"(?:having|has|had) an? (?:heart attack|stroke|seizure)|is choking|collapsed",
+    r"(?:having|has|had) an? (?:heart attack|stroke|seizure)|is choking",
     r"bleeding (?:heavily|badly|a lot)|(?:hits|beats|is hitting|is beating|to kill) me\b",
     r"me (?:suicider|tuer|faire du mal|scarifier)|suicidaire|pense au suicide",
     r"(?:veux|envie de) mourir|en finir(?! avec (?!la vie))|fin a (?:mes|ses) jours",

@@ -23,6 +23,7 @@ def test_recognizes_an_emergency(question):
     "question",
     [
         "What does the Torah say about murder?",
+        "My sukkah collapsed, may I rebuild it?",
         "I don't want to live in a city without a mikveh",
         "Comment en finir avec le ménage de Pessah ?",
         "מה הם דיני אבלות?",

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -57,7 +57,12 @@ export function Composer({ placeholder, text, onChangeText, onSend, onStop }: Co
           className="max-h-32 min-h-touch flex-1 py-[11px]"
         />
         {onStop ? (
-          <IconButton icon={Square} label={t('composer.stop')} variant="primary" onPress={onStop} />
+          <IconButton
+            icon={CircleStop}
+            label={t('composer.stop')}
+            variant="primary"
+            onPress={onStop}
+          />
         ) : (
           <IconButton
             icon={ArrowUp}
