@@ -1,0 +1,5 @@
+/** Formats as minutes and seconds, such as "3:07". */
+export function formatDuration(durationMs: number): string {
+  const seconds = Math.floor(durationMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

@@ -1,0 +1,69 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { HeroCard } from '../../components/HeroCard';
+import { IconButton } from '../../components/IconButton';
+import { useLanguage } from '../../contexts/LanguageContext';
+import type { Recording } from '../../domain/recorder/recording';
+import { usePlayback } from '../../hooks/recorder/usePlayback';
+import { SeekBar, SKIP_MS } from './SeekBar';
+
+/** Media controls run left to right in every language. */
+export function PlayerCard({ recording }: { recording: Recording }) {
+  const { t } = useTranslation('recorder');
+  const language = useLanguage();
+  const { isPlaying, isDisabled, positionMs, speed, toggle, seek, cycleSpeed } =
+    usePlayback(recording);
+  const speedText = `${speed.toLocaleString(language)}×`;
+
+  return (
+    <HeroCard className="px-5 pb-5 pt-2">
+      <View className="gap-1" style={{ direction: 'ltr' }}>
+        <SeekBar positionMs={positionMs} durationMs={recording.durationSec * 1000} onSeek={seek} />
+        <View className="flex-row items-center justify-between">
+          <Pressable
+            role="button"
+            aria-label={t('player.speed', { speed: speedText })}
+            onPress={cycleSpeed}
+            className="h-touch w-touch justify-center active:opacity-70"
+          >
+            <AppText variant="micro" face="bold" color="heroText" align="center" language="en">
+              {speedText}
+            </AppText>
+          </Pressable>
+          <IconButton
+            icon={RotateCcw}
+            label={t('player.skipBack')}
+            variant="hero"
+            onPress={() => seek(positionMs - SKIP_MS)}
+          />
+          <IconButton
+            icon={isPlaying ? Pause : Play}
+            label={t(isPlaying ? 'player.pause' : 'player.play')}
+            variant="highlight"
+            isLarge
+            isDisabled={isDisabled}
+            onPress={toggle}
+          />
+          <IconButton
+            icon={RotateCw}
+            label={t('player.skipForward')}
+            variant="hero"
+            onPress={() => seek(positionMs + SKIP_MS)}
+          />
+          <View className="w-touch" />
+        </View>
+      </View>
+      {isDisabled && (
+        <AppText variant="caption" color="heroMuted" align="center" className="mt-3">
+          {t('player.unavailable')}
+        </AppText>
+      )}
+    </HeroCard>
+  );
+}
