@@ -1,5 +1,6 @@
 import type { AppServices } from '../src/services/appServices';
 import { createFakeApi } from './fakes/api/createFakeApi';
+import { createFakeAudio } from './fakes/fakeAudio';
 import { FakeBarcodeCamera } from './fakes/fakeBarcodeCamera';
 import { createFakeClipboard } from './fakes/fakeClipboard';
 import { createFakeClock } from './fakes/fakeClock';
@@ -19,6 +20,7 @@ export function createFakeServices() {
   const files = createFakeFiles();
   const network = createFakeNetwork();
   return {
+    audio: createFakeAudio(),
     barcodeCamera: new FakeBarcodeCamera(),
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),

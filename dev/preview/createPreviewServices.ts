@@ -5,6 +5,7 @@ import { createFakeLifecycle } from '../../test/fakes/fakeLifecycle';
 import { createFakeNetwork } from '../../test/fakes/fakeNetwork';
 import { createFakeSharing } from '../../test/fakes/fakeSharing';
 import { getDeviceState, subscribeToDeviceState } from './deviceState';
+import { createPreviewAudio } from './services/previewAudio';
 import { createPreviewBarcodeCamera } from './services/previewBarcodeCamera';
 import { createPreviewHttpTransport } from './services/previewHttpTransport';
 import { previewKeychain } from './services/previewKeychain';
@@ -14,6 +15,7 @@ import { previewPermissions } from './services/previewPermissions';
 import { openPreviewStorage } from './services/previewStorage';
 
 export function createPreviewServices() {
+  const clock = { getNow: () => Date.now() + getDeviceState().clockOffsetMs };
   const files = createFakeFiles();
   const lifecycle = createFakeLifecycle();
   const network = createFakeNetwork();
@@ -26,9 +28,10 @@ export function createPreviewServices() {
   });
 
   return {
+    audio: createPreviewAudio(clock),
     barcodeCamera: createPreviewBarcodeCamera(),
     clipboard: createFakeClipboard(),
-    clock: { getNow: () => Date.now() + getDeviceState().clockOffsetMs },
+    clock,
     deviceSettings: {
       getLanguageCodes: () => navigator.languages.map(tag => new Intl.Locale(tag).language),
       getTimezone: () => getDeviceState().timezone,

@@ -6,6 +6,8 @@ import type { PositionName } from './positions';
 export interface DeviceState extends Record<PermissionKind, PermissionStatus> {
   isOnline: boolean;
   isKeychainReadable: boolean;
+  /** Affects only the recorder. */
+  isStorageFull: boolean;
   /** The user's answer to the system prompt of an undetermined permission. */
   promptAnswer: 'granted' | 'denied';
   /** The simulated clock minus the real clock. */
@@ -31,6 +33,7 @@ export function getDeviceState(): DeviceState {
     notifications: 'undetermined',
     isOnline: true,
     isKeychainReadable: true,
+    isStorageFull: false,
     promptAnswer: 'granted',
     clockOffsetMs: 0,
     position: 'Paris',

@@ -1,6 +1,7 @@
 import type { AppServices } from '../services/appServices';
 import { createNativeBarcodeCamera } from './barcodeCamera/nativeBarcodeCamera';
 import { getApiBaseUrl } from './getApiBaseUrl';
+import { createNativeAudio } from './nativeAudio';
 import { nativeClipboard } from './nativeClipboard';
 import { nativeDeviceSettings } from './nativeDeviceSettings';
 import { nativeFiles } from './nativeFiles';
@@ -17,6 +18,7 @@ import { openNativeStorage } from './nativeStorage';
 
 export function createNativeServices(): AppServices {
   return {
+    audio: createNativeAudio(),
     barcodeCamera: createNativeBarcodeCamera(),
     clipboard: nativeClipboard,
     clock: { getNow: Date.now },

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DayScreen } from '../screens/calendar/DayScreen';
 import { LocationScreen } from '../screens/location/LocationScreen';
 import { MemoryScreen } from '../screens/memory/MemoryScreen';
+import { RecorderScreen } from '../screens/recorder/RecorderScreen';
+import { RecordingScreen } from '../screens/recorder/RecordingScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { ScheduledRemindersScreen } from '../screens/reminders/ScheduledRemindersScreen';
 import type { RootStackParamList } from './routes';
@@ -18,6 +20,13 @@ export function RootNavigator() {
       <Stack.Screen name="Day" component={DayScreen} />
       <Stack.Screen name="Location" component={LocationScreen} />
       <Stack.Screen name="Memory" component={MemoryScreen} />
+      <Stack.Screen name="Recorder" component={RecorderScreen} />
+      {/* A swipe across the screen would compete with the seek bar. */}
+      <Stack.Screen
+        name="Recording"
+        component={RecordingScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="ScheduledReminders" component={ScheduledRemindersScreen} />
     </Stack.Navigator>

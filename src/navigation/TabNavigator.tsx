@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 import { useAutomaticDatasetRefresh } from '../hooks/kosher/useKosherDataset';
+import { useRecorderLifecycle } from '../hooks/recorder/useRecorder';
 import { ReminderHost } from '../screens/reminders/ReminderHost';
 import { AskStack } from './AskStack';
 import { CalendarStack } from './CalendarStack';
@@ -16,6 +17,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
   useAutomaticDatasetRefresh();
+  useRecorderLifecycle();
   return (
     <>
       <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

@@ -22,6 +22,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Day: { date: CivilDate };
   Memory: undefined;
+  Recorder: undefined;
+  Recording: { recordingId: string };
   Reminders: undefined;
   ScheduledReminders: undefined;
 };

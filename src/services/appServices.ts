@@ -12,10 +12,12 @@ import type { Links } from './links';
 import type { Network } from './network';
 import type { Notifier } from './notifications/notifier';
 import type { Permissions } from './permissions';
+import type { AudioDevice } from './recorder/audio';
 import type { Sharing } from './sharing';
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export interface AppServices {
+  audio: AudioDevice;
   barcodeCamera: BarcodeCamera;
   clipboard: Clipboard;
   clock: Clock;

@@ -5,6 +5,7 @@ import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PositionSection } from './PositionSection';
 import { ScanSection } from './ScanSection';
+import { RecorderSection } from './RecorderSection';
 import { SharedTextSection } from './SharedTextSection';
 
 declare const USES_FAKE_MODEL: boolean;
@@ -21,6 +22,7 @@ export function Panel({ services }: { services: PreviewServices }) {
       <PermissionsSection />
       <ScanSection services={services} />
       <NotificationsSection services={services} />
+      <RecorderSection services={services} />
       <MailSection />
       <SharedTextSection services={services} />
     </>

@@ -8,6 +8,7 @@ import { AppTextInput } from '../../components/AppTextInput';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { DictationButton } from '../recorder/DictationButton';
 
 const MAX_QUESTION_LENGTH = 4000;
 
@@ -56,14 +57,20 @@ export function Composer({ placeholder, text, onChangeText, onSend, onStop }: Co
           onSubmitEditing={sendQuestion}
           className="max-h-32 min-h-touch flex-1 py-[11px]"
         />
-        {onStop ? (
+        <DictationButton
+          variant={text === '' && !onStop ? 'primary' : 'plain'}
+          isDisabled={!isOnline}
+          onText={spokenText => onChangeText(`${question} ${spokenText}`.trim())}
+        />
+        {onStop && (
           <IconButton
             icon={CircleStop}
             label={t('composer.stop')}
             variant="primary"
             onPress={onStop}
           />
-        ) : (
+        )}
+        {!onStop && text !== '' && (
           <IconButton
             icon={ArrowUp}
             label={t('composer.send')}

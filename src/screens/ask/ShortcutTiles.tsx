@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Mic from 'lucide-react-native/icons/mic';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
@@ -39,6 +40,12 @@ export function ShortcutTiles({ onAsk }: { onAsk: (question: string) => void }) 
         onPress={() =>
           navigation.navigate('Tabs', { screen: 'ScanTab', params: { screen: 'Scan' } })
         }
+      />
+      <ShortcutTile
+        icon={Mic}
+        tone="success"
+        label={t('shortcuts.recorder')}
+        onPress={() => navigation.navigate('Recorder')}
       />
     </View>
   );

@@ -22,6 +22,7 @@ import type { MoreStackParamList } from '../../navigation/MoreStack';
 import type { TabScreenProps } from '../../navigation/routes';
 import { MemoryLinkRow } from '../memory/MemoryLinkRow';
 import { AccountCard } from '../privacy/AccountCard';
+import { RecorderLinkRow } from '../recorder/RecorderLinkRow';
 import { RemindersLinkRow } from '../reminders/RemindersLinkRow';
 import { SignOutSheet } from './SignOutSheet';
 
@@ -46,6 +47,11 @@ export function MoreScreen({ navigation }: TabScreenProps<MoreStackParamList, 'M
           hasChevron
         />
       </Pressable>
+
+      <SectionLabel>{t('more.features')}</SectionLabel>
+      <ListGroup>
+        <RecorderLinkRow />
+      </ListGroup>
 
       <SectionLabel>{t('more.preferences')}</SectionLabel>
       <ListGroup>

@@ -18,11 +18,12 @@ import { MicrophoneBlocked } from './MicrophoneBlocked';
 
 interface DictationButtonProps {
   onText: (text: string) => void;
-  isDisabled?: boolean;
+  variant: 'primary' | 'plain';
+  isDisabled: boolean;
 }
 
 /** A mic button and the sheet in which the user dictates. */
-export function DictationButton({ onText, isDisabled }: DictationButtonProps) {
+export function DictationButton({ onText, variant, isDisabled }: DictationButtonProps) {
   const { t } = useTranslation(['recorder', 'common']);
   const describeError = useDescribeCaptureError();
   const { isOpen, step, open, close, finish, retry } = useDictation(onText);
@@ -37,7 +38,7 @@ export function DictationButton({ onText, isDisabled }: DictationButtonProps) {
       <IconButton
         icon={Mic}
         label={t('dictation.title')}
-        variant="plain"
+        variant={variant}
         isDisabled={isDisabled}
         onPress={startDictation}
       />

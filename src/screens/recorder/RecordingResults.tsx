@@ -13,13 +13,13 @@ import { NumberBadge } from '../../components/NumberBadge';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
+import { detectTextLanguage } from '../../domain/chat/textLanguage';
 import {
   getResultText,
   listCompletedModes,
   type ProcessingMode,
   type Recording,
 } from '../../domain/recorder/recording';
-import { detectTextLanguage } from '../../domain/textLanguage';
 import { useDescribeError } from '../../hooks/useDescribeError';
 
 export function RecordingResults({ recording }: { recording: Recording }) {

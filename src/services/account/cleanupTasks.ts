@@ -1,5 +1,6 @@
 import type { AppServices } from '../appServices';
 import { getReminderScheduler } from '../notifications/reminderScheduler';
+import { eraseAudio } from '../recorder/audio';
 
 type CleanupTask = (services: AppServices) => Promise<void>;
 
@@ -11,4 +12,5 @@ type CleanupTask = (services: AppServices) => Promise<void>;
  */
 export const CLEANUP_TASKS: CleanupTask[] = [
   services => getReminderScheduler(services).cancelAll(),
+  eraseAudio,
 ];

@@ -6,6 +6,7 @@ import { FakeApi } from './fakeApi';
 import { FakeKosher } from './kosherHandlers';
 import { FakeMemory } from './memoryHandlers';
 import { FakePlaces } from './placeHandlers';
+import { FakeRecordingJobs } from './recordingHandlers';
 
 /** Each feature's state is a property of the result, such as `accounts`, for tests to arrange. */
 export function createFakeApi(network: Network) {
@@ -16,6 +17,7 @@ export function createFakeApi(network: Network) {
     memory: new FakeMemory(),
     kosher: new FakeKosher(),
     places: new FakePlaces(),
+    recordings: new FakeRecordingJobs(),
   };
   const api = new FakeApi({
     isOnline: network.isOnline,

@@ -1,0 +1,67 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import type { FakeServices } from '../../../test/createFakeServices';
+import { SAMPLE_TRANSCRIPT } from '../../../test/fakes/api/recordingHandlers';
+import { renderSignedInApp } from '../../../test/renderApp';
+import { enterText, pressButton } from '../../../test/userActions';
+import { getI18n } from '../../i18n/i18n';
+
+async function startDictation({ audio }: FakeServices) {
+  await pressButton('Dictate a question');
+  await screen.findByText('Recording');
+  await act(async () => audio.recorder.advance(3000));
+}
+
+it('appends the transcript to the draft without sending it', async () => {
+  const services = await renderSignedInApp();
+  await enterText(getI18n('en').t('ask:composer.label'), 'In Paris:');
+  await startDictation(services);
+
+  await pressButton('Done');
+
+  expect(await screen.findByDisplayValue(`In Paris: ${SAMPLE_TRANSCRIPT}`)).toBeOnTheScreen();
+  expect(services.http.getRequests('POST /chat')).toEqual([]);
+});
+
+it('leaves neither audio nor a job behind', async () => {
+  const services = await renderSignedInApp();
+  await startDictation(services);
+
+  await pressButton('Done');
+  await screen.findByDisplayValue(SAMPLE_TRANSCRIPT);
+
+  await waitFor(() => expect(services.http.recordings.jobs.size).toBe(0));
+  expect(services.audio.files.fileNames.size).toBe(0);
+});
+
+it('uploads nothing after Cancel', async () => {
+  const services = await renderSignedInApp();
+  await startDictation(services);
+
+  await pressButton('Cancel');
+
+  await waitFor(() => expect(services.audio.recorder.status).toBe('idle'));
+  expect(services.http.getRequests('POST /recordings/process')).toEqual([]);
+});
+
+it('sends the same audio again after a failed upload', async () => {
+  const services = await renderSignedInApp();
+  services.http.drop('POST /recordings/process', { times: 1 });
+  await startDictation(services);
+  await pressButton('Done');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByDisplayValue(SAMPLE_TRANSCRIPT)).toBeOnTheScreen();
+});
+
+it('records again when no speech was heard', async () => {
+  const services = await renderSignedInApp();
+  services.http.recordings.outcome = { code: 'no_speech', message: 'No speech.' };
+  await startDictation(services);
+  await pressButton('Done');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Recording')).toBeOnTheScreen();
+});
