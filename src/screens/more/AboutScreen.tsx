@@ -16,18 +16,25 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { MoreStackParamList } from '../../navigation/MoreStack';
 import type { TabScreenProps } from '../../navigation/routes';
 
 const CREDITS = [
-  { name: 'texts', icon: BookOpen, source: 'Sefaria' },
-  { name: 'cities', icon: Globe, source: 'GeoNames' },
-  { name: 'timezones', icon: Clock, source: 'OpenStreetMap' },
-  { name: 'calendar', icon: CalendarDays, source: 'Hebcal' },
+  { name: 'texts', icon: BookOpen, source: 'Sefaria', url: 'https://www.sefaria.org' },
+  { name: 'cities', icon: Globe, source: 'GeoNames', url: 'https://www.geonames.org/about.html' },
+  {
+    name: 'timezones',
+    icon: Clock,
+    source: 'OpenStreetMap',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+  { name: 'calendar', icon: CalendarDays, source: 'Hebcal', url: 'https://www.hebcal.com' },
 ] as const;
 
 export function AboutScreen({ navigation }: TabScreenProps<MoreStackParamList, 'About'>) {
   const { t } = useTranslation(['account', 'common']);
+  const openUrl = useOpenUrl();
   return (
     <Screen header={<ScreenHeader title={t('about.title')} />}>
       <HeroCard className="flex-row items-center gap-5 px-6 py-5">
@@ -45,13 +52,14 @@ export function AboutScreen({ navigation }: TabScreenProps<MoreStackParamList, '
 
       <SectionLabel>{t('about.credits')}</SectionLabel>
       <ListGroup>
-        {CREDITS.map(({ name, icon, source }) => (
+        {CREDITS.map(({ name, icon, source, url }) => (
           <ListRow
             key={name}
             icon={icon}
             tone="accent"
             title={source}
             subtitle={t(`about.${name}`)}
+            onPress={() => openUrl(url)}
           />
         ))}
         <ListRow

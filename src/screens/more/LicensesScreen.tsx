@@ -2,14 +2,17 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { listLicenses } from './licenses';
 
 export function LicensesScreen() {
   const { t } = useTranslation('account');
+  const openUrl = useOpenUrl();
   return (
     <Screen header={<ScreenHeader title={t('about.licenses')} />}>
       <AppText color="textMuted">{t('about.licensesIntroduction')}</AppText>
@@ -22,6 +25,13 @@ export function LicensesScreen() {
                 {name}
               </AppText>
             ))}
+            <Button
+              label={t('about.readLicense', { license })}
+              variant="tinted"
+              isCompact
+              className="mt-2"
+              onPress={() => openUrl(`https://spdx.org/licenses/${license}.html`)}
+            />
           </Card>
         </Fragment>
       ))}
