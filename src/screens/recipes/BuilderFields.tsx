@@ -1,6 +1,6 @@
 import Brain from 'lucide-react-native/icons/brain';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
@@ -10,7 +10,7 @@ import { RECIPE_LIMITS } from '../../services/recipes/recipe';
 import type { BuilderForm, findRequestErrors } from './builderForm';
 import { RecipeOptionFields } from './RecipeOptionFields';
 
-const SUGGESTED_DISHES = ['main', 'soup', 'salad', 'side', 'dessert'] as const;
+const SUGGESTED_DISHES = ['main', 'soup', 'salad', 'dessert'] as const;
 
 interface BuilderFieldsProps {
   form: BuilderForm;
@@ -33,13 +33,7 @@ export function BuilderFields({ form, errors, onChange }: BuilderFieldsProps) {
         error={errors?.isDishMissing ? t('builder.dishMissing') : undefined}
         onChangeText={dishType => onChange({ dishType })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-5 grow-0"
-        contentContainerClassName="gap-1.5 px-5"
-      >
+      <View className="flex-row flex-wrap gap-1.5">
         {SUGGESTED_DISHES.map(dish => (
           <Button
             key={dish}
@@ -49,7 +43,7 @@ export function BuilderFields({ form, errors, onChange }: BuilderFieldsProps) {
             onPress={() => onChange({ dishType: t(`builder.dishes.${dish}`) })}
           />
         ))}
-      </ScrollView>
+      </View>
 
       <RecipeOptionFields options={form} onChange={onChange} />
 

@@ -15,20 +15,16 @@ import { useGenerateRecipe } from '../../hooks/recipes/useGenerateRecipe';
 import { useDescribeError } from '../../hooks/useDescribeError';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../navigation/routes';
-import { RECIPE_LIMITS } from '../../services/recipes/recipe';
 import { BuilderFields } from './BuilderFields';
 import { buildRequest, findRequestErrors, INITIAL_BUILDER_FORM } from './builderForm';
 import { GeneratingState } from './GeneratingState';
 
-export function RecipeBuilderScreen({ navigation, route }: RootScreenProps<'RecipeBuilder'>) {
+export function RecipeBuilderScreen({ navigation }: RootScreenProps<'RecipeBuilder'>) {
   const { t } = useTranslation(['recipes', 'common']);
   const isOnline = useIsOnline();
   const describeError = useDescribeError();
   const generation = useGenerateRecipe();
-  const [form, setForm] = useState({
-    ...INITIAL_BUILDER_FORM,
-    dishType: route.params?.dish?.slice(0, RECIPE_LIMITS.nameLength) ?? '',
-  });
+  const [form, setForm] = useState(INITIAL_BUILDER_FORM);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const request = buildRequest(form);
   const errors = findRequestErrors(request);
