@@ -11,9 +11,9 @@ import { ListGroup } from '../../components/ListGroup';
 import { NumberBadge } from '../../components/NumberBadge';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { detectTextLanguage } from '../../domain/chat/textLanguage';
 import type { RecipeContent } from '../../services/recipes/recipe';
 import { IngredientRow } from './IngredientRow';
-import { getTextLanguage } from './recipeText';
 
 export function RecipeDetails({ recipe }: { recipe: RecipeContent }) {
   const { t } = useTranslation('recipes');
@@ -22,7 +22,7 @@ export function RecipeDetails({ recipe }: { recipe: RecipeContent }) {
 
   return (
     <>
-      <AppText role="heading" variant="title" language={getTextLanguage(recipe.title, appLanguage)}>
+      <AppText role="heading" variant="title" language={detectTextLanguage(recipe.title, appLanguage)}>
         {recipe.title}
       </AppText>
       <View className="flex-row flex-wrap gap-1.5">
@@ -43,7 +43,7 @@ export function RecipeDetails({ recipe }: { recipe: RecipeContent }) {
           <IngredientRow
             key={`${index} ${ingredient.name}`}
             ingredient={ingredient}
-            language={getTextLanguage(ingredient.name, appLanguage)}
+            language={detectTextLanguage(ingredient.name, appLanguage)}
           />
         ))}
       </ListGroup>
@@ -52,7 +52,7 @@ export function RecipeDetails({ recipe }: { recipe: RecipeContent }) {
       {recipe.steps.map((step, index) => (
         <View key={index} accessible className="flex-row items-start gap-3">
           <NumberBadge value={index + 1} />
-          <AppText language={getTextLanguage(step, appLanguage)} className="flex-1">
+          <AppText language={detectTextLanguage(step, appLanguage)} className="flex-1">
             {step}
           </AppText>
         </View>

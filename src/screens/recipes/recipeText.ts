@@ -1,15 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Language } from '../../domain/language';
 import type { RecipeContent } from '../../services/recipes/recipe';
-
-/** A recipe keeps its language when the app's changes. Its script sets font and direction. */
-export function getTextLanguage(text: string, appLanguage: Language): Language {
-  if (/[א-ת]/.test(text)) {
-    return 'he';
-  }
-  return appLanguage === 'he' ? 'en' : appLanguage;
-}
 
 /** "Dairy · 4 servings · Shavuot" */
 export function formatSummary(
