@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProductCategory } from '../domain/kosher/product';
 import { Badge } from './Badge';
 
-const CATEGORY_ICONS = { meat: Beef, dairy: Milk, pareve: Leaf };
+export const CATEGORY_ICONS = { meat: Beef, dairy: Milk, pareve: Leaf };
 
 /** The kosher category of a product or a recipe. */
 export function CategoryBadge({ category }: { category: ProductCategory }) {

@@ -4,8 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
+interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  title?: string;
+  message?: string;
+  cancelLabel?: string;
+}
+
 /** Asks for confirmation before the screen is removed while it has unsaved changes. */
-export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+export function DiscardGuard({
+  hasUnsavedChanges,
+  title,
+  message,
+  cancelLabel,
+}: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -21,10 +33,10 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   return (
     <ConfirmSheet
       isVisible={blockedAction !== undefined}
-      title={t('discard.title')}
-      message={t('discard.message')}
+      title={title ?? t('discard.title')}
+      message={message ?? t('discard.message')}
       confirmLabel={t('actions.discard')}
-      cancelLabel={t('actions.keepEditing')}
+      cancelLabel={cancelLabel ?? t('actions.keepEditing')}
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(undefined)}
     />

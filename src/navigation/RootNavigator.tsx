@@ -5,6 +5,10 @@ import { LocationScreen } from '../screens/location/LocationScreen';
 import { MemoryScreen } from '../screens/memory/MemoryScreen';
 import { RecorderScreen } from '../screens/recorder/RecorderScreen';
 import { RecordingScreen } from '../screens/recorder/RecordingScreen';
+import { RecipeBuilderScreen } from '../screens/recipes/RecipeBuilderScreen';
+import { RecipeEditorScreen } from '../screens/recipes/RecipeEditorScreen';
+import { RecipeScreen } from '../screens/recipes/RecipeScreen';
+import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { ScheduledRemindersScreen } from '../screens/reminders/ScheduledRemindersScreen';
 import type { RootStackParamList } from './routes';
@@ -27,6 +31,10 @@ export function RootNavigator() {
         component={RecordingScreen}
         options={{ fullScreenGestureEnabled: false }}
       />
+      <Stack.Screen name="Recipe" component={RecipeScreen} />
+      <Stack.Screen name="RecipeBuilder" component={RecipeBuilderScreen} />
+      <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
+      <Stack.Screen name="Recipes" component={RecipesScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="ScheduledReminders" component={ScheduledRemindersScreen} />
     </Stack.Navigator>

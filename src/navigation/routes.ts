@@ -2,6 +2,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CivilDate } from '../domain/calendar/civilDate';
+import type { RecipeContent } from '../services/recipes/recipe';
 import type { AskStackParamList } from './AskStack';
 import type { CalendarStackParamList } from './CalendarStack';
 import type { LearnStackParamList } from './LearnStack';
@@ -24,6 +25,11 @@ export type RootStackParamList = {
   Memory: undefined;
   Recorder: undefined;
   Recording: { recordingId: string };
+  /** `draft` is the content of a recipe that is not saved yet. */
+  Recipe: { recipeId: string; draft?: RecipeContent };
+  RecipeBuilder: undefined;
+  RecipeEditor: { recipeId: string; recipe: RecipeContent };
+  Recipes: undefined;
   Reminders: undefined;
   ScheduledReminders: undefined;
 };

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Mic from 'lucide-react-native/icons/mic';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
@@ -34,12 +34,10 @@ export function ShortcutTiles({ onAsk }: { onAsk: (question: string) => void }) 
         onPress={() => onAsk(parashahQuestion)}
       />
       <ShortcutTile
-        icon={ScanBarcode}
+        icon={ChefHat}
         tone="accent"
-        label={t('actions.scanner')}
-        onPress={() =>
-          navigation.navigate('Tabs', { screen: 'ScanTab', params: { screen: 'Scan' } })
-        }
+        label={t('shortcuts.recipe')}
+        onPress={() => navigation.navigate('RecipeBuilder')}
       />
       <ShortcutTile
         icon={Mic}

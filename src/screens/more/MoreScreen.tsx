@@ -22,6 +22,7 @@ import type { MoreStackParamList } from '../../navigation/MoreStack';
 import type { TabScreenProps } from '../../navigation/routes';
 import { MemoryLinkRow } from '../memory/MemoryLinkRow';
 import { AccountCard } from '../privacy/AccountCard';
+import { RecipesLinkRow } from '../recipes/RecipesLinkRow';
 import { RecorderLinkRow } from '../recorder/RecorderLinkRow';
 import { RemindersLinkRow } from '../reminders/RemindersLinkRow';
 import { SignOutSheet } from './SignOutSheet';
@@ -50,6 +51,7 @@ export function MoreScreen({ navigation }: TabScreenProps<MoreStackParamList, 'M
 
       <SectionLabel>{t('more.features')}</SectionLabel>
       <ListGroup>
+        <RecipesLinkRow />
         <RecorderLinkRow />
       </ListGroup>
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { askQuestion } from '../../../test/askSteps';
 import { renderSignedInApp } from '../../../test/renderApp';
 import { enterText, pressButton, selectOption } from '../../../test/userActions';
 
@@ -33,6 +34,16 @@ test('sends every option of the form', async () => {
     allowsKitniyot: true,
     avoid: ['nuts', 'bell pepper'],
   });
+});
+
+test('opens from an answer that offers a recipe', async () => {
+  const { http } = await renderSignedInApp();
+  http.chat.answer.action = 'recipe';
+  await askQuestion();
+
+  await pressButton('Create the recipe');
+
+  expect(await screen.findByLabelText(DISH_LABEL)).toBeOnTheScreen();
 });
 
 test('asks about kitniyot for Passover only', async () => {

@@ -22,7 +22,11 @@ export function RecipeDetails({ recipe }: { recipe: RecipeContent }) {
 
   return (
     <>
-      <AppText role="heading" variant="title" language={detectTextLanguage(recipe.title, appLanguage)}>
+      <AppText
+        role="heading"
+        variant="title"
+        language={detectTextLanguage(recipe.title, appLanguage)}
+      >
         {recipe.title}
       </AppText>
       <View className="flex-row flex-wrap gap-1.5">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
 
@@ -24,6 +25,16 @@ export function AnswerAction({ action }: { action: ChatMessage['action'] }) {
           onPress={() =>
             navigation.navigate('Tabs', { screen: 'ScanTab', params: { screen: 'Scan' } })
           }
+        />
+      );
+    case 'recipe':
+      return (
+        <Button
+          label={t('actions.recipe')}
+          icon={ChefHat}
+          variant="tinted"
+          isCompact
+          onPress={() => navigation.navigate('RecipeBuilder')}
         />
       );
     default:

@@ -16,6 +16,7 @@ export const queryKeys = {
     stored: ['decks', 'stored'],
   },
   memory: ['memory'],
+  recipes: ['recipes'],
   kosher: {
     cameraDevice: ['kosher', 'cameraDevice'],
     lookup: (dataset: object | undefined, ids: string[]) => ['kosher', 'lookup', dataset, ids],

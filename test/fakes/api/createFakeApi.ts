@@ -6,6 +6,7 @@ import { FakeApi } from './fakeApi';
 import { FakeKosher } from './kosherHandlers';
 import { FakeMemory } from './memoryHandlers';
 import { FakePlaces } from './placeHandlers';
+import { FakeRecipes } from './recipeHandlers';
 import { FakeRecordingJobs } from './recordingHandlers';
 
 /** Each feature's state is a property of the result, such as `accounts`, for tests to arrange. */
@@ -17,6 +18,7 @@ export function createFakeApi(network: Network) {
     memory: new FakeMemory(),
     kosher: new FakeKosher(),
     places: new FakePlaces(),
+    recipes: new FakeRecipes(),
     recordings: new FakeRecordingJobs(),
   };
   const api = new FakeApi({
