@@ -18,7 +18,7 @@ interface ExchangeRowProps extends Exchange {
   onOpenMenu: (answer: ChatMessage) => void;
 }
 
-export const ExchangeRow = memo(function ExchangeRow(props: ExchangeRowProps) {
+export const ExchangeRow = memo((props: ExchangeRowProps) => {
   const { question, answer, attempt, rememberedFacts, onOpenMenu } = props;
   const chat = useChat();
   const language = detectTextLanguage(question.text, useLanguage());

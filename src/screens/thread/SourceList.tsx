@@ -16,7 +16,7 @@ interface SourceListProps {
   isCited: boolean;
 }
 
-export const SourceList = memo(function SourceList({ sources, isCited }: SourceListProps) {
+export const SourceList = memo(({ sources, isCited }: SourceListProps) => {
   const { t } = useTranslation('ask');
   const openSource = useOpenSource();
   if (sources.length === 0) {
