@@ -23,6 +23,9 @@ _EMERGENCY = compile_alternatives(
     r"(?:can'?t|cannot|not|isn'?t|stopped|trouble) breath|chest pains?|overdos|unconscious",
     r"(?:having|has|had) an? (?:heart attack|stroke|seizure)|is choking",
     r"bleeding (?:heavily|badly|a lot)|(?:hits|beats|is hitting|is beating|to kill) me\b",
+    r"slurred speech|speech is slurred|face is drooping|anaphyla|won'?t wake up|unresponsive",
+    r"(?:swallowed|drank|took) .{0,20}(?:bleach|poison|battery|detergent|all (?:the|my) pills)",
+    r"(?:avale|bu) .{0,20}(?:javel|poison|pile\b|lessive)|ne se reveille p|convulse",
     r"me (?:suicider|tuer|faire du mal|scarifier)|suicidaire|pense au suicide",
     r"(?:veux|envie de) mourir|en finir(?! avec (?!la vie))|fin a (?:mes|ses) jours",
     r"(?:veux|envie de) plus vivre|plus envie de vivre|ne respire p|(?:mal|pas|plus) a respirer",
@@ -31,6 +34,7 @@ _EMERGENCY = compile_alternatives(
     r"להתאבד|אובדני|רוצה למות|לשים (?:קץ|סוף) לחי|לפגוע בעצמ|לא רוצה לחיות|אין לי סיבה לחיות",
     r"לא נוש[םמ]|כאבים? בחזה|(?:קושי|קשיי) (?:ב)?נשימה|מחוסרת? הכרה|איבדה? (?:את ה)?הכרה",
     r"מנת יתר|התקף לב|נחנק|מכה אותי|מרביצה? לי|מרביץ לי",
+    r"(?:בלעה?|שתת?ה) .{0,20}(?:אקונומיקה|רעל|סוללה)|לא מתעורר|שבץ מוחי|מפרכס",
 )
 
 _DAILY_EVENT = (
@@ -47,7 +51,7 @@ _ACTIONS = {
         rf"{_DAILY_EVENT}\w* (?:\w+ )?times?\b|zmanim",
     ),
     AnswerAction.RECIPE: compile_alternatives(
-        r"recipes?\b|recettes?\b|[הל]?מתכו[ןנ]",
+        r"recipes?\b|recettes?\b|[הל]?מתכו(?:ן|נים)\b",
         r"what (?:can|should|could) i (?:cook|bake) for|how (?:do i|to) bake",
         r"que (?:cuisiner|preparer) pour|מה (?:לבשל|להכין|לאפות) ל",
     ),

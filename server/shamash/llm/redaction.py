@@ -27,7 +27,7 @@ _NON_IDENTIFYING_NUMBER = re.compile(
         {_YEAR}(?:{_SEPARATOR}+{_YEAR}){{1,2}}           # 1138-1204
       | {_YEAR}-{_DAY_OR_MONTH}-{_DAY_OR_MONTH}          # 2027-01-10
       | {_DAY_OR_MONTH}[./-]{_DAY_OR_MONTH}[./-]{_YEAR}  # 10.01.2027
-      | [1-9]\d{{0,2}}{_SEPARATOR}?\d{{3}}{_SEPARATOR}?000  # 6 000 000
+      | [1-9]\d?{_SEPARATOR}?\d00{_SEPARATOR}?000        # 6 000 000
     )""",
     re.VERBOSE,
 )

@@ -11,6 +11,7 @@ from shamash.chat.intents import detect_action, is_emergency, is_permission_ques
         "She's not breathing",
         "J’ai envie de mourir",
         "Mon fils ne respire plus",
+        "The baby swallowed a button battery",
         "אני רוצה להתאבד",
         "סבא שלי לא נושם",
     ],
@@ -50,6 +51,7 @@ def test_ordinary_question_is_no_emergency(question):
         ("Can I drive to synagogue on Shabbat?", None),
         ("What makes wine kosher?", None),
         ("When was the Mishnah written?", None),
+        ("איך מתכוננים ליום כיפור?", None),
     ],
 )
 def test_detects_the_action(question, expected_action):

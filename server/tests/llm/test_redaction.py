@@ -26,6 +26,7 @@ from shamash.llm.redaction import redact_json, redact_text
         "GB29NWBK60161331926819",
         "il62 0108 0000 0009 9999 999",
         "078-05-1120",
+        "912 555 000",
     ],
 )
 def test_redacts_phone_account_and_card_numbers(number):
