@@ -41,7 +41,7 @@ const restrictImports = (files, patterns) => ({
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['server/', '*.generated.*', '.data/', 'screenshots/', 'playwright-report/'],
+  ignorePatterns: ['server/', '*.generated.*', '.data/', '/screenshots/', 'playwright-report/'],
   rules: {
     'no-void': ['error', { allowAsStatement: true }],
     // Values that depend on the theme, safe area or layout are computed inline.

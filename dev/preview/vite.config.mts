@@ -42,10 +42,7 @@ function getBabelOptions(id: string) {
 
 export default defineConfig({
   root: previewDirectory,
-  plugins: [
-    commonJsJsxPlugin,
-    rnw({ jsxImportSource: 'nativewind', babel: getBabelOptions }),
-  ],
+  plugins: [commonJsJsxPlugin, rnw({ jsxImportSource: 'nativewind', babel: getBabelOptions })],
   // Vite's default adds `jsnext:main`, a second copy of moment that its locale files do not reach.
   resolve: { mainFields: ['browser', 'module'] },
   css: { postcss: { plugins: [tailwindcss(path.join(rootDirectory, 'tailwind.config.js'))] } },

@@ -1,15 +1,17 @@
 import { test as base, expect } from '@playwright/test';
-import type { i18n as I18n } from 'i18next';
+import type { FlatNamespace, TFunction } from 'i18next';
 
 import type { Language } from '../../src/domain/language';
 import { getI18n } from '../../src/i18n/i18n';
 import { Phone } from './phone';
 
+export type Translate = TFunction<['common', ...FlatNamespace[]]>;
+
 interface Fixtures {
   phone: Phone;
   language: Language;
   /** Translates a key such as `ask:title` into the project's language. */
-  t: I18n['t'];
+  t: Translate;
 }
 
 export const test = base.extend<Fixtures>({
@@ -20,7 +22,7 @@ export const test = base.extend<Fixtures>({
     expect(uncaughtErrors).toEqual([]);
   },
   language: ({ locale }, provide) => provide(locale as Language),
-  t: ({ language }, provide) => provide(getI18n(language).t),
+  t: ({ language }, provide) => provide(getI18n(language).t as Translate),
 });
 
 export { expect };

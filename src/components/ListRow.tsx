@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '../theme/tones';
 import { AppText } from './AppText';
@@ -25,6 +25,7 @@ interface ListRowProps {
   onLongPress?: () => void;
 }
 
+const MIN_TEXT_WIDTH = 112;
 const CONTENT_CLASS = 'min-h-button flex-1 flex-row items-center gap-3 px-4 py-3';
 
 export function ListRow({
@@ -40,11 +41,12 @@ export function ListRow({
   onLongPress,
   hasChevron = onPress !== undefined && !control && tone !== 'danger',
 }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="grow basis-28">
+        <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
           <AppText
             variant="bodyStrong"
             color={tone === 'danger' ? 'danger' : 'text'}
