@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shamash.chat.folding import fold_text
 from shamash.chat.models import Conversation, Message
 from shamash.core.errors import NotFoundError
+from shamash.library.text.normalization import fold_text
 
 MAX_MATCH_COUNT = 50
 ROWS_PER_FETCH = 500

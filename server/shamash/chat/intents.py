@@ -5,8 +5,8 @@ The patterns match folded text. The model's tags cover the wordings that they mi
 
 import re
 
-from shamash.chat.folding import fold_text
 from shamash.chat.schemas import AnswerAction
+from shamash.library.text.normalization import fold_text
 
 
 def compile_alternatives(*patterns: str) -> re.Pattern[str]:

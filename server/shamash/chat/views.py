@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 
 from shamash.account.movement import Movement
-from shamash.chat.folding import fold_text
 from shamash.chat.prompt import AnswerContext
 from shamash.core.language import LocalizedText
 from shamash.library.sources import Source
+from shamash.library.text.normalization import fold_text
 
 MOVEMENT_NAMES: dict[Movement, LocalizedText] = {
     Movement.ORTHODOX: LocalizedText(en="Orthodox", fr="Orthodoxe", he="אורתודוקסי"),

@@ -7,6 +7,7 @@ GUIDE_DIRECTORY = CONTENT_DIRECTORY / "guide"
 GLOSSARY_DIRECTORY = CONTENT_DIRECTORY / "glossary"
 WORK_TITLES_PATH = CONTENT_DIRECTORY / "library" / "work-titles.txt"
 CHAPTER_SUBJECTS_PATH = CONTENT_DIRECTORY / "library" / "chapter-subjects.txt"
+PARASHOT_PATH = CONTENT_DIRECTORY / "library" / "parashot.txt"
 DOWNLOAD_LIST_PATH = CONTENT_DIRECTORY / "library" / "sefaria-versions.txt"
 
 

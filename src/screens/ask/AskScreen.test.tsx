@@ -54,7 +54,9 @@ test('the parashah shortcut asks about this week’s reading', async () => {
   await pressButton('This week’s parashah');
 
   await screen.findByText('Views differ');
-  expect(http.chat.conversations[0]?.title).toBe('What happens in Parashat Mishpatim?');
+  expect(http.chat.conversations[0]?.title).toBe(
+    'What happens in this week’s parashah, Mishpatim?',
+  );
 });
 
 test('renames a conversation', async () => {

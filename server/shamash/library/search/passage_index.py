@@ -13,6 +13,7 @@ from shamash.core.language import Language
 from shamash.library.passages import Work
 from shamash.library.search import priors
 from shamash.library.search.guide_index import TopicMatch
+from shamash.library.search.parashot import sample_parashah_verses
 from shamash.library.search.query import Query, QueryBuilder
 from shamash.library.search.references import ReferenceParser
 from shamash.library.search.term_index import (
@@ -77,7 +78,8 @@ class PassageIndex:
     def find_referenced_passages(self, question: str) -> list[int]:
         """Return the imported passages that `question` names, as in "What is Avot 1:14?"."""
         references = self._reference_parser.find_references(question)[:MAX_REFERENCE_COUNT]
-        return [index for name in references for index in self.store.resolve_reference(name)]
+        indexes = [index for name in references for index in self.store.resolve_reference(name)]
+        return indexes or sample_parashah_verses(question, self.store)
 
     def find_quoted_passages(self, question: str) -> list[int]:
         """Return the passages that contain the words that `question` puts in quotation marks."""
