@@ -126,6 +126,8 @@ test('a test reminder is scheduled while every kind is off', async () => {
 
   await pressControl('button', 'Send a test reminder');
 
-  expect(await screen.findByText('A test reminder will arrive in a few seconds.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('A test reminder will arrive in a few seconds.'),
+  ).toBeOnTheScreen();
   expect(await listPendingIds(services)).toEqual(['test']);
 });
