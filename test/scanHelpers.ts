@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { KosherProduct } from '../src/domain/kosher/product';
 import type { ScanRecord } from '../src/domain/kosher/scan';
@@ -7,7 +7,7 @@ import type { PermissionStatus } from '../src/services/permissions';
 import { createFakeServices, type FakeServices } from './createFakeServices';
 import { buildProduct } from './factories/kosher';
 import { renderSignedInApp } from './renderApp';
-import { enterText, openTab, pressButton } from './userActions';
+import { enterText, pressButton } from './userActions';
 
 interface ScannerOptions {
   products?: KosherProduct[];
@@ -33,7 +33,9 @@ export async function openScanner({
       await arrange?.(services);
     },
   });
-  await openTab('Scan');
+  const scanTab = await screen.findByRole('tab', { name: 'Scan' });
+  // The screen checks the camera permission asynchronously as it mounts.
+  await act(async () => fireEvent.press(scanTab));
   await screen.findByRole('button', { name: 'Scan history' });
   return services;
 }
