@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
 import { shareExport } from '../../services/account/exportData';
-import { signInAnonymously, verifyEmailCode } from '../../services/account/signIn';
+import { signInAnonymously, signInWithEmail, verifyEmailCode } from '../../services/account/signIn';
 import type { Tokens } from '../../services/auth/tokenStore';
 
 export function useAnonymousSignIn() {
@@ -26,7 +26,7 @@ export function useVerifyEmailCode(email: string) {
 
 export function useSwitchAccount(email: string) {
   const session = useSession();
-  return useMutation({ mutationFn: (tokens: Tokens) => session.signIn(tokens, email) });
+  return useMutation({ mutationFn: (tokens: Tokens) => signInWithEmail(session, tokens, email) });
 }
 
 export function useExportData() {

@@ -16,7 +16,7 @@ async function requestCode() {
 
 async function reachSwitchOffer() {
   const services = await renderSignedInApp();
-  services.http.accounts.createAccount({ movement: 'reform' }, EMAIL);
+  services.http.accounts.createAccount({ movement: 'reform', language: 'he' }, EMAIL);
   await requestCode();
   await enterText('Code', EMAIL_CODE);
   await screen.findByText('This e-mail already has an account');
@@ -68,6 +68,12 @@ it('switches accounts without a second code', async () => {
   expect(await screen.findByText('Reform / Liberal')).toBeOnTheScreen();
   expect([...http.accounts.profilesById.keys()]).toEqual(['user-2']);
   expect(http.getRequests('POST /auth/email/verify')).toHaveLength(1);
+});
+
+it('keeps the language on screen after a switch', async () => {
+  const { http } = await reachSwitchOffer();
+  await pressButton('Switch account');
+  await waitFor(() => expect(http.accounts.profilesById.get('user-2')?.language).toBe('en'));
 });
 
 it('stays anonymous and revokes the other session when a switch is cancelled', async () => {

@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StepIntro } from '../../components/StepIntro';
-import { usePreferences, useSavePreferences } from '../../hooks/account/usePreferences';
 import type { OnboardingStackParamList } from '../../navigation/OnboardingStack';
 import { LanguageList } from '../more/preferenceLists';
 
@@ -13,19 +12,15 @@ export function LanguageStepScreen({
   navigation,
 }: NativeStackScreenProps<OnboardingStackParamList>) {
   const { t } = useTranslation(['account', 'common']);
-  const { language } = usePreferences();
-  const savePreferences = useSavePreferences();
-
-  function confirmLanguage() {
-    // The preselected language is a choice too: it must prevail over an existing account's.
-    savePreferences({ language });
-    navigation.navigate('AccountStep');
-  }
-
   return (
     <Screen
       header={<ScreenHeader />}
-      footer={<Button label={t('common:actions.continue')} onPress={confirmLanguage} />}
+      footer={
+        <Button
+          label={t('common:actions.continue')}
+          onPress={() => navigation.navigate('AccountStep')}
+        />
+      }
     >
       <StepIntro title={t('language.question')} message={t('language.explanation')} />
       <LanguageList />

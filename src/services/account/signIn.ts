@@ -1,11 +1,22 @@
 import type { Tokens } from '../auth/tokenStore';
 import { queryKeys } from '../query/queryKeys';
+import { savePreferences } from './preferences';
 import type { Session } from './session';
 
 export async function signInAnonymously(session: Session): Promise<void> {
   const { language, movement } = session.getPreferences();
   const tokens = await session.api.post('/auth/anonymous', { body: { language, movement } });
   await session.signIn(tokens, null);
+}
+
+/** The language on screen prevails over the one that the account last used. */
+export async function signInWithEmail(
+  session: Session,
+  tokens: Tokens,
+  email: string,
+): Promise<void> {
+  await savePreferences(session.store, { language: session.getPreferences().language });
+  await session.signIn(tokens, email);
 }
 
 export type VerificationResult =
@@ -31,6 +42,6 @@ export async function verifyEmailCode(
   if (session.status.getValue() === 'signedIn') {
     return { outcome: 'switchOffered', tokens: result.tokens };
   }
-  await session.signIn(result.tokens, email);
+  await signInWithEmail(session, result.tokens, email);
   return { outcome: 'signedIn' };
 }
