@@ -53,6 +53,7 @@ export function MoreScreen({ navigation }: TabScreenProps<MoreStackParamList, 'M
       <ListGroup>
         <RecipesLinkRow />
         <RecorderLinkRow />
+        <MemoryLinkRow />
       </ListGroup>
 
       <SectionLabel>{t('more.preferences')}</SectionLabel>
@@ -70,7 +71,6 @@ export function MoreScreen({ navigation }: TabScreenProps<MoreStackParamList, 'M
           onPress={() => navigation.navigate('Location')}
         />
         <RemindersLinkRow />
-        <MemoryLinkRow />
         <ListRow
           icon={Languages}
           title={t('language.label')}
