@@ -17,7 +17,7 @@ const TITLES = {
 test.slow();
 
 const pressMode = (phone: Phone, t: I18n['t'], mode: 'transcribe' | 'summarize' | 'keypoints') =>
-  phone.pressButton(t(`recorder:modes.${mode}.description`));
+  phone.pressButton(t(`recorder:modes.${mode}.action`));
 
 async function renameRecording(phone: Phone, t: I18n['t'], title: string): Promise<void> {
   await phone.pressButton(t('common:actions.moreOptions'));

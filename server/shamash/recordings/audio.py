@@ -74,7 +74,7 @@ def validate_audio(path: Path) -> None:
     """
     with open_audio(path) as container:
         duration_seconds = 0.0
-        decoding_results = []
+        decoding_results: list[bool] = []
         for packet in read_packets(container):
             if packet.size and len(decoding_results) < PROBED_PACKET_COUNT:
                 decoding_results.append(bool(decode_packet(packet)))

@@ -30,7 +30,7 @@ class JobEndedError(Exception):
 
 async def update_job(job_id: UUID, **values: object) -> RecordingJob:
     async with open_session() as session:
-        job = await session.scalar(
+        job: RecordingJob | None = await session.scalar(
             update(RecordingJob)
             .where(RecordingJob.id == job_id, RecordingJob.status == "processing")
             .values(**values)

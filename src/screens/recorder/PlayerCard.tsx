@@ -30,9 +30,15 @@ export function PlayerCard({ recording }: { recording: Recording }) {
             role="button"
             aria-label={t('player.speed', { speed: speedText })}
             onPress={cycleSpeed}
-            className="h-touch w-touch justify-center active:opacity-70"
+            className="h-touch w-touch justify-center rounded-full border border-heroOverlay active:opacity-70"
           >
-            <AppText variant="micro" face="bold" color="heroText" align="center" language="en">
+            <AppText
+              variant="captionStrong"
+              maxFontSizeMultiplier={1}
+              color="heroText"
+              align="center"
+              language="en"
+            >
               {speedText}
             </AppText>
           </Pressable>

@@ -5,8 +5,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ActionSheet } from '../../components/ActionSheet';
+import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -18,7 +20,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 
 const MODE_ICONS = { transcribe: FileText, summarize: Sparkles, keypoints: ListChecks };
 
-/** Offers the results that the recording does not have yet. */
+/** Offers the results that the recording does not have yet, compactly once it has a text. */
 export function ProcessingChoices({ recording }: { recording: Recording }) {
   const { t } = useTranslation(['recorder', 'common']);
   const isOnline = useIsOnline();
@@ -36,24 +38,48 @@ export function ProcessingChoices({ recording }: { recording: Recording }) {
   if (pendingMode || actions.length === 0) {
     return null;
   }
+
+  const openSheetAction = {
+    label: t('processing.whenOnline'),
+    onPress: () => setIsSheetVisible(true),
+  };
+  const buttons = isOnline ? actions : [{ ...openSheetAction, icon: WifiOff }];
   return (
     <>
-      <SectionLabel>{t('processing.title')}</SectionLabel>
-      {isOnline ? (
-        <ListGroup>
-          {actions.map(({ label, description, ...rowProps }) => (
-            <ListRow key={label} title={label} subtitle={description} {...rowProps} />
-          ))}
-        </ListGroup>
+      {recording.transcript === undefined ? (
+        <>
+          <SectionLabel>{t('processing.title')}</SectionLabel>
+          {isOnline ? (
+            <ListGroup>
+              {actions.map(({ label, description, ...rowProps }) => (
+                <ListRow key={label} title={label} subtitle={description} {...rowProps} />
+              ))}
+            </ListGroup>
+          ) : (
+            <Notice
+              icon={WifiOff}
+              title={t('common:states.offline')}
+              message={t('processing.offlineHint')}
+              action={openSheetAction}
+            />
+          )}
+          <Footnote icon={Lock}>{t('processing.privacy')}</Footnote>
+        </>
       ) : (
-        <Notice
-          icon={WifiOff}
-          title={t('common:states.offline')}
-          message={t('processing.offlineHint')}
-          action={{ label: t('processing.whenOnline'), onPress: () => setIsSheetVisible(true) }}
-        />
+        <View className="flex-row flex-wrap gap-1.5">
+          {buttons.map(({ label, icon, onPress }) => (
+            <Button
+              key={label}
+              label={label}
+              icon={icon}
+              variant="tinted"
+              isCompact
+              className="max-w-full grow"
+              onPress={onPress}
+            />
+          ))}
+        </View>
       )}
-      <Footnote icon={Lock}>{t('processing.privacy')}</Footnote>
       <ActionSheet
         isVisible={isSheetVisible}
         title={t('processing.whenOnline')}

@@ -80,8 +80,8 @@ function RecordingDetails({
         />
       )}
       <ProcessingStatus recording={recording} />
-      <RecordingResults recording={recording} />
       <ProcessingChoices recording={recording} />
+      <RecordingResults recording={recording} />
       <RecordingMenu
         recording={recording}
         isVisible={isMenuVisible}
