@@ -25,7 +25,7 @@ export function PlayerCard({ recording }: { recording: Recording }) {
     <HeroCard className="px-5 pb-5 pt-2">
       <View className="gap-1" style={{ direction: 'ltr' }}>
         <SeekBar positionMs={positionMs} durationMs={recording.durationSec * 1000} onSeek={seek} />
-        <View className="flex-row items-center justify-between">
+        <View className="-mx-2 flex-row items-center justify-between">
           <Pressable
             role="button"
             aria-label={t('player.speed', { speed: speedText })}
