@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../components/ActionSheet';
@@ -25,6 +25,7 @@ export function RecordingMenu({ recording, isVisible, onClose, onDeleted }: Reco
   const recorder = useRecorder();
   const describeError = useDescribeError();
   const [visibleSheet, setVisibleSheet] = useState<'rename' | 'delete'>();
+  const isDeleted = useRef(false);
   const closeSheet = () => setVisibleSheet(undefined);
   const change = useMutation({
     mutationFn: (applyChange: () => Promise<void>) => applyChange(),
@@ -35,6 +36,12 @@ export function RecordingMenu({ recording, isVisible, onClose, onDeleted }: Reco
     error: change.isError ? describeError(change.error) : undefined,
     onClose: closeSheet,
   };
+
+  async function deleteRecording() {
+    await recorder.deleteRecording(recording);
+    // The sheet can close before the mutation's success has rendered.
+    isDeleted.current = true;
+  }
 
   function openSheet(name: 'rename' | 'delete') {
     change.reset();
@@ -72,8 +79,8 @@ export function RecordingMenu({ recording, isVisible, onClose, onDeleted }: Reco
         title={t('delete.title', { title: recording.title })}
         message={t('delete.message')}
         confirmLabel={t('delete.confirm')}
-        onConfirm={() => change.mutate(() => recorder.deleteRecording(recording))}
-        onClosed={() => change.isSuccess && onDeleted?.()}
+        onConfirm={() => change.mutate(deleteRecording)}
+        onClosed={() => isDeleted.current && onDeleted?.()}
       />
     </>
   );
