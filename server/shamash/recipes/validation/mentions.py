@@ -95,7 +95,7 @@ def split_noun_phrases(mentions: Sequence[Mention]) -> Iterator[list[Mention]]:
 
 def is_lone_qualifier(mentions: Sequence[Mention]) -> bool:
     roles = [mention.term.role for mention in mentions]
-    return roles[:1] == [Role.QUALIFIER] and Role.FOOD not in roles
+    return roles in ([Role.QUALIFIER], [Role.QUALIFIER, Role.BOUNDARY])
 
 
 def apply_qualifiers(noun_phrase: Sequence[Mention]) -> Iterator[Mention]:
