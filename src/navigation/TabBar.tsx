@@ -41,7 +41,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const windowWidth = useWindowDimensions().width;
-  const margin = windowWidth < NARROW_WINDOW_WIDTH ? 6 : 16;
+  const isNarrow = windowWidth < NARROW_WINDOW_WIDTH;
+  const margin = isNarrow ? 6 : 16;
   const tabWidth = (windowWidth - 2 * (margin + BAR_PADDING + 1)) / state.routes.length;
   const pillOffset = state.index * tabWidth * (useDirection() === 'rtl' ? -1 : 1);
   const pillStyle = useAnimatedStyle(
@@ -63,7 +64,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <View
-      className="absolute inset-x-0 flex-row rounded-full border border-border bg-surface"
+      className="absolute inset-x-0 flex-row rounded-sheet border border-border bg-surface"
       style={{
         bottom: bottomInset,
         height: TAB_BAR_HEIGHT,
@@ -75,7 +76,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       <View role="tablist" className="flex-1 flex-row">
         <View className="absolute inset-0 flex-row">
           <Animated.View style={[{ width: tabWidth }, pillStyle]}>
-            <View className="flex-1 rounded-full bg-primary" />
+            <View className="flex-1 rounded-[22px] bg-primary" />
           </Animated.View>
         </View>
         {state.routes.map(route => {
@@ -91,7 +92,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               className="flex-1 items-center justify-center gap-0.5 active:opacity-70"
             >
               <Icon icon={icon} color={color} />
-              <AppText variant="micro" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              <AppText
+                variant="micro"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={isNarrow && { fontSize: 10 }}
+              >
                 {t(labelKey)}
               </AppText>
             </Pressable>

@@ -36,7 +36,7 @@ class EditorialCard(DeckFileSchema):
     hebrew: ShortText | None = None
     front: ShortTranslations
     back: LongTranslations
-    reference: ShortText | None = None
+    reference: ShortTranslations | None = None
 
 
 class EditorialDeck(DeckFileSchema):

@@ -23,6 +23,14 @@ export interface Deck {
 
 type Translations = Record<Language, string>;
 
+interface EditorialCard {
+  id: string;
+  hebrew: string | null;
+  front: Translations;
+  back: Translations;
+  reference: Translations | null;
+}
+
 /** An editors' deck in all languages. */
 export interface EditorialDeck {
   id: string;
@@ -30,7 +38,7 @@ export interface EditorialDeck {
   icon: string;
   isModelWritten: boolean;
   title: Translations;
-  cards: (Omit<StudyCard, 'front' | 'back'> & { front: Translations; back: Translations })[];
+  cards: EditorialCard[];
 }
 
 export function localizeDeck(deck: EditorialDeck, language: Language): Deck {
@@ -45,6 +53,7 @@ export function localizeDeck(deck: EditorialDeck, language: Language): Deck {
       ...card,
       front: card.front[language],
       back: card.back[language],
+      reference: card.reference?.[language] ?? null,
     })),
   };
 }
