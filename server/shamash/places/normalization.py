@@ -11,6 +11,8 @@ LETTER_REPLACEMENTS = str.maketrans(
 # Latin accents, Hebrew vowel points (without the maqaf), geresh, and apostrophes.
 IGNORED_MARKS = re.compile(r"[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7׳״'\"`‘’ʻʼʾʿ]")
 WORD = re.compile(r"[^\W_]+")
+# French districts: "Paris 17e" is listed as "Paris 17".
+ORDINAL_SUFFIX = re.compile(r"(?<=\d)(e|er|eme)\b")
 ABBREVIATIONS = {"st": "saint", "ste": "sainte", "mt": "mount", "ft": "fort"}
 ARTICLES = {"the", "le", "la", "les"}
 
@@ -22,7 +24,7 @@ def split_words(text: str) -> list[str]:
         # Hebrew spelling doubles yod and vav optionally: קריית and קרית.
         folded_text = folded_text.translate(LETTER_REPLACEMENTS)
         folded_text = folded_text.replace("יי", "י").replace("וו", "ו")
-    return WORD.findall(folded_text)
+    return WORD.findall(ORDINAL_SUFFIX.sub("", folded_text))
 
 
 def join_key(words: list[str]) -> str:

@@ -31,6 +31,22 @@ def test_finds_a_city_by_its_english_french_or_hebrew_name(query, expected_name)
 
 @pytest.mark.parametrize(
     ("query", "expected_name"),
+    [
+        ("Golders Green", "Golders Green"),
+        ("Katamon", "Jerusalem"),
+        ("הר נוף", "Jerusalem"),
+        ("Squirrel Hill", "Pittsburgh"),
+        ("Villa Crespo", "Buenos Aires"),
+        ("Paris 17e", "Paris"),
+        ("Paris 17ème", "Paris"),
+    ],
+)
+def test_finds_a_neighborhood_or_its_city(query, expected_name):
+    assert find_first_place(query).name == expected_name
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
     [("par", "Paris"), ("new y", "New York"), ("ירוש", "Jerusalem"), ("stras", "Strasbourg")],
 )
 def test_finds_a_city_by_prefix(query, expected_name):
