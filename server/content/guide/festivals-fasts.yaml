@@ -80,9 +80,9 @@
     fr: [ticha beav, 9 av, destruction du temple, lamentations, kinot]
     he: [תשעה באב, ט באב, חורבן הבית, איכה, קינות]
   summary:
-    en: The 9th of Av mourns the destruction of both Temples and later catastrophes. From sunset to the next nightfall one fasts and refrains from washing, oils, leather shoes, marital relations and joyful study. Lamentations is read, and people sit low until midday. If it falls on Shabbat, the fast moves to Sunday.
-    fr: Le 9 Av pleure la destruction des deux Temples et d’autres catastrophes. Du coucher du soleil à la nuit suivante, on jeûne et l’on renonce à se laver, à s’oindre, aux chaussures en cuir, aux relations conjugales et à l’étude qui réjouit. On lit les Lamentations et l’on s’assied bas jusqu’à la mi-journée. S’il tombe un Chabbat, le jeûne passe au dimanche.
-    he: בתשעה באב מתאבלים על חורבן שני המקדשים ועל אסונות נוספים. מהשקיעה עד צאת הכוכבים למחרת צמים ונמנעים מרחיצה, סיכה, נעלי עור, תשמיש המיטה ולימוד משמח. קוראים איכה ויושבים נמוך עד חצות היום. אם הוא חל בשבת, הצום נדחה ליום ראשון.
+    en: The 9th of Av mourns the destruction of both Temples and later catastrophes. From sunset to the next nightfall one fasts and refrains from washing, oils, leather shoes, marital relations and joyful study. Lamentations is read, and people sit low until midday. If it falls on Shabbat, the fast moves to Sunday. Someone who is ill does not fast.
+    fr: Le 9 Av pleure la destruction des deux Temples et d’autres catastrophes. Du coucher du soleil à la nuit suivante, on jeûne et l’on renonce à se laver, à s’oindre, aux chaussures en cuir, aux relations conjugales et à l’étude qui réjouit. On lit les Lamentations et l’on s’assied bas jusqu’à la mi-journée. S’il tombe un Chabbat, le jeûne passe au dimanche. Un malade ne jeûne pas.
+    he: בתשעה באב מתאבלים על חורבן שני המקדשים ועל אסונות נוספים. מהשקיעה עד צאת הכוכבים למחרת צמים ונמנעים מרחיצה, סיכה, נעלי עור, תשמיש המיטה ולימוד משמח. קוראים איכה ויושבים נמוך עד חצות היום. אם הוא חל בשבת, הצום נדחה ליום ראשון. חולה אינו צם.
   isPracticalRuling: true
   references:
     - Shulchan Arukh, Orach Chayim 554:1

@@ -95,23 +95,6 @@
       en: Glass does not absorb and needs only washing.
       fr: Le verre n’absorbe pas, et un lavage suffit.
       he: זכוכית אינה בולעת, ודי לה בשטיפה.
-  positions:
-    orthodox:
-      en: These rules are binding law.
-      fr: Ces règles ont force de loi.
-      he: הלכות אלה מחייבות.
-    conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
-    reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
-    reconstructionist:
-      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
-      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
-      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
 
 - id: immersing-utensils
   title:
@@ -139,17 +122,17 @@
       fr: Ces règles ont force de loi.
       he: הלכות אלה מחייבות.
     conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+      en: These rules are part of Jewish law, but are seldom emphasized and practice varies.
+      fr: Ces règles font partie de la loi juive, mais on y insiste peu et la pratique varie.
+      he: דינים אלה הם חלק מההלכה, אך ממעטים להדגיש אותם והנוהג משתנה.
     reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+      en: These rules are generally not observed, though a person may choose to.
+      fr: Ces règles ne sont en général pas observées, mais chacun peut les adopter.
+      he: דינים אלה אינם נהוגים בדרך כלל, אך הרוצה רשאי לקיימם.
     reconstructionist:
-      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
-      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
-      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
+      en: These rules are generally not observed, though a person may choose to.
+      fr: Ces règles ne sont en général pas observées, mais chacun peut les adopter.
+      he: דינים אלה אינם נהוגים בדרך כלל, אך הרוצה רשאי לקיימם.
 
 - id: kitchen-mistakes
   title:
@@ -171,23 +154,6 @@
     - Shulchan Arukh, Yoreh De'ah 93:1
     - Shulchan Arukh, Yoreh De'ah 96:1
     - Kitzur Shulchan Arukh 46:13
-  positions:
-    orthodox:
-      en: These rules are binding law.
-      fr: Ces règles ont force de loi.
-      he: הלכות אלה מחייבות.
-    conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
-    reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
-    reconstructionist:
-      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
-      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
-      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
 
 - id: separating-challah
   title:
@@ -209,23 +175,6 @@
     - Shulchan Arukh, Yoreh De'ah 324:1
     - Mishnah Challah 1:1
     - Shulchan Arukh, Yoreh De'ah 328:1
-  positions:
-    orthodox:
-      en: These rules are binding law.
-      fr: Ces règles ont force de loi.
-      he: הלכות אלה מחייבות.
-    conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
-    reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
-    reconstructionist:
-      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
-      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
-      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
 
 - id: pareve-food
   title:
@@ -247,20 +196,3 @@
     - Shulchan Arukh, Yoreh De'ah 89:3
     - Shulchan Arukh, Yoreh De'ah 108:1
     - Shulchan Arukh, Yoreh De'ah 97:1
-  positions:
-    orthodox:
-      en: These rules are binding law.
-      fr: Ces règles ont force de loi.
-      he: הלכות אלה מחייבות.
-    conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
-    reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
-    reconstructionist:
-      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
-      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
-      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.

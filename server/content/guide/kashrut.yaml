@@ -77,9 +77,9 @@
       fr: Ces règles s’imposent, telles que le rabbin local les applique.
       he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
     reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+      en: The same species count as kosher, and each person decides whether to avoid the others.
+      fr: Les mêmes espèces sont dites cachères, et chacun décide d’éviter ou non les autres.
+      he: אותם מינים נחשבים כשרים, וכל אדם מחליט אם להימנע מהאחרים.
     reconstructionist:
       en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
       fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
@@ -111,13 +111,13 @@
       fr: Ces règles ont force de loi.
       he: הלכות אלה מחייבות.
     conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+      en: Only fish with fins and scales are eaten, though some rulings accept swordfish and allow fish with meat.
+      fr: On ne mange que les poissons à nageoires et écailles, mais certaines décisions admettent l’espadon et le poisson avec la viande.
+      he: אוכלים רק דגים בעלי סנפיר וקשקשת, אך יש פסיקות המתירות דג חרב ואכילת דג עם בשר.
     reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+      en: The same species count as kosher, and each person decides whether to avoid the others.
+      fr: Les mêmes espèces sont dites cachères, et chacun décide d’éviter ou non les autres.
+      he: אותם מינים נחשבים כשרים, וכל אדם מחליט אם להימנע מהאחרים.
     reconstructionist:
       en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
       fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
@@ -143,23 +143,6 @@
     - Shulchan Arukh, Yoreh De'ah 23:1
     - Shulchan Arukh, Yoreh De'ah 73:1
     - Leviticus 7:26
-  positions:
-    orthodox:
-      en: These rules are binding law.
-      fr: Ces règles ont force de loi.
-      he: הלכות אלה מחייבות.
-    conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
-    reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
-    reconstructionist:
-      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
-      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
-      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
 
 - id: eggs-and-insects
   title:
@@ -181,23 +164,6 @@
     - Shulchan Arukh, Yoreh De'ah 84:8
     - Kitzur Shulchan Arukh 46:39
     - Leviticus 11:41
-  positions:
-    orthodox:
-      en: These rules are binding law.
-      fr: Ces règles ont force de loi.
-      he: הלכות אלה מחייבות.
-    conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
-    reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
-    reconstructionist:
-      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
-      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
-      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
 
 - id: produce-of-israel
   title:
@@ -225,9 +191,9 @@
       fr: Ces règles ont force de loi.
       he: הלכות אלה מחייבות.
     conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+      en: These laws are recognized, with lenient Masorti rulings on the seventh year.
+      fr: Ces lois sont reconnues, avec des décisions massorti plus souples sur la septième année.
+      he: ההלכות מוכרות, ובענייני שמיטה יש פסיקות מסורתיות מקלות.
     reform:
       en: Each person decides, after study, how far to take on this practice.
       fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.

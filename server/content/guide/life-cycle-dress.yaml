@@ -83,17 +83,17 @@
       fr: Ces règles ont force de loi.
       he: הלכות אלה מחייבות.
     conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+      en: These rules are part of Jewish law, but are seldom emphasized and practice varies.
+      fr: Ces règles font partie de la loi juive, mais on y insiste peu et la pratique varie.
+      he: דינים אלה הם חלק מההלכה, אך ממעטים להדגיש אותם והנוהג משתנה.
     reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+      en: These rules are generally not observed, though a person may choose to.
+      fr: Ces règles ne sont en général pas observées, mais chacun peut les adopter.
+      he: דינים אלה אינם נהוגים בדרך כלל, אך הרוצה רשאי לקיימם.
     reconstructionist:
-      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
-      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
-      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
+      en: These rules are generally not observed, though a person may choose to.
+      fr: Ces règles ne sont en général pas observées, mais chacun peut les adopter.
+      he: דינים אלה אינם נהוגים בדרך כלל, אך הרוצה רשאי לקיימם.
 
 - id: shatnez
   title:
@@ -120,14 +120,14 @@
       fr: Ces règles ont force de loi.
       he: הלכות אלה מחייבות.
     conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+      en: These rules are part of Jewish law, but are seldom emphasized and practice varies.
+      fr: Ces règles font partie de la loi juive, mais on y insiste peu et la pratique varie.
+      he: דינים אלה הם חלק מההלכה, אך ממעטים להדגיש אותם והנוהג משתנה.
     reform:
-      en: Each person decides, after study, how far to take on this practice.
-      fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
-      he: כל אדם מחליט, מתוך לימוד, באיזו מידה לאמץ את הנוהג.
+      en: These rules are generally not observed, though a person may choose to.
+      fr: Ces règles ne sont en général pas observées, mais chacun peut les adopter.
+      he: דינים אלה אינם נהוגים בדרך כלל, אך הרוצה רשאי לקיימם.
     reconstructionist:
-      en: Communities and individuals shape their own practice, guided by tradition without being bound by it.
-      fr: Communautés et individus façonnent leur pratique, guidés par la tradition sans y être tenus.
-      he: קהילות ויחידים מעצבים את מנהגם בהשראת המסורת, בלי לראות בה חובה.
+      en: These rules are generally not observed, though a person may choose to.
+      fr: Ces règles ne sont en général pas observées, mais chacun peut les adopter.
+      he: דינים אלה אינם נהוגים בדרך כלל, אך הרוצה רשאי לקיימם.

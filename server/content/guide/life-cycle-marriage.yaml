@@ -32,7 +32,7 @@
   summary:
     en: Classical law forbids marriage between a Jew and a non-Jew and gives it no religious effect. The Jewish partner remains fully Jewish, and marriage to a convert is not intermarriage. Movements differ on officiating, and many congregations welcome interfaith families.
     fr: La loi classique interdit le mariage entre Juif et non-Juif et ne lui donne pas d’effet religieux. Le conjoint juif reste pleinement juif, et épouser un converti n’est pas un mariage mixte. Les courants divergent sur la célébration, et bien des communautés accueillent les familles mixtes.
-    he: ההלכה אוסרת נישואים בין יהודי ללא יהודי ואינה מקנה להם תוקף. בן הזוג היהודי נשאר יהודי לכל דבר, ונישואים עם גר אינם נישואי תערובת. הזרמים חלוקים בעריכת הטקס, וקהילות רבות מקבלות משפחות מעורבות בברכה.
+    he: ההלכה אוסרת נישואים בין יהודי למי שאינו יהודי ואינה מקנה להם תוקף. בן הזוג היהודי נשאר יהודי לכל דבר, ונישואים עם גר אינם נישואי תערובת. הזרמים חלוקים בעריכת הטקס, וקהילות רבות מקבלות משפחות מעורבות בברכה.
   isPracticalRuling: true
   references:
     - Deuteronomy 7:3
@@ -82,9 +82,9 @@
       fr: Les interdits demeurent et ces mariages ne sont pas célébrés, bien des rabbins appelant à accueillir les fidèles homosexuels.
       he: האיסורים בתוקפם ואין עורכים נישואים כאלה, ורבנים רבים קוראים לקרב להט״בים לקהילה.
     conservative:
-      en: Since 2006 an approved opinion permits unions and ordination, alongside opinions that do not.
-      fr: Depuis 2006, un avis approuvé permet unions et ordination, à côté d’avis contraires.
-      he: מאז 2006 דעה מאושרת מתירה זוגיות והסמכה, לצד דעות האוסרות.
+      en: An opinion approved in 2006, alongside opposing ones, permits unions and ordination, and wedding ceremonies followed in 2012.
+      fr: Un avis approuvé en 2006, à côté d’avis contraires, permet unions et ordination, et des cérémonies de mariage ont suivi en 2012.
+      he: דעה שאושרה ב־2006, לצד דעות אוסרות, מתירה זוגיות והסמכה, וב־2012 נוספו טקסי נישואים.
     reform:
       en: Same-sex marriages are celebrated and LGBTQ rabbis are ordained.
       fr: Ces mariages sont célébrés, et des rabbins LGBTQ sont ordonnés.
@@ -152,9 +152,9 @@
     fr: [nidda, mikvé, pureté familiale, bain rituel, sept jours de pureté, règles]
     he: [נידה, מקווה, טהרת המשפחה, שבעה נקיים, טבילה, הפסק טהרה]
   summary:
-    en: In traditional practice a couple refrains from intimacy from the start of menstruation until the woman immerses in a mikveh. She counts seven days after bleeding ends, washes thoroughly and immerses after nightfall. The status is ritual and implies no uncleanliness or fault. Some Conservative rulings shorten the count.
-    fr: Dans la pratique traditionnelle, le couple s’abstient d’intimité du début des règles jusqu’à l’immersion de la femme au mikvé. Elle compte sept jours après la fin du saignement, se lave soigneusement et s’immerge à la nuit. Ce statut est rituel et n’implique ni saleté ni faute. Certaines décisions massorti abrègent le compte.
-    he: לפי ההלכה בני הזוג פורשים מתחילת הווסת ועד שהאישה טובלת במקווה. היא סופרת שבעה ימים מתום הדימום, רוחצת היטב וטובלת בלילה. זהו מעמד הלכתי, ואין בו לכלוך או אשמה. יש פסיקות קונסרבטיביות המקצרות את הספירה.
+    en: In traditional practice a couple refrains from intimacy from the start of menstruation until the woman immerses in a mikveh. Once bleeding has ended and at least four or five days have passed, depending on custom, she counts seven more days, washes thoroughly and immerses after nightfall. The status is ritual and implies no uncleanliness or fault. Some Conservative rulings shorten the count.
+    fr: Dans la pratique traditionnelle, le couple s’abstient d’intimité du début des règles jusqu’à l’immersion de la femme au mikvé. Une fois le saignement fini et au moins quatre ou cinq jours écoulés, selon l’usage, elle compte sept jours de plus, se lave soigneusement et s’immerge à la nuit. Ce statut est rituel et n’implique ni saleté ni faute. Certaines décisions massorti abrègent le compte.
+    he: לפי ההלכה בני הזוג פורשים מתחילת הווסת ועד שהאישה טובלת במקווה. לאחר שפסק הדימום ועברו לפחות ארבעה או חמישה ימים, לפי המנהג, היא סופרת שבעה ימים נקיים, רוחצת היטב וטובלת בלילה. זהו מעמד הלכתי, ואין בו לכלוך או אשמה. יש פסיקות קונסרבטיביות המקצרות את הספירה.
   isPracticalRuling: true
   references:
     - Kitzur Shulchan Arukh 153:1
@@ -168,9 +168,9 @@
       fr: Ces règles ont force de loi.
       he: הלכות אלה מחייבות.
     conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+      en: Abstinence and immersion are required, and approved opinions differ on the number of days.
+      fr: L’abstinence et l’immersion sont requises, et les avis approuvés divergent sur le nombre de jours.
+      he: הפרישה והטבילה נדרשות, והדעות שאושרו חלוקות במספר הימים.
     reform:
       en: Each person decides, after study, how far to take on this practice.
       fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.

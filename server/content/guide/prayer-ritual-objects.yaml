@@ -173,9 +173,9 @@
     fr: Prendre soin de ses téfilines
     he: שמירת התפילין ובדיקתן
   terms:
-    en: [check tefillin, dropped tefillin, rabbeinu tam tefillin, black straps, borrow tefillin]
-    fr: [vérifier les téfilines, téfilines tombées, rabbénou tam, lanières noires, emprunter des téfilines]
-    he: [בדיקת תפילין, תפילין שנפלו, תפילין דרבנו תם, רצועות שחורות, קדושת התפילין]
+    en: [check tefillin, rabbeinu tam tefillin, black straps]
+    fr: [vérifier les téfilines, rabbénou tam, lanières noires]
+    he: [בדיקת תפילין, תפילין דרבנו תם, רצועות שחורות, קדושת התפילין]
   summary:
     en: Tefillin must have square boxes and black straps, and are kept dry and out of bathrooms. A pair in daily use need not be checked unless damaged, though many have a scribe inspect them. The standard order of the passages follows Rashi, and some also wear a second pair following Rabbeinu Tam.
     fr: Les téfilines doivent avoir des boîtiers carrés et des lanières noires, et l’on évite l’humidité et les toilettes. Une paire portée chaque jour n’a pas à être vérifiée sauf dommage, mais beaucoup la confient à un scribe. L’ordre usuel des passages suit Rachi, et certains mettent une seconde paire selon Rabbénou Tam.

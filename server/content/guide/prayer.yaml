@@ -47,9 +47,9 @@
     fr: La Amida
     he: תפילת העמידה
   terms:
-    en: [amidah, shemoneh esrei, standing prayer, face jerusalem, bowing, three steps back, interrupt prayer]
+    en: [amidah, shemoneh esrei, standing prayer, face jerusalem, bowing, interrupt prayer]
     fr: [amida, chemoné essré, prière debout, direction de jérusalem, s'incliner]
-    he: [עמידה, שמונה עשרה, כיוון התפילה, כריעות, שלוש פסיעות]
+    he: [עמידה, שמונה עשרה, כיוון התפילה, כריעות]
   summary:
     en: 'The Amidah is the core of every service: nineteen blessings of praise, petition and thanks on weekdays, and usually seven on Shabbat and festivals. It is said quietly, standing with feet together and facing Jerusalem, without interruption. Someone who cannot stand says it seated.'
     fr: 'La Amida est le cœur de chaque office : dix-neuf bénédictions de louange, de demande et de remerciement en semaine, et en général sept le Chabbat et les fêtes. On la dit à voix basse, debout, pieds joints, tourné vers Jérusalem, sans s’interrompre. Qui ne peut se lever la dit assis.'
@@ -110,7 +110,7 @@
     fr: Prière manquée ou retard à l’office
     he: תפילת תשלומים ואיחור לתפילה
   terms:
-    en: [missed mincha, missed shacharit, tashlumin, make up a prayer, late to shul, what to skip]
+    en: [missed mincha, missed shacharit, tashlumin, make up a prayer, late to shul]
     fr: [prière manquée, rattraper une prière, tachloumin, en retard à la synagogue, oublié minha]
     he: [תשלומים, שכח להתפלל, איחר לתפילה, דילוג בפסוקי דזמרה, הפסיד מנחה]
   summary:

@@ -249,13 +249,13 @@
     - Shulchan Arukh, Orach Chayim 315:1
   positions:
     orthodox:
-      en: These rules are binding law.
-      fr: Ces règles ont force de loi.
-      he: הלכות אלה מחייבות.
+      en: The restrictions are binding, and communities differ on ball games.
+      fr: Ces restrictions s’imposent, et les communautés divergent sur les jeux de ballon.
+      he: ההגבלות מחייבות, והקהילות חלוקות לגבי משחקי כדור.
     conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+      en: The labors stay forbidden, while many rabbis allow recreational sport and cycling within an eruv.
+      fr: Les travaux restent interdits, mais bien des rabbins permettent le sport de loisir et le vélo dans un érouv.
+      he: איסורי המלאכה עומדים בעינם, אך רבנים רבים מתירים ספורט להנאה ורכיבה על אופניים בתוך עירוב.
     reform:
       en: Each person decides, after study, how far to take on this practice.
       fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.

@@ -206,9 +206,9 @@
       fr: Ces règles ont force de loi.
       he: הלכות אלה מחייבות.
     conservative:
-      en: These rules are binding, as applied by the local rabbi.
-      fr: Ces règles s’imposent, telles que le rabbin local les applique.
-      he: הלכות אלה מחייבות, לפי פסיקת רב הקהילה.
+      en: The limits apply, though those who drive to synagogue rely on a leniency for that journey.
+      fr: Ces limites s’appliquent, mais ceux qui vont à la synagogue en voiture s’appuient sur une permission propre à ce trajet.
+      he: דיני התחום חלים, אך הנוסעים לבית הכנסת סומכים על היתר לנסיעה זו.
     reform:
       en: Each person decides, after study, how far to take on this practice.
       fr: Chacun décide, après étude, dans quelle mesure adopter cette pratique.
