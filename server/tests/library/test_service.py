@@ -53,6 +53,52 @@ def test_statement_that_describes_a_situation_has_sources(library):
     assert retrieve_ids(library, "I teach kindness to animals")[0] == "guide:animals"
 
 
+@pytest.mark.parametrize(
+    "question",
+    [
+        "Can I drive on Shabbat to a xylophonequokka?",
+        "Can I drive on Shabbat? Reach me at miriam@example.com or +33 6 99 41 72 58.",
+        "We moved to the suburbs last year, my husband hurt his knee skiing in Vermont and our "
+        "neighbors are abroad until the spring. Could we take a taxi on Shabbat?",
+    ],
+)
+def test_personal_details_do_not_hide_the_topic(library, question):
+    assert retrieve_ids(library, question)[0] == "guide:driving"
+
+
+def test_question_after_more_than_max_term_count_terms_is_searched(library):
+    story = " ".join(f"xq{first}{second}" for first in "bcdfgh" for second in "jkmnpv")
+
+    assert retrieve_ids(library, f"{story}. Where does a mezuzah go?")[0] == "guide:mezuzah"
+
+
+def test_question_that_names_a_topic_finds_it_after_an_unrelated_story(library):
+    question = "I grew up in Ohio and have been reading for three years. What about descent?"
+
+    assert retrieve_ids(library, question) == ["guide:identity"]
+
+
+def test_long_permission_question_without_a_jewish_term_finds_its_title(library):
+    question = (
+        "My brother runs a farm in Vermont and we argue every summer about his business. "
+        "Must he show kindness to animals?"
+    )
+
+    assert retrieve_ids(library, question)[0] == "guide:animals"
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        "Which subway line runs to the stadium on Saturday?",
+        "Quelle autoroute prendre samedi pour Marseille ?",
+        "Did you get the message from shabbat@example.com?",
+    ],
+)
+def test_homonym_or_address_does_not_make_a_message_relevant(library, message):
+    assert retrieve(library, message) == []
+
+
 def test_misspelled_term_is_corrected(library):
     assert retrieve_ids(library, "What is a mezuzha?") == ["guide:mezuzah"]
 

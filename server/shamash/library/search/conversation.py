@@ -10,9 +10,10 @@ QUESTION = re.compile(
     r"|ו?(מה|למה|מדוע|איך|כיצד|מתי|כמה|האם|תסביר|הסבר|עוד))\b"
 )
 PRACTICE_QUESTION = re.compile(
-    r"(^|[.,?!] )(why |when )?(do|does|am|can|should) (i|we|one)\b"
+    r"(^|[.,?!] )(why |when )?(do|does|am|are|can|should) (i|we|one)\b"
+    r"|\b(what (should|do) (i|we) do|supposed to|is (that|this) ok(ay)?|be wrong to)\b"
     r"|^(can|do|should) you (have|eat)\b"
-    r"|^(pourquoi|quand|que) \S+-on\b|^(מה|למה|מתי) (אומרים|עושים|נוהגים)\b"
+    r"|(^|[.,?!] )((pourquoi|quand|que) \S+-on|(מה|למה|מתי) (אומרים|עושים|נוהגים)|אפשר)\b"
 )
 GREETING = re.compile(
     r"\W*((sh|ch)abb?at (sh|ch)alom|shalom|good shabbos|c?hag samea\S+|shana tova|how are you"

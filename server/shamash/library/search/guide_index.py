@@ -26,6 +26,8 @@ class TopicMatch:
     relative_score: float
     is_named: bool
     has_title_match: bool
+    # The query has every word of a title, or of a search term of several words.
+    has_whole_heading: bool
     # The share of the query found in the topic's titles and terms, and anywhere in the topic.
     heading_coverage: float
     coverage: float
@@ -44,6 +46,18 @@ def get_full_text(topic: Topic, language: Language) -> list[str]:
     return get_headings(topic, language) + [text.translate(language) for text in texts]
 
 
+def list_heading_token_sets(topic: Topic, analyzer: Analyzer) -> list[set[str]]:
+    """Leave out the search terms of one word: "car" does not name "Driving on Shabbat"."""
+    token_sets = []
+    for language in Language:
+        for heading in get_headings(topic, language):
+            terms = analyzer.extract_terms(heading, language)
+            tokens = {term.tokens[0] for term in terms if term.tokens}
+            if len(tokens) >= (1 if heading in get_titles(topic, language) else 2):
+                token_sets.append(tokens)
+    return token_sets
+
+
 class GuideIndex:
     def __init__(self, topics: list[Topic], analyzer: Analyzer) -> None:
         def build_index(get_texts: Callable[[Topic, Language], list[str]], b: float) -> TermIndex:
@@ -58,6 +72,7 @@ class GuideIndex:
         self._title_index = build_index(get_titles, b=1.0)
         self._heading_index = build_index(get_headings, b=0.4)
         self._full_text_index = build_index(get_full_text, b=0.5)
+        self._heading_token_sets = [list_heading_token_sets(topic, analyzer) for topic in topics]
         self._topic_indexes_by_name: dict[tuple[str, ...], set[int]] = defaultdict(set)
         for index, topic in enumerate(topics):
             for language in Language:
@@ -77,12 +92,20 @@ class GuideIndex:
         indexes = find_best_indexes(scores, CANDIDATE_COUNT)
         heading_coverages = heading_matches.get_coverages(indexes)
         coverages = full_text_matches.get_coverages(indexes)
+        query_tokens = {
+            token
+            for alternatives, term in query.terms.items()
+            for token in (*alternatives, *term.substitute_tokens)
+        }
         return [
             TopicMatch(
                 self._topics[index],
                 relative_score=float(scores[index] / scores.max()),
                 is_named=index in named_indexes,
                 has_title_match=bool(title_scores[index] > 0),
+                has_whole_heading=any(
+                    heading <= query_tokens for heading in self._heading_token_sets[index]
+                ),
                 heading_coverage=heading_coverages[rank],
                 coverage=1 if index in named_indexes else coverages[rank],
             )
@@ -98,8 +121,12 @@ class GuideIndex:
             for length in range(min_length, MAX_NAME_WORD_COUNT + 1)
             for start in range(len(words) - length + 1)
         ]
-        if len(query.terms) == 1:
-            names += [split_name(term.text) for term in query.terms.values()]
+        # The story before "How do I convert?" matters only if it has a Jewish term.
+        subject_terms = [
+            term for term in query.terms.values() if query.has_jewish_term or not term.is_narrative
+        ]
+        if len(subject_terms) == 1:
+            names += map(split_name, [subject_terms[0].text, *subject_terms[0].concept_names])
         return {index for name in names for index in self._topic_indexes_by_name.get(name, ())}
 
 

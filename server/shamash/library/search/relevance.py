@@ -15,11 +15,13 @@ MAX_PASSAGE_COUNT = 6
 MIN_PASSAGE_RELATIVE_SCORE = 0.7
 
 MIN_COVERAGE_WITH_JEWISH_TERM = 0.2
+MIN_COVERAGE_WITH_GLOSSARY_WORDS = 0.45
 MIN_COVERAGE_WITH_MARKER = 0.55
 MIN_COVERAGE = 0.75
 # A passage is left out when it covers much less of the question than another one does.
 MIN_RELATIVE_COVERAGE = 0.7
 MIN_TERM_COUNT_WITHOUT_TOPIC = 3
+MIN_GLOSSARY_SHARE = 0.65
 
 
 def is_small_talk(query: Query, matches: list[TopicMatch]) -> bool:
@@ -32,7 +34,11 @@ def is_small_talk(query: Query, matches: list[TopicMatch]) -> bool:
 def get_min_coverage(query: Query) -> float:
     if query.has_jewish_term:
         return MIN_COVERAGE_WITH_JEWISH_TERM
-    return MIN_COVERAGE_WITH_MARKER if query.has_marker else MIN_COVERAGE
+    if not query.has_marker:
+        return MIN_COVERAGE_WITH_MARKER if query.glossary_share == 1 else MIN_COVERAGE
+    if query.glossary_share >= MIN_GLOSSARY_SHARE:
+        return MIN_COVERAGE_WITH_GLOSSARY_WORDS
+    return MIN_COVERAGE_WITH_MARKER
 
 
 def select_topics(query: Query, matches: list[TopicMatch]) -> list[TopicMatch]:
@@ -42,7 +48,7 @@ def select_topics(query: Query, matches: list[TopicMatch]) -> list[TopicMatch]:
 def is_topic_relevant(query: Query, match: TopicMatch) -> bool:
     if match.relative_score < MIN_TOPIC_RELATIVE_SCORE:
         return False
-    if match.is_named:
+    if match.is_named or (match.has_whole_heading and (query.has_jewish_term or query.has_marker)):
         return True
     if not query.is_about_judaism and not (match.has_title_match and len(query.terms) > 1):
         return False
@@ -61,6 +67,7 @@ def select_passages(query: Query, matches: list[PassageMatch], has_topic: bool) 
     required_coverage = max(get_min_coverage(query), MIN_COVERAGE_WITH_MARKER)
     # One or two everyday words occur in some passage by chance.
     is_specific = query.is_about_judaism or len(query.terms) >= MIN_TERM_COUNT_WITHOUT_TOPIC
+    is_specific &= query.has_jewish_term or query.glossary_share >= MIN_GLOSSARY_SHARE
     if not has_topic and not (is_specific and best_coverage >= required_coverage):
         return []
     min_coverage = best_coverage * MIN_RELATIVE_COVERAGE

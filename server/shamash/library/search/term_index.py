@@ -15,6 +15,7 @@ from shamash.library.search.query import Alternatives, Query
 Scores = NDArray[np.float32]
 
 SUBSTITUTE_COVERAGE = 0.6
+MAX_REQUIRED_TERM_COUNT = 6
 
 
 @dataclass(frozen=True)
@@ -25,19 +26,28 @@ class Matches:
     scores_by_extra_token: dict[str, Scores]
 
     def get_coverages(self, document_indexes: list[int]) -> list[float]:
-        """Return the share of the query's terms that each document has; rare terms count more."""
+        """Return the share of the query's terms that each document has; rare terms count more.
+
+        No document has all the words of a long message, so MAX_REQUIRED_TERM_COUNT terms of
+        average weight count as all of it.
+        """
         covered_weights = np.zeros(len(document_indexes))
-        total_weight = 0.0
+        weights = []
+        has_jewish_term = self.query.has_jewish_term
         for alternatives, term in self.query.terms.items():
+            # Beside a Jewish term, an unknown word is a name or a detail, not another subject.
+            if term.kind == "unknown" and has_jewish_term:
+                continue
             scores = self.scores_by_term[alternatives]
-            weight = term.weight * math.log(1 + len(scores) / (1 + np.count_nonzero(scores > 0)))
+            idf = math.log(1 + len(scores) / (1 + np.count_nonzero(scores > 0)))
             shares = (scores[document_indexes] > 0).astype(float)
             for token in self.scores_by_extra_token.keys() & term.substitute_tokens:
                 has_substitute = self.scores_by_extra_token[token][document_indexes] > 0
                 shares = np.maximum(shares, has_substitute * SUBSTITUTE_COVERAGE)
-            covered_weights += weight * shares
-            total_weight += weight
-        return list(map(float, covered_weights / (total_weight or 1)))
+            weights.append(term.weight * math.sqrt(idf))
+            covered_weights += weights[-1] * shares
+        required_weight = sum(weights) / max(1, len(weights) / MAX_REQUIRED_TERM_COUNT)
+        return list(map(float, np.minimum(1, covered_weights / (required_weight or 1))))
 
 
 class TermIndex:
