@@ -1,8 +1,7 @@
-import type { i18n as I18n } from 'i18next';
-
+import type { Translate } from './fixtures';
 import type { Phone } from './phone';
 
-export async function openRecorder(phone: Phone, t: I18n['t']): Promise<void> {
+export async function openRecorder(phone: Phone, t: Translate): Promise<void> {
   await phone.openTab(t('common:tabs.more'));
   await phone.pressButton(t('recorder:description'));
 }
@@ -14,14 +13,14 @@ export async function advanceRecording(phone: Phone, seconds: number): Promise<v
   await phone.page.waitForTimeout(300);
 }
 
-export async function startRecording(phone: Phone, t: I18n['t'], seconds: number): Promise<void> {
+export async function startRecording(phone: Phone, t: Translate, seconds: number): Promise<void> {
   await phone.pressButton(t('recorder:capture.start'));
   await phone.findButton(t('recorder:capture.stop')).waitFor();
   await advanceRecording(phone, seconds);
 }
 
 /** Ends on the new recording's screen. */
-export async function saveRecording(phone: Phone, t: I18n['t'], seconds: number): Promise<void> {
+export async function saveRecording(phone: Phone, t: Translate, seconds: number): Promise<void> {
   await startRecording(phone, t, seconds);
   await phone.pressButton(t('recorder:capture.stop'));
   await phone.page.getByRole('slider').waitFor();

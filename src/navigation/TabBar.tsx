@@ -15,6 +15,7 @@ import { useDirection } from '../contexts/LanguageContext';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { TAB_BAR_HEIGHT } from '../theme/layout';
 import type { TabParamList } from './routes';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
 const TABS = {
   AskTab: { icon: MessageCircle, labelKey: 'tabs.ask', firstScreen: 'Ask' },
@@ -63,48 +64,51 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View
-      className="absolute inset-x-0 flex-row rounded-sheet border border-border bg-surface"
-      style={{
-        bottom: bottomInset,
-        height: TAB_BAR_HEIGHT,
-        marginHorizontal: margin,
-        padding: BAR_PADDING,
-        boxShadow: '0 8px 24px rgba(15, 20, 36, 0.14)',
-      }}
-    >
-      <View role="tablist" className="flex-1 flex-row">
-        <View className="absolute inset-0 flex-row">
-          <Animated.View style={[{ width: tabWidth }, pillStyle]}>
-            <View className="flex-1 rounded-[22px] bg-primary" />
-          </Animated.View>
-        </View>
-        {state.routes.map(route => {
-          const { icon, labelKey } = getTab(route);
-          const color = route === focusedRoute ? 'onPrimary' : 'textMuted';
-          return (
-            <Pressable
-              key={route.key}
-              role="tab"
-              aria-label={t(labelKey)}
-              aria-selected={route === focusedRoute}
-              onPress={() => selectTab(route)}
-              className="flex-1 items-center justify-center gap-0.5 active:opacity-70"
-            >
-              <Icon icon={icon} color={color} />
-              <AppText
-                variant="micro"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={isNarrow && { fontSize: 10 }}
+    <>
+      <TabBarBackdrop height={bottomInset + TAB_BAR_HEIGHT} />
+      <View
+        className="absolute inset-x-0 flex-row rounded-sheet border border-border bg-surface"
+        style={{
+          bottom: bottomInset,
+          height: TAB_BAR_HEIGHT,
+          marginHorizontal: margin,
+          padding: BAR_PADDING,
+          boxShadow: '0 8px 24px rgba(15, 20, 36, 0.14)',
+        }}
+      >
+        <View role="tablist" className="flex-1 flex-row">
+          <View className="absolute inset-0 flex-row">
+            <Animated.View style={[{ width: tabWidth }, pillStyle]}>
+              <View className="flex-1 rounded-[22px] bg-primary" />
+            </Animated.View>
+          </View>
+          {state.routes.map(route => {
+            const { icon, labelKey } = getTab(route);
+            const color = route === focusedRoute ? 'onPrimary' : 'textMuted';
+            return (
+              <Pressable
+                key={route.key}
+                role="tab"
+                aria-label={t(labelKey)}
+                aria-selected={route === focusedRoute}
+                onPress={() => selectTab(route)}
+                className="flex-1 items-center justify-center gap-0.5 active:opacity-70"
               >
-                {t(labelKey)}
-              </AppText>
-            </Pressable>
-          );
-        })}
+                <Icon icon={icon} color={color} />
+                <AppText
+                  variant="micro"
+                  color={color}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  style={isNarrow && { fontSize: 10 }}
+                >
+                  {t(labelKey)}
+                </AppText>
+              </Pressable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
