@@ -7,26 +7,64 @@ from pydantic import JsonValue
 EMAIL_PLACEHOLDER = "[e-mail]"
 NUMBER_PLACEHOLDER = "[number]"
 
+# Phones insert these into Hebrew text and into a number copied from a contact.
+_DIRECTION_MARKS = r"\u200e\u200f\u202a-\u202e\u2066-\u2069"
+
 # Every quantifier before a required character is bounded, so matching takes linear time.
-_EMAIL = re.compile(r"[\w.%+'-]{1,64} ?[@＠] ?[\w-]{1,63}(?:\.[\w-]{1,63})+")
+_SPOKEN_DOT = r"\ (?:dot|point|נקודה)\ "
+_LOCAL_CHARACTER = r"[\w.%+'’-]"
+_LOCAL_PART = rf"(?<!{_LOCAL_CHARACTER})(?:{_LOCAL_CHARACTER}|{_SPOKEN_DOT}){{1,100}}+"
+_PADDING = rf"[ {_DIRECTION_MARKS}]{{0,2}}"
+_MAIL_PROVIDERS = ("gmail", "hotmail", "outlook", "yahoo", "icloud", "aol", "proton", "walla")
+_MAIL_PROVIDER = rf"(?:{'|'.join(_MAIL_PROVIDERS)})\b"
+_DOT = rf"(?:\.|{_SPOKEN_DOT}|\ ?[(\[](?:dot|point)[)\]]\ ?)"
+_DOMAIN = rf"(?:[\w-]{{1,63}}{_DOT}){{1,5}}[^\W\d]{{2,63}}"
+# A transcript spells the sign out. "At" is also a preposition, so it counts only before a provider.
+_AT_SIGN = (
+    rf"(?:[@＠]|[(\[]at[)\]]|\b(?:arr?obase?|שטרודל|כרוכית)\b|\bat(?=\ {_MAIL_PROVIDER}{_DOT}))"
+)
+_EMAIL = re.compile(
+    rf"{_LOCAL_PART}{_PADDING}{_AT_SIGN}{_PADDING}(?:{_DOMAIN}|{_MAIL_PROVIDER})",
+    re.IGNORECASE,
+)
+# Most texts contain none of these, and a substring search is much faster than _EMAIL.
+_EMAIL_HINTS = ("@", "＠", "at)", "at]", "robas", "שטרודל", "כרוכית", *_MAIL_PROVIDERS)
+
 _IBAN = re.compile(
     r"(?<![A-Z0-9])[A-Z]{2}\d{2} ?[A-Z0-9]{4}(?: ?(?=[A-Z]{0,3}\d)[A-Z0-9]{1,4}){2,7}",
     re.IGNORECASE,
 )
+# An Israeli account number can be shorter than any phone number.
+_SHORT_ACCOUNT_NUMBER = re.compile(
+    r"(?P<label>(?:account|compte|חשבון)\D{1,20})\d{5,6}(?![\d:])", re.IGNORECASE
+)
 
-# Spaces, punctuation, Unicode hyphens, the Hebrew maqaf and the direction marks that phones
-# insert into a number copied from a contact.
-_SEPARATOR = r"[ \t\u00a0\u202f./()\-\u2010-\u2015\u05be\u200e\u200f\u202a-\u202e]"
-# Seven digits or more. The lookarounds exclude both halves of a reference such as "263:4".
-_LONG_NUMBER = re.compile(rf"(?<!\d)(?<!\d:)\+?\(?\d(?:{_SEPARATOR}{{0,3}}\d){{6,}}(?!:?\d)")
+# Spaces, punctuation, Unicode hyphens, the minus sign and the Hebrew maqaf.
+_SEPARATOR = rf"[ \t\u00a0\u2007-\u200b\u202f./()\-\u2010-\u2015\u2212\u05be{_DIRECTION_MARKS}]"
+_LONG_NUMBER = re.compile(
+    rf"""(?=[\d+(])(?:
+      # A transcript puts commas between the groups of a dictated number.
+      (?<![\d:,.])[0+]\d{{1,3}}(?:,\ \d{{1,4}}){{2,}}(?![\d:])
+      # Seven digits or more. The lookarounds exclude both halves of a reference such as 263:4.
+    | (?<!\d)(?<!\d:(?!\d{{4}}|0))\+?\(?\d(?:{_SEPARATOR}{{0,3}}\d){{6,}}(?!:?\d)
+    | \d{{7,}}
+    )""",
+    re.VERBOSE,
+)
 
 _YEAR = r"(?:1\d{3}|20\d{2}|5\d{3})"
 _DAY_OR_MONTH = r"(?:[0-2]?\d|3[01])"
+_DATE = (
+    rf"(?:{_YEAR}-{_DAY_OR_MONTH}-{_DAY_OR_MONTH}|{_DAY_OR_MONTH}[./-]{_DAY_OR_MONTH}[./-]{_YEAR})"
+)
+_DOTTED_REFERENCE = r"[1-9]\d{0,2}\.\d{1,2}"
+_DASH = r"\ ?[-\u2010-\u2015\u05be]\ ?"
 _NON_IDENTIFYING_NUMBER = re.compile(
     rf"""\(?(?:
         {_YEAR}(?:{_SEPARATOR}+{_YEAR}){{1,2}}           # 1138-1204
-      | {_YEAR}-{_DAY_OR_MONTH}-{_DAY_OR_MONTH}          # 2027-01-10
-      | {_DAY_OR_MONTH}[./-]{_DAY_OR_MONTH}[./-]{_YEAR}  # 10.01.2027
+      | 9\d\d{_DASH}10\d\d                               # 960-1040
+      | {_DATE}(?:{_DASH}{_DATE})?                       # 2027-01-10, 10.01.2027-15.01.2027
+      | {_DOTTED_REFERENCE}{_DASH}{_DOTTED_REFERENCE}    # Genèse 12.1-17.27, 18.30-19.45
       | [1-9]\d?{_SEPARATOR}?\d00{_SEPARATOR}?000        # 6 000 000
     )""",
     re.VERBOSE,
@@ -35,10 +73,12 @@ _NON_IDENTIFYING_NUMBER = re.compile(
 
 def redact_text(text: str) -> str:
     """Replace identifiers in `text` with placeholders. References, dates and years are kept."""
-    if "@" in text or "＠" in text:
+    lower_case_text = text.lower()
+    if any(hint in lower_case_text for hint in _EMAIL_HINTS):
         text = _EMAIL.sub(EMAIL_PLACEHOLDER, text)
     text = _IBAN.sub(NUMBER_PLACEHOLDER, text)
-    return _LONG_NUMBER.sub(_redact_number, text)
+    text = _LONG_NUMBER.sub(_redact_number, text)
+    return _SHORT_ACCOUNT_NUMBER.sub(rf"\g<label>{NUMBER_PLACEHOLDER}", text)
 
 
 def redact_json(value: JsonValue) -> JsonValue:

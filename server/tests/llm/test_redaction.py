@@ -27,6 +27,10 @@ from shamash.llm.redaction import redact_json, redact_text
         "il62 0108 0000 0009 9999 999",
         "078-05-1120",
         "912 555 000",
+        "06, 12, 34, 56, 78",
+        "052, 123, 4567",
+        "06\u200912\u200934\u200956\u200978",
+        "052\u2069-\u2066123\u22124567",
     ],
 )
 def test_redacts_phone_account_and_card_numbers(number):
@@ -34,7 +38,20 @@ def test_redacts_phone_account_and_card_numbers(number):
 
 
 @pytest.mark.parametrize(
-    "address", ["dina@example.com", "d.o'levy+shul@mail.example.co.il", "rené@exemple.fr"]
+    "address",
+    [
+        "dina@example.com",
+        "d.o'levy+shul@mail.example.co.il",
+        "d.o’levy@example.com",
+        "rené@exemple.fr",
+        "dina\u200f@\u200eexample.co.il",
+        "dina@gmail",
+        "dina [at] example [dot] com",
+        "dina dot levy at Gmail dot com",
+        "dina.levy at yahoo.com",
+        "rené arobase exemple point fr",
+        "דינה שטרודל וואלה נקודה קום",
+    ],
 )
 def test_redacts_email_addresses(address):
     assert redact_text(f"Write to {address}.") == "Write to [e-mail]."
@@ -55,6 +72,14 @@ def test_redacts_a_number_attached_to_a_hebrew_prefix():
         "in 5787 (2026-2027)",
         "on 2027-01-10 18:30",
         "le 10/01/2027",
+        "du 10/01/2027 - 15/01/2027",
+        "Genèse 12.1-17.27",
+        "Orah Hayim 263.4-264.10",
+        "Rabbeinu Gershom (960–1040)",
+        "candles @ 4.30pm",
+        "look at sefaria.org",
+        "Psalms 120, 121, 130",
+        "an account of 1492",
         "603,550 men",
         "6 000 000 de personnes",
     ],
@@ -65,6 +90,16 @@ def test_keeps_references_dates_and_years(text):
 
 def test_keeps_a_reference_next_to_a_phone_number():
     assert redact_text("263:4 212-555-0134 70:2") == "263:4 [number] 70:2"
+
+
+@pytest.mark.parametrize("text", ["Tel 2:{}", "{}:30"])
+def test_redacts_a_number_next_to_a_colon(text):
+    assert redact_text(text.format("0521234567")) == text.format("[number]")
+
+
+@pytest.mark.parametrize("label", ["my account number is", "le compte n°", "מספר חשבון"])
+def test_redacts_a_short_account_number(label):
+    assert redact_text(f"{label} 482913") == f"{label} [number]"
 
 
 def test_redacts_nested_json_values():
