@@ -34,7 +34,8 @@ class StorageSettings(BaseSettings):
 
 class DatabaseSettings(StorageSettings):
     database_url: PostgresDsn = Field(repr=False)
-    database_pool_size: int = Field(default=10, ge=1)
+    # A recording job holds one connection for its lock and queries on a second.
+    database_pool_size: int = Field(default=10, ge=2)
 
 
 class ModelSettings(StorageSettings):

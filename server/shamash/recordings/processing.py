@@ -10,6 +10,7 @@ from shamash.account.models import User
 from shamash.core.database import open_session
 from shamash.core.errors import ApiError
 from shamash.core.language import Language
+from shamash.core.locks import try_advisory_lock
 from shamash.llm.client import ModelClient
 from shamash.llm.errors import ModelError
 from shamash.recordings.audio import decode_samples
@@ -104,6 +105,8 @@ async def run_attempt(model: ModelClient, job_id: UUID) -> None:
 
 
 async def process_job(model: ModelClient, job_id: UUID) -> None:
-    """Make one attempt. An exception means that the caller must make another."""
-    with suppress(JobEndedError):
-        await run_attempt(model, job_id)
+    """Make one attempt, unless one is running. After an exception, the caller must make another."""
+    async with try_advisory_lock(job_id) as is_acquired:
+        if is_acquired:
+            with suppress(JobEndedError):
+                await run_attempt(model, job_id)

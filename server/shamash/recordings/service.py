@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterable
+from contextlib import suppress
 from uuid import UUID, uuid4
 
 import aiofiles.os
@@ -9,7 +10,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shamash.core.celery import enqueue_task
-from shamash.core.errors import NotFoundError
+from shamash.core.errors import NotFoundError, ServiceUnavailableError
 from shamash.recordings.audio import validate_audio
 from shamash.recordings.encrypted_file import write_encrypted_file
 from shamash.recordings.errors import TooManyJobsError
@@ -85,10 +86,11 @@ async def submit_audio(
 
 
 async def start_job(session: AsyncSession, job: RecordingJob) -> None:
-    """Queue the job unless a worker has it. A repeated submission thus repairs a failed one."""
+    """Queue the job unless a worker has it. Without Redis, `requeue_recording_jobs` does later."""
     await session.commit()
     if job.attempt_count == 0:
-        await enqueue_task(process_recording_job, str(job.id))
+        with suppress(ServiceUnavailableError):
+            await enqueue_task(process_recording_job, str(job.id))
 
 
 async def delete_job(session: AsyncSession, job: RecordingJob) -> None:

@@ -1,9 +1,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
-from shamash.core.celery import celery_app
+from shamash.core.celery import celery_app, enqueue_task
 from shamash.core.clock import get_current_time
 from shamash.core.database import open_session
 from shamash.core.runtime import run_async
@@ -15,6 +15,7 @@ from shamash.recordings.processing import process_job
 
 RETENTION = timedelta(hours=24)
 PURGE_INTERVAL = timedelta(minutes=10)
+REQUEUE_INTERVAL_SECONDS = 30
 
 
 # A job limits its own attempts. The task's larger limit outlasts a database outage.
@@ -27,6 +28,21 @@ def process_recording_job(job_id: str) -> None:
             await process_job(model, UUID(job_id))
 
     run_async(process_with_new_client())
+
+
+async def enqueue_unfinished_jobs() -> None:
+    """Recover the jobs whose task Redis lost or a killed worker held. Duplicates do nothing."""
+    async with open_session() as session:
+        job_ids = await session.scalars(
+            select(RecordingJob.id).filter_by(status="processing").order_by(RecordingJob.created_at)
+        )
+    for job_id in job_ids:
+        await enqueue_task(process_recording_job, str(job_id))
+
+
+@celery_app.task  # type: ignore[untyped-decorator]
+def requeue_recording_jobs() -> None:
+    run_async(enqueue_unfinished_jobs())
 
 
 async def delete_expired_jobs() -> None:
@@ -43,3 +59,7 @@ def purge_recording_jobs() -> None:
 
 
 celery_app.add_periodic_task(PURGE_INTERVAL, purge_recording_jobs.s())
+# The expiry skips this task while the queue is long, so that it does not lengthen the queue.
+celery_app.add_periodic_task(
+    REQUEUE_INTERVAL_SECONDS, requeue_recording_jobs.s(), expires=REQUEUE_INTERVAL_SECONDS
+)

@@ -38,6 +38,15 @@ export function isApiError(error: unknown, kind: ApiErrorKind): error is ApiErro
   return error instanceof ApiError && error.kind === kind;
 }
 
+/** True when the same request can succeed later: it got no answer, or the API is unavailable. */
+export function isOutage(error: unknown): boolean {
+  if (isApiError(error, 'server')) {
+    const isProxyFailure = error.code === undefined && (error.status ?? 0) >= 500;
+    return isProxyFailure || error.code === 'service_unavailable';
+  }
+  return isApiError(error, 'offline') || isApiError(error, 'timeout');
+}
+
 /** Only this error ends a session. */
 export function isSessionRejection(error: unknown): boolean {
   return isApiError(error, 'refusal') && error.code === 'invalid_refresh_token';

@@ -136,7 +136,19 @@ it('submits an expired job again', async () => {
   expect(await readRecording()).toMatchObject({ summary: SAMPLE_SUMMARY });
 });
 
-it.each([413, 422, 503])('stores the message of status %i and keeps the audio', async status => {
+it.each([
+  ['the API', { status: 503, body: '{"code":"service_unavailable","message":"Unavailable."}' }],
+  ['a proxy', { status: 502, body: 'Bad Gateway' }],
+])('uploads again after %s reports an outage', async (_sender, response) => {
+  const { requestSummary, readRecording, http } = await prepareQueue();
+  http.respondWith(SUBMIT, response, { times: 1 });
+
+  await requestSummary();
+
+  expect(await readRecording()).toMatchObject({ summary: SAMPLE_SUMMARY });
+});
+
+it.each([413, 422, 500])('stores the message of status %i and keeps the audio', async status => {
   const { requestSummary, readRecording, http, audio } = await prepareQueue();
   http.refuse(SUBMIT, { status, message: 'Not possible.' });
 

@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 
 import type { ProcessingMode, ProcessingRequest, Recording } from '../../domain/recorder/recording';
 import type { ApiClient } from '../api/apiClient';
-import { ApiError, isApiError } from '../api/apiError';
+import { ApiError, isApiError, isOutage } from '../api/apiError';
 import type { AppServices } from '../appServices';
 import { Observable } from '../observable';
 import type { RecordCollection } from '../storage/recordCollection';
@@ -25,9 +25,6 @@ interface Upload {
 }
 
 const isNotFound = (error: unknown) => isApiError(error, 'refusal') && error.status === 404;
-
-const isUnanswered = (error: unknown) =>
-  error instanceof ApiError && ['offline', 'timeout', 'aborted'].includes(error.kind);
 
 /** Takes each stored request through upload, polling and delivery, across restarts. */
 export class ProcessingQueue {
@@ -136,7 +133,7 @@ export class ProcessingQueue {
     try {
       await this.sendRecording(request, recording);
     } catch (error) {
-      if (isUnanswered(error)) {
+      if (isOutage(error) || isApiError(error, 'aborted')) {
         throw error;
       }
       const message = error instanceof ApiError ? error.serverMessage : undefined;
