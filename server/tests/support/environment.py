@@ -36,8 +36,8 @@ def build_environment(data_directory):
     }
 
 
-def recreate_database():
-    name = sql.Identifier(DATABASE_NAME)
+def recreate_database(database_name=DATABASE_NAME):
+    name = sql.Identifier(database_name)
     maintenance_url = replace_url_path(BASE_DATABASE_URL, "postgres")
     with psycopg.connect(maintenance_url, autocommit=True) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))

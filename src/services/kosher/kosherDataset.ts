@@ -7,7 +7,7 @@ import { Observable } from '../observable';
 import { type DatasetReader, openDataset } from './datasetReader';
 import { ExpiredCursorError, type PageRequest, updateDataset } from './datasetUpdate';
 
-const KOSHER_STORAGE_NAME = 'kosher';
+export const KOSHER_STORAGE_NAME = 'kosher';
 
 type DatasetServices = Pick<AppServices, 'clock' | 'network' | 'openStorage'>;
 /** `ifDue` checks at most once a day, `now` always checks, and `repair` downloads everything. */
