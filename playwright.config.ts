@@ -11,6 +11,13 @@ const SERVER_OPTIONS = {
   gracefulShutdown: { signal: 'SIGINT', timeout: 15_000 },
 } as const;
 
+export const PREVIEW_SERVER = {
+  command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,
+  env: STACK_ENVIRONMENT,
+  url: STACK_URLS.preview,
+  ...SERVER_OPTIONS,
+};
+
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -28,6 +35,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows', use: { locale: 'en' } },
+    { name: 'benchmark', testDir: 'benchmarks/app', use: { locale: 'en' } },
     ...LANGUAGES.map(language => ({
       name: `screenshots-${language}`,
       testDir: 'e2e/screenshots',
@@ -37,11 +45,6 @@ export default defineConfig({
   ],
   webServer: [
     { command: 'npm run -s start:test-stack', url: `${STACK_URLS.api}/ready`, ...SERVER_OPTIONS },
-    {
-      command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,
-      env: STACK_ENVIRONMENT,
-      url: STACK_URLS.preview,
-      ...SERVER_OPTIONS,
-    },
+    PREVIEW_SERVER,
   ],
 });

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import tailwindcss from 'tailwindcss';
-import { defineConfig, transformWithEsbuild, type Plugin } from 'vite';
+import { defineConfig, transformWithEsbuild, type Plugin, type ProxyOptions } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
 import { getPorts } from '../stack/ports';
@@ -10,13 +10,23 @@ const previewDirectory = import.meta.dirname;
 const rootDirectory = path.resolve(previewDirectory, '../..');
 const ports = getPorts();
 
+// Vite's proxy leaves the browser's request open when the API disconnects during a response.
+const propagateDisconnects: ProxyOptions['configure'] = proxy =>
+  proxy.on('proxyRes', (apiResponse, _request, response) =>
+    apiResponse.on('error', () => response.destroy()),
+  );
+
 // The proxy keeps the API on the preview's origin, so the server needs no CORS configuration.
 const server = {
   host: '127.0.0.1',
   port: ports.preview,
   strictPort: true,
   proxy: {
-    '/api/': { target: `http://127.0.0.1:${ports.api}`, rewrite: (url: string) => url.slice(4) },
+    '/api/': {
+      target: `http://127.0.0.1:${ports.api}`,
+      rewrite: (url: string) => url.slice(4),
+      configure: propagateDisconnects,
+    },
     '/mail/': {
       target: `http://127.0.0.1:${ports.mailHttp}`,
       rewrite: (url: string) => url.slice(5),

@@ -8,6 +8,8 @@ export function getPorts(offset: number = BASE_PORT_OFFSET) {
   return {
     api: 8000 + offset,
     fakeModel: 8090 + offset,
+    faultPostgres: 15432 + offset,
+    faultRedis: 16379 + offset,
     mailHttp: 8025 + offset,
     metro: 8081 + offset,
     preview: 5173 + offset,
