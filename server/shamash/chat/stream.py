@@ -7,6 +7,7 @@ import anyio
 import structlog
 
 from shamash.chat.answer import Answer
+from shamash.chat.batching import batch_text_events
 from shamash.chat.outcomes import store_answer, store_failure
 from shamash.chat.questions import AcceptedQuestion
 from shamash.chat.schemas import AnswerEvent, ChatEvent, ChatMessage, FailureEvent, SourcesEvent
@@ -46,7 +47,7 @@ async def stream_answer(
     try:
         yield ChatEvent(build_sources_event(accepted))
         async with aclosing(answer.generate_text(model)) as text_events:
-            async for text_event in text_events:
+            async for text_event in batch_text_events(text_events):
                 yield ChatEvent(text_event)
         with anyio.CancelScope(shield=True):
             message = await store_answer(question, answer, "sent")
