@@ -41,6 +41,21 @@ test('the reference weeks are the same in every device timezone', () => {
   }
 });
 
+test('a place coded PS in the Asia/Hebron timezone keeps one festival day', () => {
+  const place = {
+    name: 'Efrat',
+    lat: 31.65,
+    lon: 35.15,
+    timezone: 'Asia/Hebron',
+    countryCode: 'PS',
+  };
+  const firstDayOfPesach = '2028-04-11T09:00:00Z';
+
+  const [{ days }] = JSON.parse(runCommand([{ place, now: firstDayOfPesach }]).stdout);
+
+  expect(days[0]).toMatchObject({ candleLighting: null, havdalah: expect.any(String) });
+});
+
 test('invalid input is refused with the path of the field', () => {
   const result = runCommand([{ ...cases[0], offsetMinutesByKind: { mincha: 121 } }]);
 

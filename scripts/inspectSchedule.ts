@@ -15,6 +15,7 @@ import {
   REMINDER_KINDS,
 } from '../src/domain/notifications/preferences';
 import type { Place } from '../src/domain/place';
+import { followsIsraelSchedule } from '../src/domain/places/israelSchedule';
 import { formatEventName } from '../src/i18n/calendarNames';
 
 const caseSchema = z.object({
@@ -23,7 +24,10 @@ const caseSchema = z.object({
     lat: z.number().min(-90).max(90),
     lon: z.number().min(-180).max(180),
     timezone: z.string().refine(isKnownTimezone, 'Expected an IANA timezone name'),
-    countryCode: z.string(),
+    countryCode: z
+      .string()
+      .toUpperCase()
+      .regex(/^[A-Z]{2}$/, 'Expected an ISO 3166-1 alpha-2 code'),
   }),
   now: z.union(
     [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
@@ -56,8 +60,7 @@ function serializeDay(day: CalendarDay): object {
 }
 
 function inspectCase(input: z.infer<typeof caseSchema>): object {
-  // Communities coded PS that keep Israel's clock also keep its festival schedule.
-  const isIsrael = input.place.countryCode === 'IL' || input.place.timezone === 'Asia/Jerusalem';
+  const isIsrael = followsIsraelSchedule(input.place);
   const place: Place = { ...input.place, region: null, isIsrael, source: 'search' };
   const settings = getDefaultCalendarSettings(isIsrael);
   const preferences = createPreferences(input.offsetMinutesByKind);

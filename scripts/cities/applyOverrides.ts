@@ -1,6 +1,7 @@
 import type { LocalizedNames } from '../../src/domain/places/cityTable';
 import { computeDistanceKm } from '../../src/domain/places/distance';
-import { followsIsraelSchedule, groupBy, type City } from './city';
+import { followsIsraelSchedule } from '../../src/domain/places/israelSchedule';
+import { groupBy, type City } from './city';
 
 /** The content of overrides.json. An area is a country code (`FR`) or a region code (`US.NJ`). */
 export interface Overrides {

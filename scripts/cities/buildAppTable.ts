@@ -1,6 +1,7 @@
 import { encodeCityRows, type CityGroup, type TableCity } from '../../src/domain/places/cityTable';
 import { computeDistanceKm } from '../../src/domain/places/distance';
-import { followsIsraelSchedule, groupBy, type City } from './city';
+import { followsIsraelSchedule } from '../../src/domain/places/israelSchedule';
+import { groupBy, type City } from './city';
 
 /** The table is denser in the countries that have the largest Jewish communities. */
 const DENSE_COUNTRIES = ['US', 'CA', 'FR', 'GB', 'BE', 'CH', 'AU'];

@@ -17,10 +17,6 @@ export interface City extends Coordinates {
   isFeatured: boolean;
 }
 
-export function followsIsraelSchedule(city: Pick<City, 'countryCode' | 'timezone'>): boolean {
-  return ['IL', 'PS'].includes(city.countryCode) || city.timezone === 'Asia/Jerusalem';
-}
-
 export function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
   for (const item of items) {

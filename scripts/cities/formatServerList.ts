@@ -1,6 +1,7 @@
 import { LANGUAGES } from '../../src/domain/language';
+import { followsIsraelSchedule } from '../../src/domain/places/israelSchedule';
 import type { Overrides } from './applyOverrides';
-import { followsIsraelSchedule, groupBy, type City } from './city';
+import { groupBy, type City } from './city';
 
 const ISRAEL_DISTRICT_CODE = /^IL\.0[1-6]$/;
 const COUNTRY_NAMES = LANGUAGES.map(
