@@ -1,4 +1,4 @@
-import notifee, { AlarmType, EventType } from '@notifee/react-native';
+import notifee, { AlarmType, AndroidDefaults, EventType } from '@notifee/react-native';
 import validateAndroidChannel from '@notifee/react-native/dist/validators/validateAndroidChannel';
 import validateAndroidNotification from '@notifee/react-native/dist/validators/validateAndroidNotification';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
@@ -55,6 +55,12 @@ test('a silent request has no sound or vibration', async () => {
   expect([channel.sound, android.sound, notification.ios?.sound]).toEqual(Array(3).fill(undefined));
 });
 
+test('a silent request does not use the default sound of Android 7', async () => {
+  const { android } = await schedule({ isSilent: true });
+
+  expect(android.defaults).toEqual([AndroidDefaults.LIGHTS]);
+});
+
 test('a time-sensitive request passes an iOS Focus', async () => {
   const { notification } = await schedule({ isTimeSensitive: true });
 
@@ -101,6 +107,24 @@ test('the notification that launched the Android app is reported as a tap', asyn
   const tapped = await new Promise(resolve => createNativeNotifier().subscribeToTaps(resolve));
 
   expect(tapped).toEqual(request);
+});
+
+test('a tap that Android reported as an event is not reported to a later subscriber', async () => {
+  const { notification } = await schedule();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const notifier = createNativeNotifier();
+  library.onForegroundEvent.mock.lastCall![0]({ type: EventType.PRESS, detail: { notification } });
+  library.getInitialNotification.mockResolvedValue({
+    notification,
+    pressAction: { id: 'default' },
+  });
+  notifier.subscribeToTaps(jest.fn());
+  const laterListener = jest.fn();
+
+  notifier.subscribeToTaps(laterListener);
+  await new Promise(setImmediate);
+
+  expect(laterListener).not.toHaveBeenCalled();
 });
 
 test("only the delivery of this adapter's notifications runs the background handler", async () => {

@@ -1,5 +1,6 @@
 import notifee, {
   AlarmType,
+  AndroidDefaults,
   AndroidImportance,
   AndroidNotificationSetting,
   AndroidStyle,
@@ -29,6 +30,8 @@ function toNotification(request: NotificationRequest): Notification {
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: request.body },
       importance: getImportance(request),
+      // Android 7 has no channels, and notifee's default there is to play the system sound.
+      defaults: [request.isSilent ? AndroidDefaults.LIGHTS : AndroidDefaults.ALL],
       ...getSound(request),
     },
     ios: {
@@ -90,14 +93,24 @@ async function listPendingRequests(): Promise<NotificationRequest[]> {
 export function createNativeNotifier(): Notifier {
   let tapListener: ((request: NotificationRequest) => void) | undefined;
   let unreportedTap: NotificationRequest | undefined;
+  let lastTappedId: string | undefined;
   let handleBackgroundDelivery: (() => Promise<void>) | undefined;
 
   function reportTap(notification: Notification | undefined): void {
     const request = readRequest(notification);
+    lastTappedId = notification?.id;
     if (request && tapListener) {
       tapListener(request);
     } else if (request) {
       unreportedTap = request;
+    }
+  }
+
+  /** Android also keeps a tap that it has already reported as an event, however long ago. */
+  async function reportInitialTap(): Promise<void> {
+    const initial = await notifee.getInitialNotification();
+    if (initial && initial.notification.id !== lastTappedId) {
+      reportTap(initial.notification);
     }
   }
 
@@ -140,7 +153,7 @@ export function createNativeNotifier(): Notifier {
       }
       // iOS reports the tap that launched the app as an event; Android keeps it for this call.
       if (Platform.OS === 'android') {
-        notifee.getInitialNotification().then(initial => reportTap(initial?.notification));
+        void reportInitialTap();
       }
       return () => {
         tapListener = undefined;
