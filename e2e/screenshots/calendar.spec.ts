@@ -1,5 +1,6 @@
 import type { Place } from '../../src/domain/place';
 import { CITIES } from '../../test/factories/calendar';
+import { askQuestion } from '../support/ask';
 import { expect, test } from '../support/screenshotFixtures';
 
 const { helsinki, jerusalem, london, newYork, paris, tromso } = CITIES;
@@ -25,6 +26,23 @@ for (const [name, place, now] of SCENARIOS) {
     await phone.pressButton(new RegExp(`^${t('calendar:week.today')} ·`));
     await expect(phone.findText(t('calendar:day.prayerWindows'))).toBeVisible();
     await captureState(`calendar-day-${name}`);
+  });
+}
+
+const TIMES_QUESTIONS = {
+  en: 'What time is candle lighting?',
+  fr: 'À quelle heure allumer les bougies ?',
+  he: 'מתי הדלקת נרות?',
+};
+
+for (const [name, place, now] of SCENARIOS.filter(([id]) => /pesach|midnight-sun/.test(id))) {
+  test(`calendar: the Ask tab, ${name}`, async ({ phone, t, language, captureState }) => {
+    await phone.launchSignedIn({ place, now, timezone: place.timezone });
+    await captureState(`calendar-ask-card-${name}`);
+
+    await askQuestion(phone, t, TIMES_QUESTIONS[language]);
+    await phone.findButton(t('calendar:timesCard.open')).scrollIntoViewIfNeeded();
+    await captureState(`calendar-times-card-${name}`);
   });
 }
 

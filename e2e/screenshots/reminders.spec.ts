@@ -1,9 +1,15 @@
 import type { i18n as I18n } from 'i18next';
 
+import { CITIES } from '../../test/factories/calendar';
+import type { AccountSeed } from '../../test/seedAccount';
 import type { LaunchOptions, Phone } from '../support/phone';
 import { expect, test } from '../support/screenshotFixtures';
 
-async function openReminders(phone: Phone, t: I18n['t'], options: LaunchOptions = {}) {
+async function openReminders(
+  phone: Phone,
+  t: I18n['t'],
+  options: LaunchOptions & AccountSeed = {},
+) {
   await phone.launchSignedIn({ timezone: 'Europe/Paris', ...options });
   await phone.openTab(t('common:tabs.calendar'));
   await phone.pressButton(t('reminders:title'));
@@ -61,4 +67,21 @@ test('reminders: inexact alarms and a failure', async ({ phone, t, captureState 
   await toggleReminder(phone, t('reminders:kinds.shacharit'));
   await expect(phone.findText(t('reminders:failed.title'))).toBeVisible();
   await captureState('reminders-failed-and-inexact');
+});
+
+test('reminders: no time occurs, and a run in progress', async ({ phone, t, captureState }) => {
+  await openReminders(phone, t, { place: CITIES.longyearbyen, now: '2027-05-03T12:00+02:00' });
+  await toggleReminder(phone, t('reminders:kinds.shacharit'));
+  await expect(phone.findText(t('reminders:summary.noTimesTitle'))).toBeVisible();
+  await captureState('reminders-no-times');
+
+  await toggleReminder(phone, t('reminders:kinds.shacharit'));
+  await phone.page.waitForFunction(
+    () => window.preview.services.notifier.calls.at(-1)?.method === 'cancel',
+  );
+  await phone.page.evaluate(() => {
+    window.preview.services.notifier.schedule = () => new Promise(() => {});
+  });
+  await toggleReminder(phone, t('reminders:kinds.shacharit'));
+  await captureState('reminders-scheduling');
 });

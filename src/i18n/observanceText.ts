@@ -35,6 +35,7 @@ export function listObservanceCautions(day: CalendarDay, language: Language): st
   const { candleLighting, havdalah, times } = day;
   const isAtNightfall = havdalah !== null || candleLighting?.rule === 'afterNightfall';
   return [
+    (candleLighting ?? havdalah)?.at === null && t('time.askRabbi'),
     isAtNightfall && times.isNightfallAtMidnight && t('time.solarMidnight'),
     candleLighting?.isFromExistingFlame && t('candles.existingFlame'),
     havdalah?.isPostponedByFast && t('havdalah.postponed'),

@@ -45,6 +45,15 @@ export const CITIES = {
   tromso: createCity('Tromsø', 'NO', 69.6489, 18.9551, 'Europe/Oslo'),
 };
 
+export const LABELLED_LONDON: Place = {
+  ...CITIES.london,
+  labels: {
+    en: { name: 'London', region: 'England' },
+    fr: { name: 'Londres', region: 'Angleterre' },
+    he: { name: 'לונדון', region: 'אנגליה' },
+  },
+};
+
 export const ALL_KINDS_AT_DEFAULTS = {
   shacharit: 0,
   mincha: 10,

@@ -3,7 +3,7 @@ from functools import cache
 from shamash.core.language import Language
 from shamash.core.paths import CONTENT_DIRECTORY
 from shamash.places.city_list import Area, City, CityList
-from shamash.places.schemas import PlaceResult
+from shamash.places.schemas import PlaceLabel, PlaceLabels, PlaceResult
 from shamash.places.search import CitySearch
 
 CITY_LIST_PATH = CONTENT_DIRECTORY / "places" / "cities.jsonl.gz"
@@ -24,15 +24,24 @@ def find_places(query: str, language: Language) -> list[PlaceResult]:
     ]
 
 
-def describe_city(city: City, area: Area, language: Language) -> PlaceResult:
-    return PlaceResult(
+def create_label(city: City, area: Area, language: Language) -> PlaceLabel:
+    return PlaceLabel(
         name=city.names.get(language, city.names[Language.EN]),
-        district=city.district,
         region=area.region_names.get(language, area.region_names.get(Language.EN)),
+    )
+
+
+def describe_city(city: City, area: Area, language: Language) -> PlaceResult:
+    labels = {code.value: create_label(city, area, code) for code in Language}
+    return PlaceResult(
+        name=labels[language].name,
+        district=city.district,
+        region=labels[language].region,
         country=area.country_names.get(language),
         country_code=area.country_code,
         lat=city.lat,
         lon=city.lon,
         timezone=area.timezone,
         is_israel=area.is_israel,
+        labels=PlaceLabels(**labels),
     )

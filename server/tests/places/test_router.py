@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 import pytest
 
 
@@ -21,6 +23,7 @@ async def test_result_has_everything_that_a_place_needs(client):
             "lon": pytest.approx(-74.07, abs=0.01),
             "timezone": "America/New_York",
             "isIsrael": False,
+            "labels": ANY,
         }
     ]
 
@@ -37,6 +40,14 @@ async def test_names_follow_accept_language(client, language, expected_names):
     place = (await search(client, "London", language))[0]
 
     assert (place["name"], place["region"], place["country"]) == expected_names
+
+
+async def test_result_has_its_label_in_every_language(client):
+    assert (await search(client, "London"))[0]["labels"] == {
+        "en": {"name": "London", "region": "England"},
+        "fr": {"name": "Londres", "region": "Angleterre"},
+        "he": {"name": "לונדון", "region": "אנגליה"},
+    }
 
 
 @pytest.mark.parametrize("query", ["", " ,-", "🕯️", "zzzzqq"])

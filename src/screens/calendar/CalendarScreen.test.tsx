@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '../../../test/createFakeServices';
-import { CITIES } from '../../../test/factories/calendar';
+import { CITIES, LABELLED_LONDON } from '../../../test/factories/calendar';
 import { renderSignedInApp } from '../../../test/renderApp';
 import type { AccountSeed } from '../../../test/seedAccount';
 import { openTab } from '../../../test/userActions';
@@ -79,6 +79,24 @@ describe('the week', () => {
     expect(getRow(/^Friday.*Candle lighting No time/)).toBeOnTheScreen();
   });
 
+  test('says on its card that festival candles are lit from an existing flame', async () => {
+    await openCalendar({ now: '2027-04-21T09:00+02:00' });
+
+    expect(screen.getByText('On the festival, light from an existing flame')).toBeOnTheScreen();
+  });
+
+  test("says on its card that havdalah follows the fast of Tisha B'Av", async () => {
+    await openCalendar({ now: '2029-07-19T09:00+02:00' });
+
+    expect(screen.getByText('Havdalah over wine follows the fast')).toBeOnTheScreen();
+  });
+
+  test("names the Place in the app's language, not in the one it was saved in", async () => {
+    await openCalendar({ place: { ...LABELLED_LONDON, name: 'Londres' } });
+
+    expect(screen.getByRole('button', { name: 'London. Change location' })).toBeOnTheScreen();
+  });
+
   test('is shared as text', async () => {
     const services = await openCalendar({ place: CITIES.newYork, now: '2027-01-14T09:00-05:00' });
 
@@ -115,6 +133,12 @@ describe('a day', () => {
     await openToday('2027-12-24T09:00+01:00');
 
     expect(screen.getByText(/Chanukah candles before the Shabbat candles/)).toBeOnTheScreen();
+  });
+
+  test('gives the Omer count of the night in progress after midnight', async () => {
+    await openToday('2027-05-04T00:30+02:00');
+
+    expect(screen.getByText(/Until then it is still day 12$/)).toBeOnTheScreen();
   });
 
   test('says whom the fast of Erev Pesach concerns', async () => {

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/createFakeServices';
+import { CITIES } from '../../../test/factories/calendar';
 import { renderSignedInApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
-async function openAskTab(isoNow: string) {
+async function openAskTab(isoNow: string, place = CITIES.paris) {
   const services = createFakeServices();
   services.clock.setNow(isoNow);
-  await renderSignedInApp({ services });
+  await renderSignedInApp({ services, place });
 }
 
 test('the Ask tab shows the next candle lighting', async () => {
@@ -23,6 +24,12 @@ test('it shows havdalah during Shabbat, and opens that day', async () => {
   await pressButton(/Havdalah tomorrow/);
 
   expect(await screen.findByRole('heading', { name: 'Saturday, 6 February' })).toBeOnTheScreen();
+});
+
+test('it suggests asking a rabbi where the sun does not set', async () => {
+  await openAskTab('2027-06-17T09:00+02:00', CITIES.tromso);
+
+  expect(await screen.findByText(/No time here. Ask your rabbi/)).toBeOnTheScreen();
 });
 
 test('the Hebrew date above it has advanced after nightfall', async () => {

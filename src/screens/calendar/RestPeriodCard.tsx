@@ -13,14 +13,20 @@ import {
 } from '../../domain/calendar/overview';
 import type { Calendar } from '../../hooks/calendar/useCalendar';
 import { formatRestPeriodName } from '../../i18n/calendarNames';
-import { formatObservanceName } from '../../i18n/observanceText';
+import { formatObservanceName, joinPhrases } from '../../i18n/observanceText';
 import { NO_BREAK_SPACE } from '../../i18n/timeFormatter';
 
 /** Every candle lighting and the havdalah of the current or next Shabbat or festival. */
 export function RestPeriodCard({ calendar }: { calendar: Calendar }) {
+  const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const period = getNextRestPeriod(calendar.schedule, calendar.now);
   const nextDate = getNextRestPeriodTime(period, calendar.now).day.date;
+  const caution = joinPhrases([
+    period.restDays.some(day => day.candleLighting?.isFromExistingFlame) &&
+      t('candles.existingFlameOnFestival'),
+    period.lastDay.havdalah?.isPostponedByFast && t('havdalah.postponed'),
+  ]);
 
   return (
     <Pressable
@@ -43,6 +49,11 @@ export function RestPeriodCard({ calendar }: { calendar: Calendar }) {
               />
             ))}
           </View>
+          {caution !== '' && (
+            <AppText variant="label" color="heroText" className="pt-1">
+              {caution}
+            </AppText>
+          )}
         </View>
         <View className="-mb-1 flex-row gap-3">
           <Candle height={84} />

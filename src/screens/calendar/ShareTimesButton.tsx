@@ -9,7 +9,6 @@ import { WEEK_DAY_COUNT } from '../../domain/calendar/computeCalendarDays';
 import { listRestPeriodTimes, type RestPeriodTime } from '../../domain/calendar/overview';
 import type { Calendar } from '../../hooks/calendar/useCalendar';
 import { formatRestPeriodName } from '../../i18n/calendarNames';
-import { getI18n } from '../../i18n/i18n';
 import {
   formatObservanceName,
   formatObservanceTime,
@@ -21,13 +20,9 @@ import { capitalizeFirstLetter, type TimeFormatter } from '../../i18n/timeFormat
 function formatTimeLine(time: RestPeriodTime, formatter: TimeFormatter): string {
   const { language, formatDate, getDate } = formatter;
   const { day, at } = time;
-  const timeText =
-    at === null
-      ? getI18n(language).t('calendar:time.askRabbi')
-      : formatObservanceTime(time, formatter);
   return joinPhrases([
     capitalizeFirstLetter(formatDate(at === null ? day.date : getDate(at), 'long')),
-    `${formatObservanceName(day, language)} ${timeText}`,
+    `${formatObservanceName(day, language)} ${formatObservanceTime(time, formatter)}`,
     ...listObservanceCautions(day, language),
   ]);
 }

@@ -104,7 +104,11 @@ export function listObservanceRows(day: CalendarDay, calendar: Calendar): Observ
     omerCountTonight !== null && {
       icon: Wheat,
       title: t('omer.tonight', { day: omerCountTonight }),
-      subtitle: t('omer.message'),
+      // After civil midnight, "tonight" could be read as the night in progress.
+      subtitle: joinPhrases([
+        t('omer.message'),
+        day.omerDay !== null && t('omer.untilNightfall', { day: day.omerDay }),
+      ]),
     },
   ];
   return rows.filter(row => row !== null && row !== false);

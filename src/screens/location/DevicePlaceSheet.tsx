@@ -8,9 +8,12 @@ import { RadioList } from '../../components/RadioList';
 import { Sheet } from '../../components/Sheet';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
-import type { Place } from '../../domain/place';
+import type { Language } from '../../domain/language';
+import type { Place, PlaceLabel } from '../../domain/place';
+import type { NearestCity } from '../../domain/places/findNearestCity';
 import type { DevicePlaceProposal } from '../../domain/places/proposeDevicePlace';
 import { useNow } from '../../hooks/useNow';
+import { getI18n } from '../../i18n/i18n';
 import { createTimeFormatter } from '../../i18n/timeFormatter';
 import { formatTimezone } from './formatTimezone';
 import { PlaceCard } from './PlaceCard';
@@ -19,6 +22,14 @@ interface DevicePlaceSheetProps {
   proposal: DevicePlaceProposal;
   onConfirm: (place: Place) => void;
   onClosed: () => void;
+}
+
+function createLabel({ names, isDistant }: NearestCity, language: Language): PlaceLabel {
+  const name = names[language] ?? names.en;
+  return {
+    name: isDistant ? getI18n(language).t('location:confirm.nearCity', { name }) : name,
+    region: null,
+  };
 }
 
 /** Opens on mount. It reports the outcome once it is gone, so that navigation can follow. */
@@ -31,11 +42,15 @@ export function DevicePlaceSheet({ proposal, onConfirm, onClosed }: DevicePlaceS
   const [timezone, setTimezone] = useState(proposal.timezone);
 
   const { city, coordinates, alternativeTimezone } = proposal;
-  const cityName = city.names[language] ?? city.names.en;
+  const labels = {
+    en: createLabel(city, 'en'),
+    fr: createLabel(city, 'fr'),
+    he: createLabel(city, 'he'),
+  };
   const place: Place = {
     ...coordinates,
-    name: city.isDistant ? t('confirm.nearCity', { name: cityName }) : cityName,
-    region: null,
+    ...labels[language],
+    labels,
     countryCode: city.countryCode,
     timezone,
     isIsrael: city.isIsrael,

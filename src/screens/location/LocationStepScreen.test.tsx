@@ -34,6 +34,7 @@ describe('city search', () => {
     expect(await readPlace()).toEqual({
       name: 'Monsey',
       region: 'New York',
+      labels: expect.objectContaining({ he: { name: 'מונסי', region: 'ניו יורק' } }),
       countryCode: 'US',
       lat: 41.111,
       lon: -74.068,
@@ -98,6 +99,7 @@ describe('device location', () => {
       ...JERUSALEM,
       name: 'Jerusalem',
       region: null,
+      labels: expect.objectContaining({ he: { name: 'ירושלים', region: null } }),
       countryCode: 'IL',
       timezone: 'Asia/Jerusalem',
       isIsrael: true,

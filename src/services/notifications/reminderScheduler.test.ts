@@ -1,14 +1,14 @@
 import { createFakeServices } from '../../../test/createFakeServices';
-import { ALL_KINDS_AT_DEFAULTS } from '../../../test/factories/calendar';
-import { seedAccount } from '../../../test/seedAccount';
+import { ALL_KINDS_AT_DEFAULTS, LABELLED_LONDON } from '../../../test/factories/calendar';
+import { seedAccount, type AccountSeed } from '../../../test/seedAccount';
 import { createPreferences } from '../../domain/notifications/preferences';
 import { getReminderScheduler, registerBackgroundSynchronization } from './reminderScheduler';
 import { storedNotificationPreferences } from './storedNotificationPreferences';
 
-async function createScheduler() {
+async function createScheduler(seed?: AccountSeed) {
   const services = createFakeServices();
   services.permissions.statuses.notifications = 'granted';
-  const session = await seedAccount(services);
+  const session = await seedAccount(services, seed);
   const preferences = createPreferences(ALL_KINDS_AT_DEFAULTS);
   await session.store.setValue(storedNotificationPreferences, preferences);
   return {
@@ -25,6 +25,14 @@ async function createSynchronizedScheduler() {
   context.notifier.calls = [];
   return context;
 }
+
+test("the text names the Place in the app's language", async () => {
+  const { scheduler, notifier } = await createScheduler({ place: LABELLED_LONDON, language: 'fr' });
+
+  await scheduler.synchronize();
+
+  expect((await notifier.pending())[0]?.body).toContain('Londres');
+});
 
 test('concurrent runs schedule each notification once', async () => {
   const { scheduler, notifier } = await createScheduler();

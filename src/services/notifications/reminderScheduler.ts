@@ -1,6 +1,7 @@
 import type { NotificationRequest } from '../../domain/notifications/notificationRequest';
 import { planNotifications } from '../../domain/notifications/planNotifications';
 import { syncNotifications } from '../../domain/notifications/syncNotifications';
+import { localizePlace } from '../../domain/place';
 import { createTimeFormatter } from '../../i18n/timeFormatter';
 import { readPreferences } from '../account/preferences';
 import type { AppServices } from '../appServices';
@@ -101,7 +102,8 @@ export class ReminderScheduler {
       place.timezone,
       deviceSettings.uses24HourClock(),
     );
-    const context = { placeName: place.name, formatter, isExact, deviceTimezone };
+    const placeName = localizePlace(place, language).name;
+    const context = { placeName, formatter, isExact, deviceTimezone };
     const requests = plan.map(planned => createPlannedRequest(planned, context));
     return includesTest
       ? [createTestRequest(clock.getNow() + TEST_DELAY_MS, context), ...requests]

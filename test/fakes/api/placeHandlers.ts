@@ -13,6 +13,11 @@ export class FakePlaces {
       lon: -74.068,
       timezone: 'America/New_York',
       isIsrael: false,
+      labels: {
+        en: { name: 'Monsey', region: 'New York' },
+        fr: { name: 'Monsey', region: 'New York' },
+        he: { name: 'מונסי', region: 'ניו יורק' },
+      },
     },
     {
       name: 'Jerusalem',
@@ -24,6 +29,11 @@ export class FakePlaces {
       lon: 35.216,
       timezone: 'Asia/Jerusalem',
       isIsrael: true,
+      labels: {
+        en: { name: 'Jerusalem', region: 'Jerusalem District' },
+        fr: { name: 'Jérusalem', region: 'District de Jérusalem' },
+        he: { name: 'ירושלים', region: 'מחוז ירושלים' },
+      },
     },
   ];
 
