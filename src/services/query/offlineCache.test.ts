@@ -3,6 +3,7 @@ import { QueryObserver, type QueryKey } from '@tanstack/react-query';
 import { createFakeServices, type FakeServices } from '../../../test/createFakeServices';
 import { seedAccount } from '../../../test/seedAccount';
 import { Session } from '../account/session';
+import { MAX_PLAINTEXT_BYTE_COUNT } from '../storage/cipher';
 import { RECORD_STORAGE_NAME } from '../storage/recordStore';
 import { MAX_CACHED_QUERY_COUNT } from './offlineCache';
 
@@ -35,6 +36,23 @@ it('restores the data of an opted-in query after a restart', async () => {
   const { services, fetchQuery } = await createCache();
   await fetchQuery(['messages', 1], 'Answer');
   expect(await readAfterRestart(services, ['messages', 1])).toBe('Answer');
+});
+
+it('restores data that is larger than one encrypted entry', async () => {
+  const { services, fetchQuery } = await createCache();
+  const text = '€🕯"'.repeat(MAX_PLAINTEXT_BYTE_COUNT / 8);
+  await fetchQuery(['messages', 1], text);
+  expect((await readAfterRestart(services, ['messages', 1])) === text).toBe(true);
+});
+
+it('leaves no entry of data that it has replaced', async () => {
+  const { services, session, fetchQuery } = await createCache();
+  const { entries } = services.openStorage(RECORD_STORAGE_NAME);
+  await fetchQuery(['messages', 1], 'First');
+  const entryCount = entries.size;
+  session.queryClient.setQueryData(['messages', 1], 'Second');
+  await flushWrites(session);
+  expect(entries.size).toBe(entryCount);
 });
 
 it('stores no other query', async () => {

@@ -6,6 +6,8 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 
+import { MAX_PLAINTEXT_BYTE_COUNT } from '../storage/cipher';
+import type { VersionedData } from '../storage/definitions';
 import type { EncryptedStorage } from '../storage/encryptedStorage';
 import type { RecordStore } from '../storage/recordStore';
 
@@ -22,13 +24,25 @@ const INDEX_KEY = 'cache/index';
 /** Raise this when a cached response changes shape. Entries of another version are ignored. */
 const CACHE_VERSION = 1;
 export const MAX_CACHED_QUERY_COUNT = 200;
+/** A character takes at most 3 bytes, so a chunk of JSON text always fits in one entry. */
+const CHUNK_LENGTH = MAX_PLAINTEXT_BYTE_COUNT / 4;
 
 /** The index is encrypted, and storage keys are random, because a query key can hold user input. */
 interface IndexEntry {
   queryHash: string;
   queryKey: QueryKey;
-  storageKey: string;
+  /** The keys of the chunks of the data's JSON text, in order. */
+  storageKeys: string[];
   updatedAt: number;
+}
+
+function splitIntoChunks(text: string): Map<string, VersionedData> {
+  const chunksByKey = new Map<string, VersionedData>();
+  for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
+    const data = text.slice(offset, offset + CHUNK_LENGTH);
+    chunksByKey.set(`cache/${bytesToHex(randomBytes(8))}`, { version: CACHE_VERSION, data });
+  }
+  return chunksByKey;
 }
 
 /** Saves the data of opted-in queries, and restores it when a screen first observes the query. */
@@ -64,7 +78,7 @@ export class OfflineCache {
       const index = await this.readIndex();
       const removed = index.filter(entry => partialMatchKey(entry.queryKey, queryKey));
       const remaining = index.filter(entry => !removed.includes(entry));
-      await this.storage.remove(removed.map(entry => entry.storageKey));
+      await this.storage.remove(removed.flatMap(entry => entry.storageKeys));
       await this.storage.write([[INDEX_KEY, { version: 1, data: remaining }]]);
     });
   }
@@ -85,14 +99,16 @@ export class OfflineCache {
 
   private async restore(query: Query): Promise<void> {
     const entry = (await this.readIndex()).find(({ queryHash }) => queryHash === query.queryHash);
-    const stored = entry && (await this.storage.read([entry.storageKey])).get(entry.storageKey);
-    if (
-      stored?.version === CACHE_VERSION &&
-      query.state.data === undefined &&
-      this.isCurrent(query)
-    ) {
+    if (!entry) {
+      return;
+    }
+    const chunksByKey = await this.storage.read(entry.storageKeys);
+    const chunks = entry.storageKeys.map(key => chunksByKey.get(key));
+    const isComplete = chunks.every(chunk => chunk?.version === CACHE_VERSION);
+    if (isComplete && query.state.data === undefined && this.isCurrent(query)) {
+      const data: unknown = JSON.parse(chunks.map(chunk => chunk?.data).join(''));
       // `setState` rather than `setQueryData`, whose success event would save the data again.
-      query.setState({ data: stored.data, dataUpdatedAt: entry?.updatedAt, status: 'success' });
+      query.setState({ data, dataUpdatedAt: entry.updatedAt, status: 'success' });
     }
   }
 
@@ -102,18 +118,14 @@ export class OfflineCache {
       return;
     }
     const { queryHash, queryKey, state } = query;
-    const storageKey =
-      index.find(entry => entry.queryHash === queryHash)?.storageKey ??
-      `cache/${bytesToHex(randomBytes(8))}`;
+    const chunksByKey = splitIntoChunks(JSON.stringify(state.data));
     const entries = [
-      { queryHash, queryKey, storageKey, updatedAt: state.dataUpdatedAt },
+      { queryHash, queryKey, storageKeys: [...chunksByKey.keys()], updatedAt: state.dataUpdatedAt },
       ...index.filter(entry => entry.queryHash !== queryHash),
-    ];
-    const evicted = entries.splice(MAX_CACHED_QUERY_COUNT);
-    await this.storage.remove(evicted.map(entry => entry.storageKey));
-    await this.storage.write([
-      [storageKey, { version: CACHE_VERSION, data: state.data }],
-      [INDEX_KEY, { version: 1, data: entries }],
-    ]);
+    ].slice(0, MAX_CACHED_QUERY_COUNT);
+    // The outdated chunks go first, so that a failed write leaves none that the index has lost.
+    const outdated = index.filter(entry => !entries.includes(entry));
+    await this.storage.remove(outdated.flatMap(entry => entry.storageKeys));
+    await this.storage.write([...chunksByKey, [INDEX_KEY, { version: 1, data: entries }]]);
   }
 }
