@@ -32,6 +32,14 @@ const REACT_CODE = {
   message: 'src/domain/ contains pure logic without React.',
 };
 
+// TypeScript, Node and the preview have these, so only a phone would reveal their absence.
+const UNAVAILABLE_ON_PHONE = [
+  'Identifier[name=/^(structuredClone|DOMException|ReadableStream|Buffer)$/]',
+  'MemberExpression[property.name=/^(toSorted|throwIfAborted|randomUUID|subtle)$/]',
+  'MemberExpression[object.name="AbortSignal"]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat|PluralRules)$/]',
+].map(selector => ({ selector, message: 'Do not rely on this API in Hermes and React Native.' }));
+
 const restrictImports = (files, patterns) => ({
   files,
   excludedFiles: ['*.test.*'],
@@ -52,6 +60,11 @@ module.exports = {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    },
+    {
+      files: ['src/**'],
+      excludedFiles: ['*.test.*'],
+      rules: { 'no-restricted-syntax': ['error', ...UNAVAILABLE_ON_PHONE] },
     },
     restrictImports(['src/**'], [DEVELOPMENT_CODE, DEVICE_CODE]),
     restrictImports(

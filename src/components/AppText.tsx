@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
 
 import { useLanguage } from '../contexts/LanguageContext';
 import { useTheme } from '../contexts/ThemeContext';
@@ -9,6 +9,8 @@ import { getFontFamily, TEXT_VARIANTS, type FontFace, type TextVariant } from '.
 
 // React Native mirrors `left` and `right` text alignment in a right-to-left layout.
 const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
+// Android ignores `writingDirection` and takes the direction from the first letter or mark.
+const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -28,6 +30,7 @@ export function AppText({
   language,
   className,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
@@ -51,6 +54,15 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {Platform.OS === 'android' ? (
+        <>
+          {DIRECTION_MARKS[direction]}
+          {children}
+        </>
+      ) : (
+        children
+      )}
+    </Text>
   );
 }

@@ -96,6 +96,13 @@ it('rejects when the connection fails during a stream', async () => {
   await expect(response).rejects.toThrow('failed');
 });
 
+it('rejects when an event cannot be processed', async () => {
+  const { onData, response, xhr } = startStream();
+  onData.mockImplementation(JSON.parse);
+  xhr.receive(200, 'data: <html>\n\n');
+  await expect(response).rejects.toThrow('unreadable event');
+});
+
 it('closes the connection when a stream is aborted', async () => {
   const controller = new AbortController();
   const { response, xhr } = startStream(controller.signal);

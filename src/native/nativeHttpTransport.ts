@@ -39,7 +39,14 @@ function streamEvents(
     };
     let response: HttpResponse = { status: 200, body: '' };
 
-    source.addEventListener('message', event => onData(event.data ?? ''));
+    source.addEventListener('message', event => {
+      try {
+        onData(event.data ?? '');
+      } catch {
+        // An exception that escapes from an XMLHttpRequest callback ends a release build.
+        fail('unreadable event');
+      }
+    });
     source.addEventListener('close', () => resolve(response));
     source.addEventListener('error', event => {
       if (event.type === 'error' && event.xhrStatus >= 400) {

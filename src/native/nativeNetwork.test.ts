@@ -1,10 +1,12 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
+import { nativeLifecycle } from './nativeLifecycle';
 import { createNativeNetwork } from './nativeNetwork';
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('./nativeLifecycle', () => ({ nativeLifecycle: { subscribeToForeground: jest.fn() } }));
 
 function emitState(isConnected: boolean | null) {
   jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected } as NetInfoState);
@@ -32,4 +34,12 @@ test('notifies subscribers once per change', () => {
   [true, false, false, true].forEach(emitState);
 
   expect(observedStates).toEqual([false, true]);
+});
+
+test('reads the state again in the foreground', () => {
+  createNativeNetwork();
+
+  jest.mocked(nativeLifecycle.subscribeToForeground).mock.lastCall?.[0]();
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 
 import { createEmitter } from '../services/emitter';
 import type { Network } from '../services/network';
+import { nativeLifecycle } from './nativeLifecycle';
 
 export function createNativeNetwork(): Network {
   // The default reachability probe sends requests to a Google host.
@@ -17,6 +18,8 @@ export function createNativeNetwork(): Network {
       changes.emit();
     }
   });
+  // iOS reports no change that happens in the background. `refresh` calls the listener above.
+  nativeLifecycle.subscribeToForeground(NetInfo.refresh);
 
   return { isOnline: () => isOnline, subscribe: changes.subscribe };
 }
