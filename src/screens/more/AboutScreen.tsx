@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import Scale from 'lucide-react-native/icons/scale';
+import Type from 'lucide-react-native/icons/type';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,6 +31,12 @@ const CREDITS = [
     url: 'https://www.openstreetmap.org/copyright',
   },
   { name: 'calendar', icon: CalendarDays, source: 'Hebcal', url: 'https://www.hebcal.com' },
+  {
+    name: 'fonts',
+    icon: Type,
+    source: 'SIL Open Font License',
+    url: 'https://openfontlicense.org',
+  },
 ] as const;
 
 export function AboutScreen({ navigation }: TabScreenProps<MoreStackParamList, 'About'>) {

@@ -51,6 +51,7 @@ export function MoreScreen({ navigation }: TabScreenProps<MoreStackParamList, 'M
 
       <SectionLabel>{t('more.features')}</SectionLabel>
       <ListGroup>
+        <RemindersLinkRow />
         <RecipesLinkRow />
         <RecorderLinkRow />
         <MemoryLinkRow />
@@ -70,7 +71,6 @@ export function MoreScreen({ navigation }: TabScreenProps<MoreStackParamList, 'M
           subtitle={place?.name}
           onPress={() => navigation.navigate('Location')}
         />
-        <RemindersLinkRow />
         <ListRow
           icon={Languages}
           title={t('language.label')}
