@@ -3,12 +3,11 @@ import {
   createContext,
   useContext,
   useEffect,
-  useState,
   useSyncExternalStore,
   type PropsWithChildren,
 } from 'react';
 
-import { Session, type SessionStatus } from '../services/account/session';
+import { getSession, type Session, type SessionStatus } from '../services/account/session';
 import { bindQueriesToDevice } from '../services/query/queryClient';
 import { useServices } from './ServicesContext';
 
@@ -16,13 +15,10 @@ const SessionContext = createContext<Session | null>(null);
 
 export function SessionProvider({ children }: PropsWithChildren) {
   const services = useServices();
-  const [session] = useState(() => new Session(services));
+  const session = getSession(services);
 
   useEffect(() => bindQueriesToDevice(services), [services]);
-  useEffect(() => session.offlineCache.start(), [session]);
-  useEffect(() => {
-    void session.restore();
-  }, [session]);
+  useEffect(() => session.start(), [session]);
 
   return (
     <SessionContext value={session}>

@@ -28,7 +28,7 @@ export function SwitchAccountView({ email, tokens, onCancel }: SwitchAccountView
   const describeError = useDescribeError();
 
   function cancel() {
-    void session.revokeSession(tokens);
+    void session.revocations.add(tokens.refreshToken);
     onCancel();
   }
 

@@ -1,9 +1,13 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { createFakeServices, type FakeServices } from '../../../test/createFakeServices';
+import { buildSavedRecipe } from '../../../test/factories/recipes';
 import { PARIS, seedAccount } from '../../../test/seedAccount';
 import { storedPlace } from '../places/storedPlace';
+import { storedRecipes } from '../recipes/storedRecipes';
 import { RECORD_STORAGE_NAME } from '../storage/recordStore';
 import { CLEANUP_TASKS } from './cleanupTasks';
-import { Session } from './session';
+import { getSession, Session } from './session';
 
 async function launch(services: FakeServices) {
   const session = new Session({ ...services });
@@ -30,6 +34,16 @@ describe('launch', () => {
 
     expect(getStatus(await launch(services))).toBe('storageUnavailable');
     expect([...keychain.items, ...storage.entries]).toEqual(contents);
+  });
+
+  it('keeps the running session when the app is mounted again', async () => {
+    const { services } = await createSignedInDevice();
+    const stopSession = getSession(services).start();
+    await waitFor(() => expect(getStatus(getSession(services))).toBe('signedIn'));
+    stopSession();
+
+    getSession(services).start();
+    expect(getStatus(getSession(services))).toBe('signedIn');
   });
 
   it('discards keychain items that survived a reinstall', async () => {
@@ -85,6 +99,22 @@ describe('sign-out', () => {
     expect(http.accounts.sessions).toMatchObject([{ isRevoked: true }]);
   });
 
+  it('revokes the session although a cleanup task fails', async () => {
+    const { session, http } = await createSignedInDevice();
+    cleanupTask.mockRejectedValueOnce(new Error('The file is locked.'));
+    await session.signOut();
+    expect(http.accounts.sessions).toMatchObject([{ isRevoked: true }]);
+  });
+
+  it('erases the anonymous account on reconnection after an offline sign-out', async () => {
+    const { session, http, network } = await createSignedInDevice();
+    network.setOnline(false);
+    await session.signOut();
+    session.start();
+    network.setOnline(true);
+    await waitFor(() => expect(http.accounts.profilesById.size).toBe(0));
+  });
+
   it('keeps the server session when the phone cannot be erased', async () => {
     const { session, http, storage } = await createSignedInDevice();
     storage.isWritable = false;
@@ -121,6 +151,14 @@ it("keeps the phone's records when the server rejects the session", async () => 
   const restartedSession = await launch(services);
   expect(getStatus(restartedSession)).toBe('sessionEnded');
   expect(restartedSession.store.getValue(storedPlace)).toEqual(PARIS);
+});
+
+it("removes the previous account's recipes when another account signs in", async () => {
+  const { session } = await createSignedInDevice();
+  const recipes = session.store.getCollection(storedRecipes);
+  await recipes.put(buildSavedRecipe());
+  await session.signIn(await session.api.post('/auth/anonymous', { body: {} }), null);
+  expect(await recipes.getAll()).toEqual([]);
 });
 
 describe('deletion', () => {

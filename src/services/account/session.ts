@@ -1,11 +1,13 @@
 import { createApiClient, type ApiClient } from '../api/apiClient';
-import { ApiError, isSessionRejection } from '../api/apiError';
+import { ApiError, assertNoContent, isSessionRejection } from '../api/apiError';
 import { RequestSender } from '../api/requestSender';
 import type { AppServices } from '../appServices';
+import { PendingRevocations } from '../auth/pendingRevocations';
 import { TokenStore, type Tokens } from '../auth/tokenStore';
 import { Observable } from '../observable';
 import { OfflineCache } from '../query/offlineCache';
 import { createQueryClient } from '../query/queryClient';
+import { storedRecipes } from '../recipes/storedRecipes';
 import { getRecordStore, type RecordStore } from '../storage/recordStore';
 import { CLEANUP_TASKS } from './cleanupTasks';
 import { deleteExportFile } from './exportData';
@@ -32,9 +34,11 @@ export class Session {
   readonly api: ApiClient;
   readonly store: RecordStore;
   readonly offlineCache: OfflineCache;
+  readonly revocations: PendingRevocations;
 
   private readonly tokenStore: TokenStore;
   private readonly sender: RequestSender;
+  private hasStarted = false;
 
   constructor(private readonly services: AppServices) {
     this.store = getRecordStore(services);
@@ -52,6 +56,23 @@ export class Session {
       },
     });
     this.api = createApiClient(this.sender, services.http);
+    this.revocations = new PendingRevocations(services.keychain, this.api);
+  }
+
+  /** Restores the session on the first call, and runs its background work until it is stopped. */
+  start(): () => void {
+    if (!this.hasStarted) {
+      this.hasStarted = true;
+      void this.restore();
+    }
+    const retryRevocations = (): Promise<void> => this.revocations.retryAll();
+    void retryRevocations();
+    const stopFunctions = [
+      this.offlineCache.start(),
+      this.services.network.subscribe(retryRevocations),
+      this.services.lifecycle.subscribeToForeground(retryRevocations),
+    ];
+    return () => stopFunctions.forEach(stop => stop());
   }
 
   getPreferences(): Preferences {
@@ -88,7 +109,7 @@ export class Session {
     const previousTokens = this.tokenStore.getTokens();
     await this.tokenStore.save(tokens);
     if (previousTokens) {
-      void this.revokeSession(previousTokens);
+      void this.revocations.add(previousTokens.refreshToken);
     }
     await this.transition(async () => {
       await this.adoptAccount(tokens.userId);
@@ -100,28 +121,18 @@ export class Session {
   /** Erases the phone's data, online or not, and then revokes the session. */
   async signOut(): Promise<void> {
     const tokens = this.tokenStore.getTokens();
-    const status = await this.eraseDevice('signedOut');
-    if (tokens && status === 'signedOut') {
-      await this.revokeSession(tokens);
+    await this.eraseDevice('signedOut');
+    // An erasure that failed before it reached the tokens leaves the session in use.
+    if (tokens && !this.tokenStore.getTokens()) {
+      await this.revocations.add(tokens.refreshToken);
     }
-  }
-
-  /** Best effort. The server erases an anonymous account together with its session. */
-  async revokeSession({ refreshToken }: Tokens): Promise<void> {
-    await this.api
-      .post('/auth/sign-out', { body: { refreshToken }, omitToken: true })
-      .catch(() => undefined);
   }
 
   /** A refusal keeps everything. Without an answer from the API, the deletion stays pending. */
   async deleteAccount(): Promise<void> {
     await this.updateAccount({ isDeletionPending: true });
     try {
-      const body: unknown = await this.api.delete('/account');
-      if (body !== undefined) {
-        // The API confirms with 204. A body comes from something else, such as a captive portal.
-        throw new ApiError('server');
-      }
+      assertNoContent(await this.api.delete('/account'));
     } catch (error) {
       const isRefused = error instanceof ApiError && error.code !== undefined;
       // The refusal of a repeated request says nothing about the outcome of the first one.
@@ -164,9 +175,15 @@ export class Session {
 
   private async adoptAccount(userId: string): Promise<void> {
     if (this.getAccount().userId !== userId) {
-      await this.offlineCache.remove([]);
+      await this.removeOfflineCopies();
       await this.store.setValue(storedAccount, { ...storedAccount.defaultValue, userId });
     }
+  }
+
+  /** Removes the phone's copies of the account's data on the server. */
+  private async removeOfflineCopies(): Promise<void> {
+    await this.offlineCache.remove([]);
+    await this.store.getCollection(storedRecipes).clear();
   }
 
   private async initializeStorage(): Promise<void> {
@@ -177,15 +194,15 @@ export class Session {
   private endSession(): Promise<void> {
     return this.transition(async () => {
       await this.tokenStore.clear();
-      await this.offlineCache.remove([]);
+      await this.removeOfflineCopies();
       await this.updateAccount({ isDeletionPending: false });
       return 'sessionEnded';
     });
   }
 
   /** The storage goes first: if a later step fails, `restore` finds it empty and repeats the rest. */
-  private async eraseDevice(nextStatus: SessionStatus): Promise<SessionStatus> {
-    await this.transition(async () => {
+  private eraseDevice(nextStatus: SessionStatus): Promise<void> {
+    return this.transition(async () => {
       await this.store.erase();
       await this.tokenStore.clear();
       this.sender.abortAll();
@@ -193,6 +210,17 @@ export class Session {
       await this.initializeStorage();
       return nextStatus;
     });
-    return this.status.getValue();
   }
+}
+
+const sessionsByServices = new WeakMap<AppServices, Session>();
+
+/**
+ * Android remounts the app in the same process when it recreates the activity. A second session
+ * would refresh from its own copy of the tokens, which the server can take for a replay.
+ */
+export function getSession(services: AppServices): Session {
+  const session = sessionsByServices.get(services) ?? new Session(services);
+  sessionsByServices.set(services, session);
+  return session;
 }

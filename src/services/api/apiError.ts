@@ -72,3 +72,10 @@ export function assertSuccess(response: HttpResponse): void {
   }
   throw new ApiError(status < 500 ? 'refusal' : 'server', { status, code, serverMessage: message });
 }
+
+/** For a call that the API confirms with 204. A body comes from elsewhere, such as a captive portal. */
+export function assertNoContent(data: unknown): void {
+  if (data !== undefined) {
+    throw new ApiError('server');
+  }
+}
