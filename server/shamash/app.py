@@ -1,10 +1,11 @@
 """The FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
 
-from fastapi import FastAPI
+from fastapi import APIRouter, FastAPI
 from pydantic.alias_generators import to_camel
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
@@ -28,6 +29,14 @@ ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
 async def manage_connections(_app: FastAPI) -> AsyncIterator[None]:
     yield
     await close_connections()
+
+
+@asynccontextmanager
+async def freeze_startup_objects(_app: FastAPI) -> AsyncIterator[None]:
+    """Exclude modules and indexes from garbage collection, which pauses requests to scan them."""
+    gc.collect()
+    gc.freeze()
+    yield
 
 
 def create_app() -> FastAPI:
@@ -57,6 +66,8 @@ def create_configured_app() -> FastAPI:
     """Build the application that an API process serves."""
     configure_logging()
     app = create_app()
+    # Lifespans start in the order of inclusion, so this one follows those of the features.
+    app.include_router(APIRouter(lifespan=freeze_startup_objects))
     trusted_hosts = [str(network) for network in get_settings().trusted_proxies]
     app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=trusted_hosts)
     return app

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from shamash.account.models import User
 from shamash.auth.access_tokens import decode_access_token
@@ -13,6 +13,8 @@ from shamash.core.rate_limits import RateLimit, enforce_rate_limit
 from shamash.core.settings import get_settings
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+_SELECT_USER = select(User).join(AuthSession).where(AuthSession.id == bindparam("auth_session"))
 
 
 async def get_bearer_token(credentials: Credentials) -> str:
@@ -26,9 +28,7 @@ BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 async def get_current_user(token: BearerToken, session: DatabaseSession) -> User:
     claims = decode_access_token(token)
-    user = await session.scalar(
-        select(User).join(AuthSession).where(AuthSession.id == claims.auth_session_id)
-    )
+    user = await session.scalar(_SELECT_USER, {"auth_session": claims.auth_session_id})
     if user is None:
         raise InvalidAccessTokenError
     # Ending the read transaction frees the connection during an upload or a model call.

@@ -4,24 +4,19 @@ import asyncio
 from dataclasses import dataclass
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from shamash.account.models import User
 from shamash.chat.intents import is_emergency
 from shamash.chat.models import Conversation, Message
 from shamash.chat.prompt import AnswerContext
 from shamash.chat.schemas import MAX_TITLE_LENGTH, AnswerNotice, ChatRequest
+from shamash.chat.statements import SELECT_HISTORY, UPSERT_QUESTION
 from shamash.core.clock import get_current_time
 from shamash.core.errors import NotFoundError
 from shamash.library.service import Library
 from shamash.llm.prompt import Exchange
 from shamash.memory.service import load_prompt_facts
-
-HISTORY_EXCHANGE_COUNT = 5
-
-AnswerMessage = aliased(Message)
 
 
 @dataclass(frozen=True)
@@ -41,66 +36,30 @@ def create_title(question: str) -> str:
     return title[: MAX_TITLE_LENGTH - 1].rsplit(" ", 1)[0] + "…"
 
 
-async def upsert_conversation(
+async def store_question(
     session: AsyncSession, user: User, request: ChatRequest
-) -> Conversation:
-    now = get_current_time()
-    conversation: Conversation | None = await session.scalar(
-        insert(Conversation)
-        .values(
-            id=request.conversation_id,
-            user_id=user.id,
-            title=create_title(request.text),
-            created_at=now,
-            updated_at=now,
-        )
-        .on_conflict_do_update(
-            index_elements=[Conversation.id],
-            set_={"updated_at": now},
-            where=Conversation.user_id == user.id,
-        )
-        .returning(Conversation)
-    )
-    if conversation is None:
-        raise NotFoundError
-    return conversation
-
-
-async def upsert_question(session: AsyncSession, request: ChatRequest) -> Message:
+) -> tuple[Conversation, Message]:
     """Insert the question, or return the one that an earlier attempt stored under its id."""
-    question: Message | None = await session.scalar(
-        insert(Message)
-        .values(
-            id=request.message_id,
-            conversation_id=request.conversation_id,
-            role="user",
-            status="sending",
-            text=request.text,
-            notices=[AnswerNotice.EMERGENCY] if is_emergency(request.text) else [],
-        )
-        .on_conflict_do_update(
-            index_elements=[Message.id],
-            set_={"role": "user"},
-            where=(Message.conversation_id == request.conversation_id) & (Message.role == "user"),
-        )
-        .returning(Message)
-    )
-    if question is None:
+    parameters = {
+        "user": user.id,
+        "conversation": request.conversation_id,
+        "conversation_title": create_title(request.text),
+        "question": request.message_id,
+        "question_text": request.text,
+        "question_notices": [AnswerNotice.EMERGENCY] if is_emergency(request.text) else [],
+        "now": get_current_time(),
+    }
+    row = (await session.execute(UPSERT_QUESTION, parameters)).one_or_none()
+    if row is None:
         raise NotFoundError
-    return question
+    conversation, question = row
+    return conversation, question
 
 
 async def load_history(session: AsyncSession, question: Message) -> list[Exchange]:
     """Return the last answered questions before `question`, oldest first."""
     rows = await session.execute(
-        select(Message.text, AnswerMessage.text)
-        .join(AnswerMessage, AnswerMessage.question_id == Message.id)
-        .where(
-            Message.conversation_id == question.conversation_id,
-            Message.created_at < question.created_at,
-        )
-        .order_by(Message.created_at.desc())
-        .limit(HISTORY_EXCHANGE_COUNT)
+        SELECT_HISTORY, {"conversation": question.conversation_id, "before": question.created_at}
     )
     return [Exchange(*row) for row in reversed(rows.all())]
 
@@ -114,8 +73,7 @@ async def load_complete_answer(session: AsyncSession, question: Message) -> Mess
 async def accept_question(
     session: AsyncSession, library: Library, user: User, request: ChatRequest
 ) -> AcceptedQuestion:
-    conversation = await upsert_conversation(session, user, request)
-    question = await upsert_question(session, request)
+    conversation, question = await store_question(session, user, request)
     is_new_conversation = conversation.created_at == conversation.updated_at
     history = [] if is_new_conversation else await load_history(session, question)
 

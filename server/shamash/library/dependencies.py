@@ -13,4 +13,9 @@ def get_library() -> Library:
     return Library(get_library_directory())
 
 
-LibraryDependency = Annotated[Library, Depends(get_library)]
+async def provide_library() -> Library:
+    """FastAPI would run a synchronous dependency in a worker thread, which delays each request."""
+    return get_library()
+
+
+LibraryDependency = Annotated[Library, Depends(provide_library)]

@@ -27,6 +27,21 @@ _ALLOWED_HEADERS = frozenset(
 OutputT = TypeVar("OutputT", bound=BaseModel)
 
 
+class _Delta(BaseModel):
+    content: str | None = None
+
+
+class _Choice(BaseModel):
+    delta: _Delta | None = None
+    finish_reason: str | None = None
+
+
+class _Chunk(BaseModel):
+    """The fields of a streamed chunk that the client reads."""
+
+    choices: list[_Choice] | None = None
+
+
 class ModelClient:
     """Every method raises `ModelError` or a subclass on failure, and none retries."""
 
@@ -56,8 +71,6 @@ class ModelClient:
                 event_hooks={"request": [_remove_identifying_headers]},
             ),
         )
-        # The library imports a resource on first access, which would delay the first answer.
-        self._completions = self._client.chat.completions
 
     async def __aenter__(self) -> Self:
         return self
@@ -72,8 +85,18 @@ class ModelClient:
         has_text = False
         with _translate_errors():
             async with asyncio.timeout_at(deadline):
-                stream = await self._completions.create(
-                    model=self._chat_model, messages=build_messages(prompt), stream=True
+                # `chat.completions.create` spends milliseconds on the type hints of its
+                # parameters and of each chunk, which delays the first token.
+                stream = await self._client.post(
+                    "/chat/completions",
+                    body={
+                        "model": self._chat_model,
+                        "messages": build_messages(prompt),
+                        "stream": True,
+                    },
+                    cast_to=object,
+                    stream=True,
+                    stream_cls=openai.AsyncStream[object],
                 )
             async with stream:
                 finish_reason = None
@@ -82,7 +105,7 @@ class ModelClient:
                         chunk = await anext(stream, None)
                     if chunk is None:
                         break
-                    for choice in chunk.choices or ():
+                    for choice in _Chunk.model_validate(chunk).choices or ():
                         finish_reason = choice.finish_reason or finish_reason
                         if choice.delta and (text := choice.delta.content):
                             has_text = has_text or not text.isspace()
@@ -103,7 +126,7 @@ class ModelClient:
         """Request a reply in the JSON schema of `output_type`, and validate it."""
         with _translate_errors():
             async with asyncio.timeout(timeout_seconds):
-                completion = await self._completions.create(
+                completion = await self._client.chat.completions.create(
                     model=self._chat_model,
                     messages=build_messages(prompt),
                     response_format={
@@ -154,5 +177,5 @@ def _translate_errors() -> Iterator[None]:
         raise ModelBusyError("The model server returned status 429.") from None
     except openai.APIStatusError as error:
         raise ModelError(f"The model server returned status {error.status_code}.") from None
-    except (openai.APIError, json.JSONDecodeError) as error:
+    except (openai.APIError, json.JSONDecodeError, ValidationError) as error:
         raise ModelError(f"The model request failed with {type(error).__name__}.") from None

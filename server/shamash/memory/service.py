@@ -3,7 +3,7 @@
 import re
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shamash.account.models import User
@@ -14,11 +14,14 @@ from shamash.memory.models import MemoryFact, MemoryReset
 
 MAX_FACT_COUNT = 100
 
+_SELECT_FACTS = (
+    select(MemoryFact).filter_by(user_id=bindparam("user")).order_by(MemoryFact.created_at.desc())
+)
+
 
 async def load_facts(session: AsyncSession, user_id: UUID) -> list[MemoryFact]:
     """Return the user's facts, newest first."""
-    statement = select(MemoryFact).filter_by(user_id=user_id).order_by(MemoryFact.created_at.desc())
-    return list(await session.scalars(statement))
+    return list(await session.scalars(_SELECT_FACTS, {"user": user_id}))
 
 
 async def load_prompt_facts(session: AsyncSession, user: User) -> list[str]:

@@ -1,6 +1,6 @@
 import pytest
 
-from shamash.library.dependencies import get_library
+from shamash.library.dependencies import provide_library
 from tests.support.chat import StubLibrary, build_request, post_question
 from tests.support.scripted_model import model  # noqa: F401
 
@@ -8,9 +8,9 @@ from tests.support.scripted_model import model  # noqa: F401
 @pytest.fixture
 def library(app):
     stub = StubLibrary()
-    app.dependency_overrides[get_library] = lambda: stub
+    app.dependency_overrides[provide_library] = lambda: stub
     yield stub
-    del app.dependency_overrides[get_library]
+    del app.dependency_overrides[provide_library]
 
 
 @pytest.fixture

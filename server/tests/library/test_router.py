@@ -1,13 +1,13 @@
 import pytest
 
-from shamash.library.dependencies import get_library
+from shamash.library.dependencies import provide_library
 
 
 @pytest.fixture(autouse=True)
 def use_test_library(app, library):
-    app.dependency_overrides[get_library] = lambda: library
+    app.dependency_overrides[provide_library] = lambda: library
     yield
-    del app.dependency_overrides[get_library]
+    del app.dependency_overrides[provide_library]
 
 
 async def get_source(client, source_id, language="en"):
