@@ -1,18 +1,12 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useState } from 'react';
 
-import { ListGroupItem } from '../../components/ListGroupItem';
-import { ListRow } from '../../components/ListRow';
-import { useLanguage } from '../../contexts/LanguageContext';
 import type { ListedConversation } from '../../hooks/chat/useConversations';
 import { useScrollPaddingBottom } from '../../hooks/useBottomInset';
 import { useNow } from '../../hooks/useNow';
-import { formatPastDate } from '../../i18n/dates';
-import type { AskStackParamList } from '../../navigation/AskStack';
 import { SCREEN_PADDING } from '../../theme/layout';
 import { ConversationMenu } from './ConversationMenu';
+import { ConversationRow } from './ConversationRow';
 
 interface ConversationListProps extends Pick<
   FlashListProps<ListedConversation>,
@@ -28,23 +22,15 @@ export function ConversationList({
   hasTabBar = false,
   ...listProps
 }: ConversationListProps) {
-  const { t } = useTranslation('ask');
-  const navigation = useNavigation<NavigationProp<AskStackParamList>>();
-  const language = useLanguage();
   const now = useNow();
   const paddingBottom = useScrollPaddingBottom({ hasTabBar });
   const [selected, setSelected] = useState<ListedConversation>();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
-  function describeConversation({ updatedAt, sourceCount, isUnsent }: ListedConversation): string {
-    const date = formatPastDate(updatedAt, now, language);
-    if (isUnsent) {
-      return `${date} · ${t('conversations.unsent')}`;
-    }
-    return sourceCount > 0
-      ? `${date} · ${t('conversations.sources', { count: sourceCount })}`
-      : date;
-  }
+  const openMenu = useCallback((conversation: ListedConversation) => {
+    setSelected(conversation);
+    setIsMenuVisible(true);
+  }, []);
 
   return (
     <>
@@ -52,18 +38,13 @@ export function ConversationList({
         data={conversations}
         keyExtractor={conversation => conversation.id}
         renderItem={({ item, index }) => (
-          <ListGroupItem index={index} itemCount={conversations.length}>
-            <ListRow
-              title={item.title}
-              titleLineCount={2}
-              subtitle={describeConversation(item)}
-              onPress={() => navigation.navigate('Thread', { id: item.id, title: item.title })}
-              onLongPress={() => {
-                setSelected(item);
-                setIsMenuVisible(true);
-              }}
-            />
-          </ListGroupItem>
+          <ConversationRow
+            conversation={item}
+            index={index}
+            itemCount={conversations.length}
+            now={now}
+            onOpenMenu={openMenu}
+          />
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
