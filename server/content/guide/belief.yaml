@@ -82,9 +82,9 @@
     fr: La vie après la mort
     he: העולם הבא
   terms:
-    en: [afterlife, heaven and hell, olam haba, resurrection, reincarnation, soul, gehinnom]
-    fr: [vie après la mort, paradis et enfer, monde futur, résurrection, réincarnation, âme]
-    he: [העולם הבא, גן עדן וגיהינום, תחיית המתים, גלגול נשמות, נשמה]
+    en: [afterlife, heaven, hell, life after death, olam haba, resurrection, reincarnation, soul, gehinnom]
+    fr: [vie après la mort, paradis, enfer, monde futur, résurrection, réincarnation, âme]
+    he: [העולם הבא, גן עדן, גיהינום, תחיית המתים, גלגול נשמות, נשמה]
   summary:
     en: Rabbinic tradition teaches that the soul outlives the body, that the righteous of all nations share in the world to come, and that the dead will rise. Gehinnom is mostly seen as a purification of up to twelve months, and reincarnation is a kabbalistic belief. The emphasis stays on how to live now.
     fr: La tradition rabbinique enseigne que l’âme survit au corps, que les justes de toutes les nations ont part au monde futur et que les morts ressusciteront. Le Guéhinom est surtout vu comme une purification de douze mois au plus, et la réincarnation est une croyance kabbalistique. L’accent reste mis sur la vie présente.

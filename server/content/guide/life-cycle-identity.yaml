@@ -5,7 +5,7 @@
     fr: Qui est juif
     he: מיהו יהודי
   terms:
-    en: [who is a jew, am i jewish, jewish father, matrilineal, patrilineal descent, jewish mother]
+    en: [who is a jew, am i jewish, is my child jewish, jewish father, matrilineal, patrilineal descent, jewish mother]
     fr: [qui est juif, suis-je juif, père juif, mère juive, filiation patrilinéaire]
     he: [מיהו יהודי, אב יהודי, אם יהודייה, ייחוס לפי האב, זרע ישראל]
   summary:

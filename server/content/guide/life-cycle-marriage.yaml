@@ -63,7 +63,7 @@
     fr: Couples et mariage de même sexe
     he: זוגיות ונישואים חד־מיניים
   terms:
-    en: [gay marriage, same-sex marriage, homosexuality, lgbt, lesbian, gay rabbi]
+    en: [gay marriage, same-sex marriage, two men marry, two women marry, homosexuality, lgbt, lesbian, gay rabbi]
     fr: [mariage homosexuel, homosexualité, lgbt, couple de même sexe, lesbienne]
     he: [נישואים חד מיניים, להט״ב, הומוסקסואליות, זוגיות גאה, לסביות]
   summary:
