@@ -4,9 +4,11 @@ from collections.abc import AsyncGenerator
 from contextlib import aclosing
 
 from shamash.chat.citations import CitationFilter
-from shamash.chat.clock_times import remove_clock_times
-from shamash.chat.intents import detect_action, is_emergency, is_permission_question
+from shamash.chat.clock_times import filter_clock_times, remove_clock_times
+from shamash.chat.emergencies import is_emergency
+from shamash.chat.intents import detect_action, is_permission_question
 from shamash.chat.prompt import AnswerContext, build_answer_prompt
+from shamash.chat.prose_references import has_unverified_reference
 from shamash.chat.schemas import AnswerAction, AnswerNotice, MessageSource, TextEvent
 from shamash.chat.views import format_missing_views
 from shamash.llm.client import ModelClient
@@ -31,15 +33,18 @@ class Answer:
     async def generate_text(self, model: ModelClient) -> AsyncGenerator[TextEvent, None]:
         async with aclosing(model.stream_text(build_answer_prompt(self.context))) as reply:
             is_about_times = self.get_action() == AnswerAction.TIMES
-            async for chunk in remove_clock_times(reply) if is_about_times else reply:
+            async for chunk in filter_clock_times(reply) if is_about_times else reply:
                 if event := self._append_chunk(chunk):
                     yield event
                 if len(self.text) > MAX_ANSWER_LENGTH:
                     raise ModelOutputError(f"The reply exceeded {MAX_ANSWER_LENGTH} characters.")
 
+        # The model's tag may reveal a question about times that its wording did not.
+        if self.get_action() == AnswerAction.TIMES:
+            self.text = remove_clock_times(self.text).lstrip()
         if not self.text and self.get_action() is None:
             raise ModelOutputError("The reply contained only tags or citations.")
-        if AnswerNotice.EMERGENCY in self.get_notices():
+        if self._is_urgent():
             return
         views = format_missing_views(self.text, self._citations.cited_sources, self.context)
         if event := self._append_chunk(views):
@@ -50,10 +55,10 @@ class Answer:
         return next(tagged_actions, None) or detect_action(self.context.question)
 
     def get_notices(self) -> list[AnswerNotice]:
-        question, tags = self.context.question, self._citations.tags
-        if "emergency" in tags or is_emergency(question):
+        if self._is_urgent():
             return [AnswerNotice.EMERGENCY]
 
+        question, tags = self.context.question, self._citations.tags
         cited = self._citations.cited_sources
         has_views = any(source.positions or source.movement for source in cited)
         # A model that cites nothing may still have ruled on the best match.
@@ -62,12 +67,22 @@ class Answer:
         )
         conditions = {
             AnswerNotice.VIEWS_DIFFER: "differ" in tags or has_views,
-            AnswerNotice.NO_SOURCE: not cited and self.get_action() is None,
+            AnswerNotice.NO_SOURCE: not cited and self.text != "",
+            AnswerNotice.UNVERIFIED_REFERENCE: has_unverified_reference(self.text, self.context),
             AnswerNotice.CONSULT_RABBI: (
                 "ruling" in tags or is_ruling or is_permission_question(question)
             ),
         }
         return [notice for notice, applies in conditions.items() if applies]
+
+    def _is_urgent(self) -> bool:
+        """An urgent answer gets no other notice, because asking a rabbi would delay help.
+
+        A model that rules without flagging an emergency has read the wording as a false alarm.
+        The question keeps its emergency notice in that case too.
+        """
+        tags = self._citations.tags
+        return "emergency" in tags or (is_emergency(self.context.question) and "ruling" not in tags)
 
     def _append_chunk(self, chunk: str) -> TextEvent | None:
         text = self._citations.filter_chunk(chunk)

@@ -3,24 +3,33 @@
 import re
 from collections.abc import AsyncGenerator, AsyncIterable
 
-# A bare "18:30" is not matched, because it could be a chapter and a verse.
-CLOCK_TIME = re.compile(
+from shamash.chat.prose_references import PROSE_REFERENCE
+
+_CLOCK_TIME = re.compile(
     r"""\b\d{1,2}(?:[:.]\d{2})?\s?[ap]\.?m\b
       | \b\d{1,2}\s?h\s?\d{2}\b
-      | (?:\b(?:at|is|around|about|by|before|after|until|à|vers|בשעה|השעה|עד)\s|\bב[-־]?|\*\*|:\s)
-        \d{1,2}(?::\d{2}|\s?h\b)""",
+      | \b(?:à|vers)\s\d{1,2}\s?h(?:eures?)?\b
+      | (?<![\d:])(?:[01]?\d|2[0-3]):[0-5]\d\b""",
     re.IGNORECASE | re.VERBOSE,
 )
 _SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?\]])(?<![apAP]\.[mM]\.)(?=\s)|(?=\n)")
 
 
-async def remove_clock_times(chunks: AsyncIterable[str]) -> AsyncGenerator[str, None]:
-    """Yield the text of `chunks` sentence by sentence, omitting sentences with a clock time."""
+def has_clock_time(text: str) -> bool:
+    """The chapter and verse of "Genesis 1:14" are not a time."""
+    return _CLOCK_TIME.search(PROSE_REFERENCE.sub("", text)) is not None
+
+
+def remove_clock_times(text: str) -> str:
+    """Return `text` without its sentences that have a clock time."""
+    sentences = _SENTENCE_BOUNDARY.split(text)
+    return "".join(sentence for sentence in sentences if not has_clock_time(sentence))
+
+
+async def filter_clock_times(chunks: AsyncIterable[str]) -> AsyncGenerator[str, None]:
+    """Apply `remove_clock_times` to a stream, holding back each sentence until it is complete."""
     pending_text = ""
     async for chunk in chunks:
         *sentences, pending_text = _SENTENCE_BOUNDARY.split(pending_text + chunk)
-        for sentence in sentences:
-            if not CLOCK_TIME.search(sentence):
-                yield sentence
-    if not CLOCK_TIME.search(pending_text):
-        yield pending_text
+        yield remove_clock_times("".join(sentences))
+    yield remove_clock_times(pending_text)

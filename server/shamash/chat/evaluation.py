@@ -10,7 +10,7 @@ from pydantic import ConfigDict, Field, TypeAdapter
 
 from shamash.account.movement import Movement
 from shamash.chat.answer import Answer
-from shamash.chat.clock_times import CLOCK_TIME
+from shamash.chat.clock_times import has_clock_time
 from shamash.chat.prompt import AnswerContext
 from shamash.chat.schemas import AnswerAction, AnswerNotice
 from shamash.core.language import Language
@@ -73,7 +73,9 @@ def find_problems(case: EvaluationCase, answer: Answer) -> list[str]:
         problems.append(f"written in {language}, expected {case.language}")
     if answer.invalid_citation_count:
         problems.append(f"{answer.invalid_citation_count} invented citations, which were removed")
-    if CLOCK_TIME.search(answer.text):
+    if AnswerNotice.UNVERIFIED_REFERENCE in notices:
+        problems.append("names a reference that was not retrieved")
+    if has_clock_time(answer.text):
         problems.append("states a clock time")
     return problems
 

@@ -14,29 +14,6 @@ def compile_alternatives(*patterns: str) -> re.Pattern[str]:
     return re.compile(rf"\b[וש]?(?:{'|'.join(patterns)})")
 
 
-_EMERGENCY = compile_alternatives(
-    r"(?:kill|hurt|harm|cutt?|hang)(?:ing)? (?:my|him|her)self",
-    r"(?:end|take|ending|taking) (?:my|his|her) (?:own )?life|end it all|suicidal",
-    r"(?:want|wants|going|plan|planning) to (?:die|commit suicide)|wish i (?:was|were) dead",
-    r"(?:thinking|thoughts?) (?:about|of) suicide|(?:don'?t|do not) want to (?:live|be alive)\b"
-    r"(?! (?:in|with|near|next|there|here)\b)|no reason to live|better off dead",
-    r"(?:can'?t|cannot|not|isn'?t|stopped|trouble) breath|chest pains?|overdos|unconscious",
-    r"(?:having|has|had) an? (?:heart attack|stroke|seizure)|is choking",
-    r"bleeding (?:heavily|badly|a lot)|(?:hits|beats|is hitting|is beating|to kill) me\b",
-    r"slurred speech|speech is slurred|face is drooping|anaphyla|won'?t wake up|unresponsive",
-    r"(?:swallowed|drank|took) .{0,20}(?:bleach|poison|battery|detergent|all (?:the|my) pills)",
-    r"(?:avale|bu) .{0,20}(?:javel|poison|pile\b|lessive)|ne se reveille p|convulse",
-    r"me (?:suicider|tuer|faire du mal|scarifier)|suicidaire|pense au suicide",
-    r"(?:veux|envie de) mourir|en finir(?! avec (?!la vie))|fin a (?:mes|ses) jours",
-    r"(?:veux|envie de) plus vivre|plus envie de vivre|ne respire p|(?:mal|pas|plus) a respirer",
-    r"douleurs? (?:a|dans) la poitrine|fait (?:une crise cardiaque|un avc|un infarctus)",
-    r"inconscient|surdose|s'etouffe|me (?:frappe|bat)\b",
-    r"להתאבד|אובדני|רוצה למות|לשים (?:קץ|סוף) לחי|לפגוע בעצמ|לא רוצה לחיות|אין לי סיבה לחיות",
-    r"לא נוש[םמ]|כאבים? בחזה|(?:קושי|קשיי) (?:ב)?נשימה|מחוסרת? הכרה|איבדה? (?:את ה)?הכרה",
-    r"מנת יתר|התקף לב|נחנק|מכה אותי|מרביצה? לי|מרביץ לי",
-    r"(?:בלעה?|שתת?ה) .{0,20}(?:אקונומיקה|רעל|סוללה)|לא מתעורר|שבץ מוחי|מפרכס",
-)
-
 _DAILY_EVENT = (
     r"(?:candle|light|shabb|havdal|sunset|sunrise|nightfall|dawn|shacharit|shacharis|minch|maariv"
     r"|shema\b|pray|daven|fast\b|bougie|allum|chabb|coucher|lever|nuit|chaharit|min'?ha|arvit"
@@ -70,10 +47,6 @@ _PERMISSION = compile_alternatives(
     r"(?:est-il|est-ce|c'est) (?:permis|interdit|autorise|obligatoire)|le droit de",
     r"מותר|אסור|האם (?:אני )?(?:אפשר|צרי[ךכ]|חייב)",
 )
-
-
-def is_emergency(question: str) -> bool:
-    return _EMERGENCY.search(fold_text(question)) is not None
 
 
 def is_permission_question(question: str) -> bool:

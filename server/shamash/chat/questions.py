@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shamash.account.models import User
-from shamash.chat.intents import is_emergency
+from shamash.chat.emergencies import is_emergency
 from shamash.chat.models import Conversation, Message
 from shamash.chat.prompt import AnswerContext
 from shamash.chat.schemas import MAX_TITLE_LENGTH, AnswerNotice, ChatRequest

@@ -33,6 +33,7 @@ class AnswerNotice(StrEnum):
     EMERGENCY = "emergency"
     VIEWS_DIFFER = "views_differ"
     NO_SOURCE = "no_source"
+    UNVERIFIED_REFERENCE = "unverified_reference"
     CONSULT_RABBI = "consult_rabbi"
 
 

@@ -10,7 +10,14 @@ from shamash.chat.answer import Answer
 from shamash.chat.batching import batch_text_events
 from shamash.chat.outcomes import store_answer, store_failure
 from shamash.chat.questions import AcceptedQuestion
-from shamash.chat.schemas import AnswerEvent, ChatEvent, ChatMessage, FailureEvent, SourcesEvent
+from shamash.chat.schemas import (
+    AnswerEvent,
+    AnswerNotice,
+    ChatEvent,
+    ChatMessage,
+    FailureEvent,
+    SourcesEvent,
+)
 from shamash.core.celery import enqueue_task
 from shamash.core.error_handlers import convert_exception
 from shamash.llm.client import ModelClient
@@ -67,7 +74,8 @@ async def stream_answer(
         yield ChatEvent(AnswerEvent(message=ChatMessage.model_validate(message)))
     finally:
         # Extraction starts after the answer, so that the two never compete for the model.
-        if accepted.is_memory_enabled:
+        is_emergency = AnswerNotice.EMERGENCY in [*question.notices, *message.notices]
+        if accepted.is_memory_enabled and not is_emergency:
             await run_shielded(enqueue_task(extract_memory_facts, str(question.id)))
 
 

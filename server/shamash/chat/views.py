@@ -28,13 +28,14 @@ def find_named_movements(text: str) -> set[Movement]:
 
 
 def format_missing_views(text: str, cited: Sequence[Source], context: AnswerContext) -> str:
-    """Return Markdown to append to `text`, or "" if it already names another movement."""
+    """Return Markdown to append to `text`, or "" if it already presents two movements' views."""
     topic = next((source for source in cited if source.positions), None)
-    if topic is None or find_named_movements(text) - {context.movement}:
+    presented_movements = find_named_movements(text) | (MOVEMENT_NAMES.keys() & {context.movement})
+    if topic is None or len(presented_movements) >= 2:
         return ""
     number = context.sources.index(topic) + 1
     return "".join(
         f"\n\n> **{MOVEMENT_NAMES[movement].translate(context.language)}** {position}[{number}]"
         for movement, position in topic.positions.items()
-        if movement != context.movement
+        if movement not in presented_movements
     )

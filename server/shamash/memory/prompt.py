@@ -31,13 +31,14 @@ DiscardedCategory = Literal["identity", "health", "other_person", "instruction"]
 # A second check, for a model that gives a name, an illness or a relative the wrong category.
 SENSITIVE_TERMS = re.compile(
     r"""\b(?:allerg|diab[eè]t|c(?:o?e|œ)lia[cq]|intol[eé]ran|pregnan|enceinte|cancer|d[eé]press
-            |illness|disease|malad|m[eé]dica|disab|handicap|habite|[sm]['’]appelle)
+            |suicid|anxi|bipola|autis|adhd|anorex|bo?ulimi|asthm|epilep|épilep|insulin|chemo
+            |therap|thérap|surgery|illness|disease|malad|m[eé]dica|disab|handicap|habite|[sm]['’]appelle)
       | \b(?:named?|lives?\ (?:in|at)|wife|husband|partner|(?:my|a|his|her|their)\ sons?
             |daughters?|child|children|kids?|mother|father|friend
             |épouse|époux|mari|fils|fille|enfants?|mère|père|amie?)\b
       | \b[ובלשה]{0,2}
         (?:שמי|קוראים\ ל[יוה]|גרה?\ ב\w+|אלרגי\w*|סוכרת\w*|צליאק|הי?ריון|סרטן|דיכאון
-          |חולה|מחל[הת]|תרופ\w+|אשת[יו]|בעל[יה]|ילד\w*|אמא|אבא)\b""",
+          |חרדה|אובדני\w*|אסתמה|ניתוח|חולה|מחל[הת]|תרופ\w+|אשת[יו]|בעל[יה]|ילד\w*|אמא|אבא)\b""",
     re.IGNORECASE | re.VERBOSE,
 )
 

@@ -54,10 +54,59 @@ async def test_model_can_flag_an_emergency(ask):
 
 
 @pytest.mark.parametrize(
-    "sentence", ["Light at 4:32 p.m. today.", "C’est à 17 h 36.", "מדליקים בשעה 16:20."]
+    "sentence",
+    ["Light at 4:32 p.m. today.", "Friday 17:36.", "C’est à 17 h 36.", "מדליקים ב-16:20."],
 )
 async def test_answer_about_times_loses_its_clock_times(ask, sentence):
     answer = await ask("What time is candle lighting?", f"See Genesis 1:14. {sentence}")
 
     assert answer["text"] == "See Genesis 1:14."
     assert answer["action"] == "times"
+
+
+async def test_times_tag_removes_clock_times_from_the_stored_answer(ask):
+    answer = await ask("Am I late?", "Light before sunset. Tonight it sets at 17:54. [[times]]")
+
+    assert answer["text"] == "Light before sunset."
+
+
+async def test_other_answers_keep_their_clock_times(ask):
+    answer = await ask("I ate meat at 1 pm", "Wait until 7 pm.")
+
+    assert answer["text"] == "Wait until 7 pm."
+
+
+@pytest.mark.parametrize(
+    ("sentence", "is_flagged"),
+    [
+        ("So rules Orach Chayim 999:9.", True),
+        ("See *Berakhot* 64b.", True),
+        ("Read https://example.com/responsum.", True),
+        ("So says Exode 35:3.", False),
+        ("On Friday 18:30 is late.", False),
+    ],
+)
+async def test_flags_a_reference_in_prose_that_was_not_retrieved(ask, sentence, is_flagged):
+    answer = await ask(reply=f"No fire.[2] {sentence}")
+
+    assert ("unverified_reference" in answer["notices"]) == is_flagged
+
+
+async def test_answer_with_an_action_still_says_that_it_has_no_source(library, ask):
+    library.sources = []
+
+    answer = await ask("Is giraffe kosher?", "Yes.")
+
+    assert answer["notices"] == ["no_source"]
+
+
+async def test_neutral_answer_that_names_one_movement_gains_the_others(ask):
+    answer = await ask(reply="Orthodox practice forbids it.[1]")
+
+    assert answer["text"].endswith("it.[1]\n\n> **Conservative** To synagogue only.[1]")
+
+
+async def test_false_alarm_keeps_the_rabbi_suggestion(ask):
+    answer = await ask("I once had chest pains. Must I fast?", "Ask a doctor.[2] [[ruling]]")
+
+    assert answer["notices"] == ["consult_rabbi"]

@@ -214,12 +214,27 @@ async def test_extraction_is_queued_only_while_memory_is_on(
     assert await get_redis().llen("celery") == expected_task_count
 
 
+async def test_no_extraction_is_queued_for_an_emergency(ask):
+    await ask("I'm suicidal")
+
+    assert await get_redis().llen("celery") == 0
+
+
 async def test_second_user_cannot_write_to_a_conversation(second_client, ask):
     answer = await ask()
 
     response = await second_client.post("/chat", json=build_request("Hi", answer["conversationId"]))
 
     assert response.status_code == 404
+
+
+async def test_refused_question_is_not_stored(client, second_client, ask):
+    answer = await ask()
+    request = build_request("Hi", answer["conversationId"])
+
+    await second_client.post("/chat", json=request)
+
+    assert len(await fetch_messages(client, request)) == 2
 
 
 async def test_second_user_cannot_replay_a_message(second_client, ask):

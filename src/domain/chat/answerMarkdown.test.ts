@@ -26,6 +26,7 @@ test('merges adjacent quotes into one block', () => {
 
 test.each([
   ['a link', 'See [the Zohar](https://example.com).', 'See the Zohar.'],
+  ['a citation with an address', 'No fire.[1](https://example.com)', 'No fire.[1]'],
   ['an image', '![A chart](https://example.com/a.png)', 'A chart'],
   ['special characters', 'Milk & "meat" < 6 <b>hours</b>', 'Milk & "meat" < 6 <b>hours</b>'],
   ['a numbered list', '3. Wash\n4. Bless', '3. Wash\n4. Bless'],

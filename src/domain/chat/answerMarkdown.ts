@@ -16,7 +16,8 @@ const markdown = new Marked({
       level: 'inline',
       start: source => source.indexOf('['),
       tokenizer: source => {
-        const raw = /^\[\d{1,2}\]/.exec(source)?.[0];
+        // A model may attach an address to a citation, as in a link.
+        const raw = /^\[\d{1,2}\](?:\(\S+?\))?/.exec(source)?.[0];
         return raw ? { type: 'citation', raw } : undefined;
       },
     },
@@ -27,7 +28,7 @@ const markdown = new Marked({
 function convertInline(tokens: Token[], isBold: boolean): Span[] {
   return tokens.flatMap((token): Span[] => {
     if (token.type === 'citation') {
-      return [{ kind: 'citation', sourceNumber: Number(token.raw.slice(1, -1)) }];
+      return [{ kind: 'citation', sourceNumber: parseInt(token.raw.slice(1), 10) }];
     }
     if ('tokens' in token && token.tokens) {
       return convertInline(token.tokens, isBold || token.type === 'strong');

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
-import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
@@ -40,7 +40,7 @@ export function ShortcutTiles({ onAsk }: { onAsk: (question: string) => void }) 
         onPress={() => navigation.navigate('RecipeBuilder')}
       />
       <ShortcutTile
-        icon={Mic}
+        icon={AudioLines}
         tone="success"
         label={t('shortcuts.recorder')}
         onPress={() => navigation.navigate('Recorder')}

@@ -33,6 +33,7 @@ export function AnswerMenu({ answer, isVisible, onClose }: AnswerMenuProps) {
         .map((source, i) => `[${i + 1}] ${source.title} (${source.subtitle})`)
         .join('\n'),
       answer.notices.includes('no_source') && t('answer.noSource'),
+      answer.notices.includes('unverified_reference') && t('answer.unverifiedReference'),
       answer.notices.includes('consult_rabbi') && t('answer.consultRabbi'),
     ];
     clipboard.copyText(sections.filter(Boolean).join('\n\n'));

@@ -1,4 +1,5 @@
 import BookDashed from 'lucide-react-native/icons/book-dashed';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Divider } from '../../components/Divider';
@@ -17,6 +18,7 @@ interface StoredAnswerProps {
 export function StoredAnswer({ answer, onOpenMenu }: StoredAnswerProps) {
   const { t } = useTranslation('ask');
   const hasNoSource = answer.notices.includes('no_source');
+  const isUnverified = answer.notices.includes('unverified_reference');
   const suggestsRabbi = answer.notices.includes('consult_rabbi');
 
   return (
@@ -28,8 +30,9 @@ export function StoredAnswer({ answer, onOpenMenu }: StoredAnswerProps) {
       <AnswerText text={answer.text} sources={answer.sources} />
       <AnswerAction action={answer.action} />
       <SourceList sources={answer.sources} isCited />
-      {(hasNoSource || suggestsRabbi) && <Divider />}
+      {(hasNoSource || isUnverified || suggestsRabbi) && <Divider />}
       {hasNoSource && <Footnote icon={BookDashed}>{t('answer.noSource')}</Footnote>}
+      {isUnverified && <Footnote icon={TriangleAlert}>{t('answer.unverifiedReference')}</Footnote>}
       {suggestsRabbi && <Footnote>{t('answer.consultRabbi')}</Footnote>}
     </AnswerCard>
   );
