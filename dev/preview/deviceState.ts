@@ -8,6 +8,8 @@ export interface DeviceState extends Record<PermissionKind, PermissionStatus> {
   isKeychainReadable: boolean;
   /** Affects only the recorder. */
   isStorageFull: boolean;
+  /** Affects only the listing of keys, with which a stored list starts to load. */
+  storageStatus: 'working' | 'slow' | 'failing';
   /** The user's answer to the system prompt of an undetermined permission. */
   promptAnswer: 'granted' | 'denied';
   /** The simulated clock minus the real clock. */
@@ -34,6 +36,7 @@ export function getDeviceState(): DeviceState {
     isOnline: true,
     isKeychainReadable: true,
     isStorageFull: false,
+    storageStatus: 'working',
     promptAnswer: 'granted',
     clockOffsetMs: 0,
     position: 'Paris',

@@ -1,11 +1,11 @@
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import validateAndroidNotification from '@notifee/react-native/dist/validators/validateAndroidNotification';
 import { Platform } from 'react-native';
-import { exists, unlink } from 'react-native-fs';
+import { exists, stat, unlink } from 'react-native-fs';
 import { createSound, OutputFormatAndroidType } from 'react-native-nitro-sound';
 
 import { createNativeAudio } from './nativeAudio';
-import { PROGRESS_TIMEOUT_MS } from './nativeAudioRecorder';
+import { PROGRESS_TIMEOUT_MS, SIZE_CHECK_INTERVAL_MS } from './nativeAudioRecorder';
 
 jest.useFakeTimers();
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
@@ -13,6 +13,7 @@ jest.mock('react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
   exists: jest.fn(),
   mkdir: jest.fn(),
+  stat: jest.fn(),
   unlink: jest.fn(),
 }));
 jest.mock('react-native-nitro-sound', () => {
@@ -30,9 +31,24 @@ const notification = { channelName: 'Recorder', title: 'Recording', body: 'Tap t
 async function startRecorder(platform: 'ios' | 'android') {
   jest.replaceProperty(Platform, 'OS', platform);
   const { recorder } = createNativeAudio();
-  const options = { notification, onProgress: jest.fn(), onInterruption: jest.fn() };
+  const options = {
+    notification,
+    onProgress: jest.fn(),
+    onInterruption: jest.fn(),
+    onWriteFailure: jest.fn(),
+  };
   await recorder.start('class.aac', options);
   return { recorder, ...options };
+}
+
+/** Reports progress once per size check, while the file has each of `sizes` in turn. */
+async function reportFileSizes(sizes: number[]) {
+  const [reportProgress] = sound.addRecordBackListener.mock.lastCall!;
+  for (const [index, size] of sizes.entries()) {
+    (stat as jest.Mock).mockResolvedValue({ size });
+    reportProgress({ currentPosition: (index + 1) * SIZE_CHECK_INTERVAL_MS });
+    await jest.advanceTimersByTimeAsync(0);
+  }
 }
 
 beforeEach(() => {
@@ -84,6 +100,22 @@ describe('the recorder', () => {
     await recorder.stop();
 
     expect(notifee.stopForegroundService).toHaveBeenCalled();
+  });
+
+  it('reports a write failure when the file stops growing on Android', async () => {
+    const { onWriteFailure } = await startRecorder('android');
+
+    await reportFileSizes([40_000, 52_000, 52_000]);
+
+    expect(onWriteFailure).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports no write failure while the file grows', async () => {
+    const { onWriteFailure } = await startRecorder('android');
+
+    await reportFileSizes([40_000, 80_000, 120_000]);
+
+    expect(onWriteFailure).not.toHaveBeenCalled();
   });
 
   it('reports an interruption when events end and iOS has stopped recording', async () => {

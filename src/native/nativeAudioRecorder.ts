@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { stat } from 'react-native-fs';
 import { createSound, OutputFormatAndroidType, type AudioSet } from 'react-native-nitro-sound';
 
 import type { AudioRecorder, RecorderOptions } from '../services/recorder/audio';
@@ -17,6 +18,7 @@ const AUDIO_SETTINGS: AudioSet = {
 };
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 export const PROGRESS_TIMEOUT_MS = 3000;
+export const SIZE_CHECK_INTERVAL_MS = 5000;
 
 class NativeAudioRecorder implements AudioRecorder {
   private readonly sound = createSound();
@@ -24,19 +26,25 @@ class NativeAudioRecorder implements AudioRecorder {
   private options: RecorderOptions | undefined;
   private isPaused = false;
   private progressTimer: ReturnType<typeof setTimeout> | undefined;
+  private lastSizeCheck = { elapsedMs: 0, size: -1 };
   private stopService: (() => Promise<void>) | undefined;
 
   start(fileName: string, options: RecorderOptions): Promise<void> {
     return this.enqueue(async () => {
       this.options = options;
       this.isPaused = false;
+      this.lastSizeCheck = { elapsedMs: 0, size: -1 };
+      const path = await prepareAudioPath(fileName);
       this.sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
       this.sound.addRecordBackListener(({ currentPosition, currentMetering = -160 }) => {
         this.restartProgressTimer();
         options.onProgress({ elapsedMs: currentPosition, decibels: currentMetering });
+        if (Platform.OS === 'android') {
+          this.checkFileGrowth(path, currentPosition).catch(options.onWriteFailure);
+        }
       });
       this.stopService = await startMicrophoneService(options.notification);
-      await this.sound.startRecorder(await prepareAudioPath(fileName), AUDIO_SETTINGS, true);
+      await this.sound.startRecorder(path, AUDIO_SETTINGS, true);
       this.restartProgressTimer();
     });
   }
@@ -70,6 +78,20 @@ class NativeAudioRecorder implements AudioRecorder {
       await this.stopService?.();
       this.stopService = undefined;
     });
+  }
+
+  /** After a write error, nitro-sound on Android keeps reporting the time on the clock. */
+  private async checkFileGrowth(path: string, elapsedMs: number): Promise<void> {
+    const previous = this.lastSizeCheck;
+    if (elapsedMs - previous.elapsedMs < SIZE_CHECK_INTERVAL_MS) {
+      return;
+    }
+    this.lastSizeCheck = { ...previous, elapsedMs };
+    const { size } = await stat(path);
+    this.lastSizeCheck.size = size;
+    if (size === previous.size) {
+      throw new Error(`The audio file stopped growing at size=${size}.`);
+    }
   }
 
   /** When a call interrupts iOS's recorder, nitro-sound's only sign is that its events end. */

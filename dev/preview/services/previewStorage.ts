@@ -1,6 +1,8 @@
 import type { OpenStorage } from '../../../src/services/keyValueStorage';
+import { getDeviceState } from '../deviceState';
 
 const STORE_NAME = 'entries';
+const STATUS_POLL_INTERVAL_MS = 100;
 
 function openDatabase(name: string): Promise<IDBDatabase> {
   return new Promise((resolve, reject) => {
@@ -9,6 +11,15 @@ function openDatabase(name: string): Promise<IDBDatabase> {
     request.onsuccess = () => resolve(request.result);
     request.onerror = () => reject(request.error);
   });
+}
+
+async function simulateStorageStatus(): Promise<void> {
+  while (getDeviceState().storageStatus === 'slow') {
+    await new Promise(resolve => setTimeout(resolve, STATUS_POLL_INTERVAL_MS));
+  }
+  if (getDeviceState().storageStatus === 'failing') {
+    throw new Error('The simulated storage has storageStatus=failing.');
+  }
 }
 
 /** Uses IndexedDB because the kosher dataset exceeds the quota of localStorage. */
@@ -42,8 +53,10 @@ export const openPreviewStorage: OpenStorage = name => {
     setMany,
     getItem: async key => (await getMany([key]))[key] ?? null,
     setItem: (key, value) => setMany({ [key]: value }),
-    getAllKeys: async () =>
-      (await runTransaction(store => [store.getAllKeys()])).flat().map(String),
+    async getAllKeys() {
+      await simulateStorageStatus();
+      return (await runTransaction(store => [store.getAllKeys()])).flat().map(String);
+    },
     async removeMany(keys) {
       await runTransaction(store => keys.map(key => store.delete(key)));
     },

@@ -19,7 +19,7 @@ from shamash.recordings.errors import (
 )
 
 # The phone stops at 30 minutes; a busy phone stops a few seconds late.
-MAX_DURATION_SECONDS = 31 * 60
+MAX_RECORDING_SECONDS = 31 * 60
 MIN_DURATION_SECONDS = 0.2
 SAMPLE_RATE = 16_000
 # Other formats include playlists, for which FFmpeg would open the files and URLs that they name.
@@ -67,7 +67,7 @@ def decode_packet(packet: "av.Packet[av.AudioStream]") -> list[av.AudioFrame]:
         return []
 
 
-def validate_audio(path: Path) -> None:
+def validate_audio(path: Path, max_duration_seconds: int) -> None:
     """Raise an ApiError unless `path` holds whole audio of an allowed duration.
 
     Every packet is read but only the first are decoded, which keeps the upload's response quick.
@@ -79,7 +79,7 @@ def validate_audio(path: Path) -> None:
             if packet.size and len(decoding_results) < PROBED_PACKET_COUNT:
                 decoding_results.append(bool(decode_packet(packet)))
             duration_seconds += (packet.duration or 0) * float(packet.time_base)
-            if duration_seconds > MAX_DURATION_SECONDS:
+            if duration_seconds > max_duration_seconds:
                 raise AudioTooLongError
         if decoding_results.count(False) > decoding_results.count(True):
             raise InvalidAudioError
@@ -97,7 +97,7 @@ def decode_frames(container: InputContainer) -> Iterator[av.AudioFrame]:
         yield from decode_packet(packet)
 
 
-def decode_samples(path: Path) -> Iterator[Samples]:
+def decode_samples(path: Path, max_duration_seconds: int) -> Iterator[Samples]:
     """Yield the audio of `path` as mono samples at SAMPLE_RATE, one second at a time."""
     resampler = av.AudioResampler("s16", "mono", SAMPLE_RATE, frame_size=SAMPLE_RATE)
     sample_count = 0
@@ -107,6 +107,6 @@ def decode_samples(path: Path) -> Iterator[Samples]:
             for resampled in resampler.resample(frame):
                 # A file can declare shorter packets than it holds.
                 sample_count += resampled.samples
-                if sample_count > MAX_DURATION_SECONDS * SAMPLE_RATE:
+                if sample_count > max_duration_seconds * SAMPLE_RATE:
                     raise AudioTooLongError
                 yield resampled.to_ndarray()[0].astype(np.int16, copy=False)

@@ -40,8 +40,11 @@ def split_chunks(blocks: Iterable[Samples]) -> Iterator[Samples]:
         yield np.concatenate(pending)
 
 
-def is_silent(samples: Samples) -> bool:
-    return bool(samples.min() > -SILENCE_AMPLITUDE and samples.max() < SILENCE_AMPLITUDE)
+def remove_silence(blocks: Iterable[Samples]) -> Iterator[Samples]:
+    """Speech models invent sentences for silence, which Android records during a phone call."""
+    for block in blocks:
+        if block.min() <= -SILENCE_AMPLITUDE or block.max() >= SILENCE_AMPLITUDE:
+            yield block
 
 
 def encode_wav(samples: Samples) -> bytes:

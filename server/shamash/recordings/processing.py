@@ -13,8 +13,8 @@ from shamash.core.language import Language
 from shamash.core.locks import try_advisory_lock
 from shamash.llm.client import ModelClient
 from shamash.llm.errors import ModelError
-from shamash.recordings.audio import decode_samples
-from shamash.recordings.chunks import encode_wav, is_silent, split_chunks
+from shamash.recordings.audio import MAX_RECORDING_SECONDS, decode_samples
+from shamash.recordings.chunks import encode_wav, remove_silence, split_chunks
 from shamash.recordings.errors import NoSpeechError, ProcessingFailedError
 from shamash.recordings.files import delete_audio, get_audio_path
 from shamash.recordings.models import RecordingJob
@@ -53,14 +53,11 @@ async def get_owner_language(job: RecordingJob) -> Language:
 async def transcribe_job(model: ModelClient, job: RecordingJob) -> str:
     audio_path = get_audio_path(job.user_id, job.id)
     texts = list(job.chunk_transcripts)
-    for index, chunk in enumerate(split_chunks(decode_samples(audio_path))):
+    blocks = remove_silence(decode_samples(audio_path, MAX_RECORDING_SECONDS))
+    for index, chunk in enumerate(split_chunks(blocks)):
         if index < len(texts):
             continue
-        # Speech models invent sentences for silence.
-        if is_silent(chunk):
-            texts.append("")
-        else:
-            texts.append(await model.transcribe_audio(encode_wav(chunk), extension="wav"))
+        texts.append(await model.transcribe_audio(encode_wav(chunk), extension="wav"))
         await update_job(job.id, chunk_transcripts=texts)
 
     transcript = "\n\n".join(text for text in texts if text)

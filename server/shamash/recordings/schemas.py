@@ -41,3 +41,7 @@ class RecordingJobState(Schema):
     summary: str | None
     key_points: list[str] | None
     error: ErrorBody | None
+
+
+class DictationResult(Schema):
+    transcript: str

@@ -1,9 +1,7 @@
 """The API's side of a job: submission, look-up and deletion."""
 
-import asyncio
-from collections.abc import AsyncIterable
 from contextlib import suppress
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import aiofiles.os
 from sqlalchemy import func, select
@@ -11,14 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shamash.core.celery import enqueue_task
 from shamash.core.errors import NotFoundError, ServiceUnavailableError
-from shamash.recordings.audio import validate_audio
-from shamash.recordings.encrypted_file import write_encrypted_file
 from shamash.recordings.errors import TooManyJobsError
 from shamash.recordings.files import delete_audio, get_audio_path
-from shamash.recordings.form import UploadForm
 from shamash.recordings.models import RecordingJob
 from shamash.recordings.schemas import AudioSubmission, TranscriptSubmission
 from shamash.recordings.tasks import process_recording_job
+from shamash.recordings.upload import Upload
 
 MAX_ACTIVE_JOB_COUNT = 10
 
@@ -65,24 +61,15 @@ async def submit_transcript(
     )
 
 
-async def submit_audio(
-    session: AsyncSession, user_id: UUID, content_type: str, body: AsyncIterable[bytes]
-) -> RecordingJob:
-    form = UploadForm()
-    upload_path = get_audio_path(user_id, uuid4())
-    try:
-        await write_encrypted_file(upload_path, form.stream_audio(content_type, body))
-        submission = AudioSubmission.model_validate(form.decode_fields())
-        await asyncio.to_thread(validate_audio, upload_path)
-        job = await find_job(session, user_id, submission.job_id)
-        if job is None:
-            job = await add_job(
-                session, RecordingJob(id=submission.job_id, user_id=user_id, mode=submission.mode)
-            )
-            await aiofiles.os.replace(upload_path, get_audio_path(user_id, job.id))
-        return job
-    finally:
-        await delete_audio(upload_path)
+async def submit_audio(session: AsyncSession, user_id: UUID, upload: Upload) -> RecordingJob:
+    submission = AudioSubmission.model_validate(upload.fields)
+    job = await find_job(session, user_id, submission.job_id)
+    if job is None:
+        job = await add_job(
+            session, RecordingJob(id=submission.job_id, user_id=user_id, mode=submission.mode)
+        )
+        await aiofiles.os.replace(upload.audio_path, get_audio_path(user_id, job.id))
+    return job
 
 
 async def start_job(session: AsyncSession, job: RecordingJob) -> None:

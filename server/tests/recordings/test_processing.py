@@ -7,6 +7,7 @@ from shamash.recordings.processing import MAX_ATTEMPT_COUNT, process_job, update
 from tests.support.audio import encode_long_tone, encode_tone
 
 PROTOCOL_UPLOAD_LIMIT_BYTES = 25_000_000
+WAV_BYTES_PER_SECOND = 32_000
 
 
 async def fail_attempts(model, job_id, attempt_count):
@@ -97,6 +98,15 @@ async def test_silence_fails_without_a_model_call(create_job, run_job, model):
     job = await run_job(await create_job(encode_tone(amplitude=0)))
 
     assert (job["status"], job["error"]["code"], model.requests) == ("failed", "no_speech", [])
+
+
+async def test_the_silence_of_a_phone_call_is_not_sent_to_the_model(create_job, run_job, model):
+    model.queue_transcript("Shabbat shalom.")
+    audio = encode_tone(2) + encode_tone(30, amplitude=0) + encode_tone(2)
+
+    await run_job(await create_job(audio))
+
+    assert len(model.requests[0].content) < 8 * WAV_BYTES_PER_SECOND
 
 
 async def test_the_last_failed_attempt_fails_the_job(create_job, run_job, model):

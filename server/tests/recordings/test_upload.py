@@ -1,4 +1,5 @@
 import io
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import av
@@ -124,6 +125,34 @@ async def test_a_form_without_its_closing_boundary_is_refused(client):
     )
 
     assert get_refusal(response) == (422, "truncated_audio")
+
+
+async def test_a_dropped_connection_leaves_no_job_and_no_file(app, client, list_files):
+    job_id = str(uuid4())
+    request = client.build_request(
+        "POST",
+        "/recordings/process",
+        data={"jobId": job_id, "mode": "transcribe"},
+        files={"audio": ("audio.aac", encode_tone())},
+    )
+    scope = {
+        "type": "http",
+        "method": "POST",
+        "path": request.url.path,
+        "query_string": b"",
+        "headers": [(name.lower(), value) for name, value in request.headers.raw],
+    }
+    messages = [
+        {"type": "http.request", "body": request.read()[:-2000], "more_body": True},
+        {"type": "http.disconnect"},
+    ]
+    send = AsyncMock()
+
+    await app(scope, AsyncMock(side_effect=messages), send)
+
+    assert b"truncated_audio" in send.await_args.args[0]["body"]
+    assert (await client.get(f"/recordings/jobs/{job_id}")).status_code == 404
+    assert list_files() == []
 
 
 @pytest.mark.parametrize("content_type", ["multipart/form-data", "multipart/form-data; boundary=a"])

@@ -12,6 +12,8 @@ export interface RecorderOptions {
   onProgress: (progress: RecorderProgress) => void;
   /** Called when the system has taken the microphone away, as for a phone call. */
   onInterruption: () => void;
+  /** Called when the file no longer grows, as on a full disk. */
+  onWriteFailure: () => void;
 }
 
 export interface AudioRecorder {
@@ -44,6 +46,7 @@ export interface AudioPlayer {
 export interface AudioFiles {
   /** Rejects when the file does not exist. */
   getUri(fileName: string): Promise<string>;
+  /** On Android this includes the blocks reserved for the system, which the app cannot use. */
   getFreeBytes(): Promise<number>;
   /** Does nothing when the file does not exist. */
   deleteFile(fileName: string): Promise<void>;

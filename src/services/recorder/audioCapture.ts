@@ -94,6 +94,7 @@ export class AudioCapture {
         notification: request.notification,
         onProgress: progress => this.handleProgress(request, progress),
         onInterruption: () => this.stop('interruption'),
+        onWriteFailure: () => this.stop('storageFull'),
       });
     } catch {
       throw new CaptureError('microphoneFailed');

@@ -8,8 +8,10 @@ interface AudioUpload {
   mode: ProcessingMode;
   uri: string;
   signal: AbortSignal;
-  onProgress?: (fraction: number) => void;
+  onProgress: (fraction: number) => void;
 }
+
+export const createAudioPart = (uri: string) => ({ uri, name: 'audio.aac', type: 'audio/aac' });
 
 export function uploadAudio(
   api: ApiClient,
@@ -17,13 +19,13 @@ export function uploadAudio(
 ): Promise<Job> {
   return api.upload('/recordings/process', {
     fields: { jobId, mode },
-    files: { audio: { uri, name: 'audio.aac', type: 'audio/aac' } },
+    files: { audio: createAudioPart(uri) },
     ...options,
   });
 }
 
-export function fetchJob(api: ApiClient, jobId: string, signal?: AbortSignal): Promise<Job> {
-  return api.get('/recordings/jobs/{jobId}', { params: { path: { jobId } }, signal });
+export function fetchJob(api: ApiClient, jobId: string): Promise<Job> {
+  return api.get('/recordings/jobs/{jobId}', { params: { path: { jobId } } });
 }
 
 export async function deleteJob(api: ApiClient, jobId: string): Promise<void> {

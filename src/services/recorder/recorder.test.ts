@@ -69,6 +69,15 @@ it('stops and saves before the disk is full', async () => {
   expect(await readRecording()).toMatchObject({ durationSec: 6, stopReason: 'storageFull' });
 });
 
+it('stops and saves when the file can no longer be written', async () => {
+  const { microphone, readRecording } = await startRecording();
+  microphone.advance(6000);
+
+  microphone.options?.onWriteFailure();
+
+  expect(await readRecording()).toMatchObject({ durationSec: 6, stopReason: 'storageFull' });
+});
+
 it('keeps the last checkpoint when the final write fails', async () => {
   const { microphone, capture, store, readRecording } = await startRecording();
   microphone.advance(10_000);

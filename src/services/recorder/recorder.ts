@@ -35,7 +35,7 @@ export class Recorder {
     this.capture = new AudioCapture(services.audio);
     this.playback = new Playback(services.audio);
     this.queue = new ProcessingQueue(services, api, store);
-    this.dictation = new Dictation(services, api, this.capture, this.queue);
+    this.dictation = new Dictation(services.audio.files, api, this.capture);
   }
 
   /** Starts the background work, and returns the function that ends it and any capture. */

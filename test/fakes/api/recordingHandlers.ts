@@ -25,6 +25,7 @@ export class FakeRecordingJobs {
       this.jobs.set(jobId, job);
       return job;
     },
+    'POST /recordings/dictate': () => ({ transcript: SAMPLE_TRANSCRIPT }),
     'GET /recordings/jobs/{jobId}': ({ params }) => this.applyOutcome(this.getJob(params.jobId)),
     'DELETE /recordings/jobs/{jobId}': ({ params }) => {
       this.jobs.delete(this.getJob(params.jobId).id);
