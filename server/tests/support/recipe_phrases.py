@@ -16,7 +16,10 @@ def read_phrase_table(path):
 
 
 def classify_ingredient(name):
-    """A non-kosher food is refused in every recipe, so its other classes are irrelevant."""
-    mentions = find_mentions(name, is_ingredient_name=True)
+    """A non-kosher food is refused in every recipe, so its other classes are irrelevant.
+
+    A `name` that ends with a full stop is read as a step.
+    """
+    mentions = find_mentions(name, is_ingredient_name=not name.endswith("."))
     tags = {tag for mention in mentions for tag in mention.term.tags}
     return {"nonkosher"} if "nonkosher" in tags else tags & RESTRICTED_CLASSES

@@ -4,12 +4,13 @@ from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from shamash.recipes.validation.phrase_index import Phrase
-from shamash.recipes.validation.vocabulary import Role, Term, load_vocabulary
-from shamash.recipes.validation.words import Word, split_words
+from shamash.recipes.validation.vocabulary import Role, Scope, Term, load_vocabulary
+from shamash.recipes.validation.words import Word, list_forms, split_words
 
 UNKNOWN_WORD = Term(Role.FOOD)
 PUNCTUATION = Term(Role.BOUNDARY)
 APPOSITION_MARKS = frozenset(",(–—")
+HEBREW_AND = "ו"
 # "And", "in", "to" and "from".
 HEBREW_BOUNDARY_PREFIXES = frozenset("ובלמ")
 
@@ -28,9 +29,25 @@ class Mention:
     def text(self) -> str:
         return " ".join(word.spelling for word in self.words)
 
+    @property
+    def starts_noun_phrase(self) -> bool:
+        return not HEBREW_BOUNDARY_PREFIXES.isdisjoint(self.hebrew_prefix)
+
 
 def merge_tags(mentions: Iterable[Mention]) -> frozenset[str]:
     return frozenset(tag for mention in mentions for tag in mention.term.tags)
+
+
+def is_measure(word: Word) -> bool:
+    measures = load_vocabulary().measures
+    forms = list_forms(word.normalized)
+    return not word.normalized.isalpha() or any(form in measures for _, form in forms)
+
+
+def is_in_scope(term: Term, earlier_words: Sequence[Word], *, is_ingredient_name: bool) -> bool:
+    if term.scope == Scope.INGREDIENT_START:
+        return is_ingredient_name and all(map(is_measure, earlier_words))
+    return is_ingredient_name or term.scope == Scope.ANYWHERE
 
 
 def match_terms(words: Sequence[Word], *, is_ingredient_name: bool) -> list[Mention]:
@@ -40,7 +57,7 @@ def match_terms(words: Sequence[Word], *, is_ingredient_name: bool) -> list[Ment
     while index < len(words):
         word = words[index]
         match = terms.match_longest(words, index)
-        if match and (not match.value.is_ambiguous or (is_ingredient_name and index == 0)):
+        if match and is_in_scope(match.value, words[:index], is_ingredient_name=is_ingredient_name):
             follows_article = bool(mentions) and mentions[-1].term.role == Role.ARTICLE
             mention = Mention(
                 match.value,
@@ -51,13 +68,14 @@ def match_terms(words: Sequence[Word], *, is_ingredient_name: bool) -> list[Ment
             )
         else:
             term = UNKNOWN_WORD if word.normalized.isalpha() else PUNCTUATION
-            mention = Mention(term, [word], (word.normalized,))
+            conjunction = HEBREW_AND if word.normalized.startswith(HEBREW_AND) else ""
+            mention = Mention(term, [word], (word.normalized,), conjunction)
         mentions.append(mention)
         index += len(mention.words)
     return mentions
 
 
-def remove_negated_foods(mentions: Sequence[Mention]) -> list[Mention]:
+def remove_negated_foods(mentions: Iterable[Mention]) -> list[Mention]:
     """Remove the foods of "without butter or cream" and of "egg-free"."""
     remaining: list[Mention] = []
     is_negating = False
@@ -76,12 +94,22 @@ def remove_negated_foods(mentions: Sequence[Mention]) -> list[Mention]:
     return remaining
 
 
+def remove_comparisons(mentions: Sequence[Mention]) -> Iterator[Mention]:
+    """Remove the foods of "until it resembles coarse breadcrumbs"."""
+    is_comparing = False
+    for mention in mentions:
+        if is_comparing and mention.term.role == Role.FOOD and not mention.starts_noun_phrase:
+            continue
+        is_comparing = mention.term.role == Role.COMPARISON
+        yield mention
+
+
 def split_noun_phrases(mentions: Sequence[Mention]) -> Iterator[list[Mention]]:
     """Split at function words and punctuation, except before a lone qualifier: "milk (vegan)"."""
     noun_phrase: list[Mention] = []
     for index, mention in enumerate(mentions):
         if mention.term.role in (Role.FOOD, Role.QUALIFIER):
-            if HEBREW_BOUNDARY_PREFIXES.intersection(mention.hebrew_prefix):
+            if mention.starts_noun_phrase:
                 yield noun_phrase
                 noun_phrase = []
             noun_phrase.append(mention)
@@ -114,6 +142,6 @@ def find_mentions(text: str, *, is_ingredient_name: bool = False) -> list[Mentio
     mentions = match_terms(split_words(text), is_ingredient_name=is_ingredient_name)
     return [
         mention
-        for noun_phrase in split_noun_phrases(remove_negated_foods(mentions))
+        for noun_phrase in split_noun_phrases(remove_negated_foods(remove_comparisons(mentions)))
         for mention in apply_qualifiers(noun_phrase)
     ]

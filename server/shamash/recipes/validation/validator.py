@@ -55,23 +55,26 @@ def check_mentions(
             yield Rule.AVOIDED, text
 
 
+def collect_substitute_words(mentions: Iterable[Mention]) -> set[str]:
+    return {word for mention in mentions if mention.term.is_substitute for word in mention.phrase}
+
+
 def find_violations(recipe: RecipeContent, avoid: Iterable[str] = ()) -> list[Violation]:
     """Return the violations in the ingredients, then in the steps, then in the title."""
     rules_by_tag = get_rules_by_tag(recipe)
     avoided_foods = parse_avoided_foods(avoid)
     violations: list[Violation] = []
-    substitute_words: set[str] = set()
+    substitute_words = collect_substitute_words(find_mentions(recipe.title))
 
     for ingredient in recipe.ingredients:
-        mentions = find_mentions(f"{ingredient.name}; {ingredient.qty}", is_ingredient_name=True)
+        mentions = find_mentions(ingredient.name, is_ingredient_name=True)
+        mentions += find_mentions(ingredient.qty)
         for rule, _ in check_mentions(mentions, rules_by_tag, avoided_foods):
             violations.append(Violation(rule, ingredient.name))
-        for mention in mentions:
-            if mention.term.is_substitute:
-                substitute_words.update(mention.phrase)
+        substitute_words |= collect_substitute_words(mentions)
 
     for step_number, text in [*enumerate(recipe.steps, start=1), (None, recipe.title)]:
-        # "The milk" refers to the almond milk among the ingredients, which was checked there.
+        # "The milk" refers to the almond milk of the title or the ingredients, checked there.
         mentions = [
             mention
             for mention in find_mentions(text)

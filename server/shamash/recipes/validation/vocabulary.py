@@ -23,9 +23,19 @@ class Role(StrEnum):
     QUALIFIER = "qualifier"
     NEGATION = "negation"
     NEGATION_SUFFIX = "negation_suffix"
+    COMPARISON = "comparison"
     DISJUNCTION = "disjunction"
     ARTICLE = "article"
     BOUNDARY = "boundary"
+
+
+class Scope(StrEnum):
+    """Where a word that has other meanings is a food. The value is its marker in the files."""
+
+    ANYWHERE = ""
+    INGREDIENT_NAME = "~"
+    # Before any other word of an ingredient's name, except measures.
+    INGREDIENT_START = "^"
 
 
 @dataclass(frozen=True, slots=True)
@@ -33,8 +43,7 @@ class Term:
     role: Role
     # The tags that a food has, or that a qualifier removes.
     tags: frozenset[str] = frozenset()
-    # The term is a food only at the start of an ingredient's name.
-    is_ambiguous: bool = False
+    scope: Scope = Scope.ANYWHERE
     # The term replaces the food that it is named after, as almond milk does.
     is_substitute: bool = False
 
@@ -44,6 +53,8 @@ class Vocabulary:
     terms: PhraseIndex[Term]
     # The names of the groups that a user can avoid, and the tags of their members.
     groups: PhraseIndex[frozenset[str]]
+    # Normalized units, containers and sizes.
+    measures: frozenset[str]
 
 
 def parse_phrase(text: str) -> Phrase:
@@ -83,7 +94,7 @@ def read_foods() -> dict[Phrase, Term]:
         foods[phrase] = Term(
             Role.FOOD,
             tags_by_phrase[phrase].union(source_tags),
-            is_ambiguous=text.startswith("^"),
+            scope=Scope(text[0]) if text[0] in "~^" else Scope.ANYWHERE,
             is_substitute=source is not None,
         )
     return foods
@@ -91,7 +102,9 @@ def read_foods() -> dict[Phrase, Term]:
 
 @cache
 def load_vocabulary() -> Vocabulary:
-    vocabulary = Vocabulary(PhraseIndex(), PhraseIndex())
+    measure_entries = read_entries(VOCABULARY_DIRECTORY / "measures.txt")
+    measures = frozenset(word for _, text in measure_entries for word in parse_phrase(text))
+    vocabulary = Vocabulary(PhraseIndex(), PhraseIndex(), measures)
     for phrase, term in read_foods().items():
         vocabulary.terms.add_phrase(phrase, term)
     for tags, text in read_entries(VOCABULARY_DIRECTORY / "qualifiers.txt"):

@@ -17,8 +17,8 @@ TOKEN = re.compile(
 )
 # Ignored, so that "lait de coco" and "goat's milk" are phrases of two words.
 CONNECTORS = frozenset({"d", "de", "du", "of", "s"})
-# Without their accents these are other words: pâte (dough) and mais (but).
-ACCENT_SENSITIVE_WORDS = frozenset({"pâté", "pâtés", "maïs"})
+# Without their accents these are other words: pâte (dough), mais (but), glace (ice cream).
+ACCENT_SENSITIVE_WORDS = frozenset({"pâté", "pâtés", "maïs", "glacé", "glacés"})
 
 LATIN_SUFFIX_RULES = [
     (re.compile(pattern), replacement)

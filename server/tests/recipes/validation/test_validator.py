@@ -40,6 +40,12 @@ def test_passover_rules_follow_the_kitniyot_custom(allows_kitniyot, expected):
     assert find_rules(recipe) == expected
 
 
+def test_a_comparison_is_not_an_ingredient():
+    recipe = build_recipe(holiday="passover", steps=["Pulse until it resembles fine breadcrumbs."])
+
+    assert find_rules(recipe) == []
+
+
 def test_a_violation_in_a_step_has_the_words_and_the_step_number():
     recipe = build_recipe(steps=["Boil.", "Top with Goat Cheese."])
 
@@ -48,6 +54,20 @@ def test_a_violation_in_a_step_has_the_words_and_the_step_number():
 
 def test_the_title_is_checked():
     assert find_rules(build_recipe(title="Bacon soup")) == [Rule.NON_KOSHER]
+
+
+def test_a_unit_in_the_quantity_is_not_a_food():
+    assert find_rules(build_recipe(ingredients=[{"name": "Celery", "qty": "3 ribs"}])) == []
+
+
+def test_bars_are_not_the_french_fish():
+    assert find_rules(build_recipe(category="meat", steps=["Cut into bars."])) == []
+
+
+def test_a_step_may_shorten_a_substitute_in_the_title():
+    recipe = build_recipe("Lentils", title="Lentil burgers", steps=["Fry the burgers."])
+
+    assert find_rules(recipe) == []
 
 
 def test_the_quantity_is_checked():
@@ -64,6 +84,11 @@ def test_the_quantity_is_checked():
         "Serve without butter or cream.",
         "Use oil instead of butter.",
         "Check with a meat thermometer.",
+        "Whisk until the batter has the consistency of heavy cream.",
+        "Cut the cauliflower into 1-inch steaks.",
+        "Mixer jusqu’à obtenir la consistance d’une crème épaisse.",
+        "Former un boudin et le filmer.",
+        "מוציאים את בשר החציל בעזרת כף.",
         "Verser dans les moules et enfourner.",
         "Utiliser de l’huile au lieu de beurre.",
         "Ajouter une noix de margarine, mais sans beurre ni crème.",
@@ -86,6 +111,13 @@ def test_a_pareve_step_passes(step):
         "Add milk (or a dairy-free drink).",
         "Stir without stopping and add milk.",
         "Butter almonds lightly.",
+        "Whisk the eggs and cream together.",
+        "Adjust the consistency with milk.",
+        "When it resembles breadcrumbs, add milk.",
+        "Do not add cream until it cools.",
+        "מערבבים חמאה וממרח פרווה.",
+        "מוסיפים חמאה למרגרינה פרווה.",
+        "מטגנים לביבות בגודל אחיד בחמאה.",
         "Beurrez le moule.",
         "Parsemer d’emmental.",
         "מטגנים בחמאה.",
