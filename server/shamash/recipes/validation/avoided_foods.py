@@ -4,16 +4,18 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
-from shamash.recipes.validation.mentions import Mention, match_terms, merge_tags
+from shamash.recipes.validation.mentions import UNKNOWN_WORD, Mention, match_terms, merge_tags
 from shamash.recipes.validation.vocabulary import Role, load_vocabulary
-from shamash.recipes.validation.words import Word, list_forms, split_words
+from shamash.recipes.validation.words import Word, has_form_in, list_forms, split_words
 
 LIST_SEPARATOR = re.compile(r"[,;/&+\n]|\s(?:and|or|et|ou|ni|או)\s|\sו(?=[א-ת]{2})", re.IGNORECASE)
+# The prefix in "allergic to".
+HEBREW_TO = "ל"
 
 
 def list_stems(word: Word) -> set[str]:
     """Return the singular and plural forms of a word that the user entered."""
-    return {form for prefix, form in list_forms(word.normalized) if not prefix}
+    return {form for prefix, form in list_forms(word.normalized) if prefix in ("", HEBREW_TO)}
 
 
 @dataclass(frozen=True)
@@ -42,30 +44,33 @@ class AvoidedFood:
 
     def is_named_by(self, words: Sequence[Word]) -> bool:
         return all(
-            any(form in stems for _, form in list_forms(word.normalized))
+            has_form_in(word, stems)
             for word, stems in zip(words, self.stems_by_position, strict=True)
         )
 
 
-def find_group_tags(mentions: Sequence[Mention]) -> frozenset[str]:
-    """Return the tags of the group that `mentions` name, as "no nuts" and "gluten-free" do."""
-    negations = (Role.NEGATION, Role.NEGATION_SUFFIX, Role.ARTICLE)
-    words = [word for item in mentions if item.term.role not in negations for word in item.words]
+def find_group_tags(words: Sequence[Word]) -> frozenset[str]:
     group = load_vocabulary().groups.match_longest(words, 0)
-    if group and len(group.phrase) == len(words):
-        return group.value
-    return merge_tags(item for item in mentions if item.term.role == Role.QUALIFIER)
+    return group.value if group and len(group.phrase) == len(words) else frozenset()
+
+
+def is_filler(mention: Mention) -> bool:
+    fillers = load_vocabulary().avoid_fillers
+    return mention.term == UNKNOWN_WORD and has_form_in(mention.words[0], fillers)
 
 
 def parse_avoided_food(name: str) -> AvoidedFood | None:
     mentions = match_terms(split_words(name), is_ingredient_name=True)
-    named = [item for item in mentions if item.term.role in (Role.FOOD, Role.QUALIFIER)]
-    if not named:
+    foods = [item for item in mentions if item.term.role == Role.FOOD and not is_filler(item)]
+    # "Gluten-free" excludes the tags that it removes.
+    qualifiers = [item for item in mentions if item.term.role == Role.QUALIFIER]
+    if not foods and not qualifiers:
         return None
+    words = [word for item in foods or qualifiers for word in item.words]
     return AvoidedFood(
-        group_tags=find_group_tags(mentions),
-        food_tags=merge_tags(item for item in named if item.term.role == Role.FOOD),
-        stems_by_position=[list_stems(word) for item in named for word in item.words],
+        group_tags=find_group_tags(words) or merge_tags(qualifiers),
+        food_tags=merge_tags(foods),
+        stems_by_position=[list_stems(word) for word in words],
     )
 
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 
 from shamash.recipes.validation.phrase_index import Phrase
 from shamash.recipes.validation.vocabulary import Role, Scope, Term, load_vocabulary
-from shamash.recipes.validation.words import Word, list_forms, split_words
+from shamash.recipes.validation.words import Word, has_form_in, split_words
 
 UNKNOWN_WORD = Term(Role.FOOD)
 PUNCTUATION = Term(Role.BOUNDARY)
@@ -39,9 +39,7 @@ def merge_tags(mentions: Iterable[Mention]) -> frozenset[str]:
 
 
 def is_measure(word: Word) -> bool:
-    measures = load_vocabulary().measures
-    forms = list_forms(word.normalized)
-    return not word.normalized.isalpha() or any(form in measures for _, form in forms)
+    return not word.normalized.isalpha() or has_form_in(word, load_vocabulary().measures)
 
 
 def is_in_scope(term: Term, earlier_words: Sequence[Word], *, is_ingredient_name: bool) -> bool:

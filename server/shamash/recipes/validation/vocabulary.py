@@ -55,6 +55,8 @@ class Vocabulary:
     groups: PhraseIndex[frozenset[str]]
     # Normalized units, containers and sizes.
     measures: frozenset[str]
+    # Normalized words that are ignored in an ingredient to avoid.
+    avoid_fillers: frozenset[str]
 
 
 def parse_phrase(text: str) -> Phrase:
@@ -100,11 +102,16 @@ def read_foods() -> dict[Phrase, Term]:
     return foods
 
 
+def read_words(file_name: str) -> frozenset[str]:
+    entries = read_entries(VOCABULARY_DIRECTORY / file_name)
+    return frozenset(word for _, text in entries for word in parse_phrase(text))
+
+
 @cache
 def load_vocabulary() -> Vocabulary:
-    measure_entries = read_entries(VOCABULARY_DIRECTORY / "measures.txt")
-    measures = frozenset(word for _, text in measure_entries for word in parse_phrase(text))
-    vocabulary = Vocabulary(PhraseIndex(), PhraseIndex(), measures)
+    vocabulary = Vocabulary(
+        PhraseIndex(), PhraseIndex(), read_words("measures.txt"), read_words("avoid-fillers.txt")
+    )
     for phrase, term in read_foods().items():
         vocabulary.terms.add_phrase(phrase, term)
     for tags, text in read_entries(VOCABULARY_DIRECTORY / "qualifiers.txt"):

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Container
 from dataclasses import dataclass
 from functools import lru_cache
 
@@ -73,3 +74,7 @@ def list_forms(word: str) -> tuple[tuple[str, str], ...]:
         for form in (stem, *(pattern.sub(replacement, stem) for pattern, replacement in rules))
     ]
     return tuple(dict.fromkeys(forms))
+
+
+def has_form_in(word: Word, dictionary_forms: Container[str]) -> bool:
+    return any(form in dictionary_forms for _, form in list_forms(word.normalized))

@@ -134,6 +134,7 @@ def test_a_dairy_step_fails(step):
     [
         ("Coconut milk", "Pour in the milk."),
         ("Vegan butter", "Melt the butter."),
+        ("Vegan butter", "Add the melted butter."),
         ("Lait d’amande", "Verser le lait."),
         ("חלב סויה", "מוסיפים את החלב."),
     ],
@@ -159,6 +160,17 @@ def test_a_similar_ingredient_does_not_hide_dairy_in_a_step(ingredient, step):
     [
         ("nuts", "Almond flour"),
         ("no nuts", "Pecans"),
+        ("severe nut allergy", "Almonds"),
+        ("I’m allergic to kiwi", "Kiwis"),
+        ("allergie aux noix", "Amandes"),
+        ("allergique à l’arachide", "Cacahuètes"),
+        ("אלרגיה לאגוזים", "שקדים"),
+        ("רגישות לקיווי", "קיווי"),
+        ("lactose intolerant", "Milk"),
+        ("sesame", "Hummus"),
+        ("almonds", "Marzipan"),
+        ("almonds", "Almond butter"),
+        ("celery", "Celeriac"),
         ("gluten", "Pearl barley"),
         ("gluten-free", "Couscous"),
         ("eggs and sesame", "Tahini"),
@@ -178,7 +190,7 @@ def test_a_similar_ingredient_does_not_hide_dairy_in_a_step(ingredient, step):
     ],
 )
 def test_an_avoided_food_is_found(avoided, ingredient):
-    assert find_rules(build_recipe(ingredient), [avoided]) == [Rule.AVOIDED]
+    assert find_rules(build_recipe(ingredient, category="dairy"), [avoided]) == [Rule.AVOIDED]
 
 
 @pytest.mark.parametrize(
