@@ -7,6 +7,9 @@ import path from 'node:path';
 
 import { QueryClient } from '@tanstack/react-query';
 
+import type { ApiClient } from '../../src/services/api/apiClient';
+import { ApiError } from '../../src/services/api/apiError';
+import { PendingRevocations } from '../../src/services/auth/pendingRevocations';
 import { TokenStore } from '../../src/services/auth/tokenStore';
 import { updateDataset } from '../../src/services/kosher/datasetUpdate';
 import { KOSHER_STORAGE_NAME } from '../../src/services/kosher/kosherDataset';
@@ -33,6 +36,11 @@ async function storePersonalData(): Promise<void> {
   const tokenStore = new TokenStore(keychain);
   await tokenStore.save({ ...sample.TOKENS, refreshToken: 'superseded' });
   await tokenStore.save(sample.TOKENS);
+
+  const offlineApi = {
+    post: () => Promise.reject(new ApiError('offline')),
+  } as unknown as ApiClient;
+  await new PendingRevocations(keychain, offlineApi).add(sample.UNREVOKED_TOKEN);
 
   const store = new RecordStore({ keychain, openStorage });
   await store.initialize();

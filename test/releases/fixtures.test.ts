@@ -44,6 +44,16 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('the phone storage in %s', fileNa
     expect(tokenStore.getTokens()).toEqual(sample.TOKENS);
   });
 
+  it('yields the token that is still to be revoked', async () => {
+    services.network.setOnline(true);
+
+    await new Session(services).revocations.retryAll();
+
+    expect(services.http.getRequests('POST /auth/sign-out')).toMatchObject([
+      { body: { refreshToken: sample.UNREVOKED_TOKEN } },
+    ]);
+  });
+
   it.each(sample.VALUES)('yields the value $definition.name', async ({ definition, value }) => {
     expect(await getRecordStore(services).readValue(definition)).toEqual(value);
   });

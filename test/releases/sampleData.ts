@@ -47,6 +47,8 @@ const pairRecords = <Item extends StoredRecord>(
 ) => ({ definition: definition as Definition<StoredRecord>, records: records as StoredRecord[] });
 
 export const TOKENS: Tokens = { userId: 'user', accessToken: 'access', refreshToken: 'refresh' };
+/** The refresh token of an earlier account, whose sign-out did not reach the server. */
+export const UNREVOKED_TOKEN = 'unrevoked';
 
 export const VALUES = [
   pairValue(storedAccount, { userId: 'user', email: 'dina@example.com', isDeletionPending: false }),
