@@ -3,6 +3,7 @@
 import json
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 
 from openai.types.chat import ChatCompletionMessageParam
@@ -36,9 +37,14 @@ class Prompt:
     history: Sequence[Exchange] = ()
 
 
+@lru_cache(maxsize=16)
+def build_system_text(instructions: str) -> str:
+    return f"{redact_text(instructions)}\n\n{_DATA_RULE}"
+
+
 def build_messages(prompt: Prompt) -> list[ChatCompletionMessageParam]:
     messages: list[ChatCompletionMessageParam] = [
-        {"role": "system", "content": f"{redact_text(prompt.instructions)}\n\n{_DATA_RULE}"}
+        {"role": "system", "content": build_system_text(prompt.instructions)}
     ]
     for exchange in prompt.history:
         messages.append({"role": "user", "content": redact_text(exchange.question)})
