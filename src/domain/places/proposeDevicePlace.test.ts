@@ -24,3 +24,18 @@ test("uses the city's timezone when the device's is not an IANA name", () => {
     alternativeTimezone: null,
   });
 });
+
+test("uses the city's timezone when the device's would put Shabbat on the wrong local day", () => {
+  expect(proposeDevicePlace(PHOENIX, 'Australia/Sydney', WINTER_DAY)).toMatchObject({
+    timezone: 'America/Phoenix',
+    alternativeTimezone: null,
+  });
+});
+
+test("keeps the device's timezone on an island that is a day ahead of its longitude", () => {
+  const tokelau = { lat: -9.38, lon: -171.22 };
+
+  expect(proposeDevicePlace(tokelau, 'Pacific/Fakaofo', WINTER_DAY).timezone).toBe(
+    'Pacific/Fakaofo',
+  );
+});
