@@ -37,3 +37,7 @@ test.each([
 
   expect(formatRestPeriodName(restPeriods[0]!, 'en')).toBe(expected);
 });
+
+test('a festival day in Hebrew does not read as a weekday', () => {
+  expect(formatEventName({ type: 'holiday', id: 'pesach', dayNumber: 2 }, 'he')).toBe('פסח ב׳');
+});

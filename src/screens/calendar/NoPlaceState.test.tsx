@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen } from '@testing-library/react-native';
 
 import { renderComponent } from '../../../test/renderComponent';
-import { pressButton } from '../../../test/userActions';
+import { pressAsyncButton } from '../../../test/userActions';
 import { SessionProvider } from '../../contexts/SessionContext';
 import { NavigationRoot } from '../../navigation/NavigationRoot';
 import type { RootStackParamList } from '../../navigation/routes';
@@ -24,7 +24,7 @@ test('without a Place, the calendar leads to the Location screen', async () => {
     </SessionProvider>,
   );
 
-  await pressButton('Set your location');
+  await pressAsyncButton('Set your location');
 
   expect(await screen.findByLabelText('Search for a city')).toBeOnTheScreen();
 });

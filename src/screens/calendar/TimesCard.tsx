@@ -25,18 +25,19 @@ export function TimesCard() {
   const { place, schedule, now, today, formatter } = calendar;
   const { language, formatTime, formatDate, getDate } = formatter;
   const period = getNextRestPeriod(schedule, now);
-  const { prayers, fast } = schedule.days.find(day => day.date === today)!;
+  const { prayers, fast, fastTonight } = schedule.days.find(day => day.date === today)!;
+  const fastDetail = fast?.isForFirstbornOnly ? t('fast.firstbornOnly') : undefined;
 
   return (
     <View className="gap-1.5 rounded-field bg-background p-3">
       <AppText role="heading" variant="overline" color="textMuted">
-        {formatRestPeriodName(period, language)}
+        {joinPhrases([formatRestPeriodName(period, language), place.name])}
       </AppText>
       {listRestPeriodTimes(period).map(time => (
         <TimeLine
           key={time.day.date}
-          label={joinPhrases([
-            formatObservanceName(time.day, language),
+          label={formatObservanceName(time.day, language)}
+          detail={joinPhrases([
             formatDate(time.at === null ? time.day.date : getDate(time.at), 'short'),
             ...listObservanceCautions(time.day, language),
           ])}
@@ -53,12 +54,11 @@ export function TimesCard() {
           value={start === null ? t('time.none') : `${formatTime(start)} – ${formatTime(end)}`}
         />
       ))}
-      {fast && (
-        <TimeLine
-          label={joinPhrases([t('fast.ends'), fast.isForFirstbornOnly && t('fast.firstbornOnly')])}
-          value={formatTime(fast.end)}
-        />
+      {fast && !fast.startsOnPreviousEvening && (
+        <TimeLine label={t('fast.starts')} detail={fastDetail} value={formatTime(fast.start)} />
       )}
+      {fast && <TimeLine label={t('fast.ends')} detail={fastDetail} value={formatTime(fast.end)} />}
+      {fastTonight && <TimeLine label={t('fast.starts')} value={formatTime(fastTonight.start)} />}
       <Button
         label={t('timesCard.open')}
         variant="tinted"
@@ -70,13 +70,20 @@ export function TimesCard() {
   );
 }
 
-function TimeLine({ label, value }: { label: string; value: string }) {
+function TimeLine({ label, detail, value }: { label: string; detail?: string; value: string }) {
   return (
-    <View accessible className="flex-row flex-wrap justify-between gap-x-3">
-      <AppText variant="caption" className="shrink">
-        {label}
-      </AppText>
-      <AppText variant="captionStrong">{value}</AppText>
+    <View accessible>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <AppText variant="caption" className="shrink">
+          {label}
+        </AppText>
+        <AppText variant="captionStrong">{value}</AppText>
+      </View>
+      {detail !== undefined && (
+        <AppText variant="label" face="regular" color="textMuted">
+          {detail}
+        </AppText>
+      )}
     </View>
   );
 }

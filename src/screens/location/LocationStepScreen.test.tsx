@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '../../../test/createFakeServices';
 import { renderSignedInApp } from '../../../test/renderApp';
-import { enterText, pressButton } from '../../../test/userActions';
+import { enterText, pressButton, pressAsyncButton } from '../../../test/userActions';
 import { storedPlace } from '../../services/places/storedPlace';
 import { getRecordStore, RECORD_STORAGE_NAME } from '../../services/storage/recordStore';
 
@@ -92,7 +92,7 @@ describe('device location', () => {
     await renderStep();
     act(() => services.network.setOnline(false));
 
-    await pressButton('Use my location');
+    await pressAsyncButton('Use my location');
     await confirmDevicePlace();
 
     expect(await readPlace()).toEqual({
@@ -111,7 +111,7 @@ describe('device location', () => {
     services.geolocation.coordinates = JERUSALEM;
     await renderStep();
 
-    await pressButton('Use my location');
+    await pressAsyncButton('Use my location');
     fireEvent.press(await screen.findByRole('radio', { name: /10:41 now · Asia\/Jerusalem/ }));
     await confirmDevicePlace();
 
@@ -121,7 +121,7 @@ describe('device location', () => {
   test('stores nothing when the user rejects the proposal', async () => {
     await renderStep();
 
-    await pressButton('Use my location');
+    await pressAsyncButton('Use my location');
     await pressButton('Search for a city instead');
 
     await waitFor(() => expect(screen.queryByText('Is this where you are?')).toBeNull());
@@ -132,7 +132,7 @@ describe('device location', () => {
     services.permissions.promptAnswer = 'denied';
     await renderStep();
 
-    await pressButton('Use my location');
+    await pressAsyncButton('Use my location');
     await pressButton('Open Settings');
 
     expect(services.permissions.openSettingsCallCount).toBe(1);
@@ -142,7 +142,7 @@ describe('device location', () => {
     services.geolocation.coordinates = null;
     await renderStep();
 
-    await pressButton('Use my location');
+    await pressAsyncButton('Use my location');
 
     expect(await screen.findByText('We couldn’t find your position')).toBeOnTheScreen();
   });

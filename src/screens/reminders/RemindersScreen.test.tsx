@@ -2,12 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '../../../test/createFakeServices';
 import { renderSignedInApp } from '../../../test/renderApp';
-import { openTab, pressButton } from '../../../test/userActions';
+import { openTab, pressAsyncButton } from '../../../test/userActions';
 
 async function openReminders(services = createFakeServices()) {
   await renderSignedInApp({ services });
   await openTab('More');
-  await pressButton(/^Reminders/);
+  await pressAsyncButton(/^Reminders/);
   await screen.findByText('No reminders yet');
   return services;
 }
@@ -109,6 +109,15 @@ test('the lighting offset moves the candle-lighting reminder', async () => {
   await waitFor(async () =>
     expect((await notifier.pending())[0]!.fireAt).toBe(before!.fireAt - 60_000),
   );
+});
+
+test("it says that times follow the Place when the device's timezone differs", async () => {
+  const services = createFakeServices();
+  services.deviceSettings.timezone = 'America/New_York';
+
+  await openReminders(services);
+
+  expect(screen.getByText('Times are in Paris time')).toBeOnTheScreen();
 });
 
 test('the scheduled list shows what is pending', async () => {

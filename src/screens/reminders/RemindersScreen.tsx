@@ -11,10 +11,12 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useToast } from '../../contexts/ToastContext';
 import { PRAYER_NAMES } from '../../domain/calendar/dayTimes';
 import { listEnabledKinds, type ReminderKind } from '../../domain/notifications/preferences';
+import { useCalendar } from '../../hooks/calendar/useCalendar';
 import { useScheduledReminders } from '../../hooks/reminders/useScheduledReminders';
 import { useStoredValue } from '../../hooks/storage/useStoredValue';
 import { usePermission } from '../../hooks/usePermission';
 import { storedNotificationPreferences } from '../../services/notifications/storedNotificationPreferences';
+import { TimezoneNotice } from '../calendar/TimezoneNotice';
 import { CustomsList } from './CustomsList';
 import { ReminderRow } from './ReminderRow';
 import { ReminderStatus } from './ReminderStatus';
@@ -23,6 +25,7 @@ export function RemindersScreen() {
   const { t } = useTranslation('reminders');
   const showToast = useToast();
   const [preferences] = useStoredValue(storedNotificationPreferences);
+  const calendar = useCalendar();
   const permission = usePermission('notifications');
   const { synchronize, sendTest } = useScheduledReminders();
 
@@ -45,6 +48,7 @@ export function RemindersScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
+      {calendar && <TimezoneNotice calendar={calendar} />}
       <ReminderStatus
         hasEnabledKind={listEnabledKinds(preferences).length > 0}
         permissionStatus={permission.status}

@@ -20,7 +20,11 @@ export function ScheduleSummary() {
   const { upcoming = [] } = useScheduledReminders();
   // A plan always has its renewal reminder, so an empty list means that the first run is under way.
   if (calendar === null || upcoming.length === 0) {
-    return <Skeleton className="h-16 rounded-card" />;
+    return (
+      <View className="overflow-hidden rounded-card">
+        <Skeleton className="h-16" />
+      </View>
+    );
   }
 
   const alerts = upcoming.flatMap(({ kind, fireAt }) =>
