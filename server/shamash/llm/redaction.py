@@ -30,6 +30,7 @@ _EMAIL = re.compile(
 # Most texts contain none of these, and a substring search is much faster than _EMAIL.
 _EMAIL_HINTS = ("@", "＠", "at)", "at]", "robas", "שטרודל", "כרוכית", *_MAIL_PROVIDERS)
 
+_DIGIT = re.compile(r"\d")
 _IBAN = re.compile(
     r"(?<![A-Z0-9])[A-Z]{2}\d{2} ?[A-Z0-9]{4}(?: ?(?=[A-Z]{0,3}\d)[A-Z0-9]{1,4}){2,7}",
     re.IGNORECASE,
@@ -76,6 +77,8 @@ def redact_text(text: str) -> str:
     lower_case_text = text.lower()
     if any(hint in lower_case_text for hint in _EMAIL_HINTS):
         text = _EMAIL.sub(EMAIL_PLACEHOLDER, text)
+    if not _DIGIT.search(text):
+        return text
     text = _IBAN.sub(NUMBER_PLACEHOLDER, text)
     text = _LONG_NUMBER.sub(_redact_number, text)
     return _SHORT_ACCOUNT_NUMBER.sub(rf"\g<label>{NUMBER_PLACEHOLDER}", text)
