@@ -8,6 +8,7 @@ from fastapi.sse import EventSourceResponse
 from sqlalchemy import select
 
 from shamash.auth.dependencies import CurrentUser, limit_model_calls
+from shamash.chat.admission import limit_concurrent_admissions
 from shamash.chat.conversations import find_conversations, load_owned_conversation
 from shamash.chat.models import Conversation, Message
 from shamash.chat.questions import AcceptedQuestion, accept_question
@@ -46,7 +47,14 @@ async def provide_events(
         yield events
 
 
-@router.post("/chat", response_class=EventSourceResponse, dependencies=[Depends(limit_model_calls)])
+@router.post(
+    "/chat",
+    response_class=EventSourceResponse,
+    dependencies=[
+        Depends(limit_concurrent_admissions, scope="function"),
+        Depends(limit_model_calls),
+    ],
+)
 async def ask_question(
     events: Annotated[AsyncIterable[ChatEvent], Depends(provide_events)],
 ) -> AsyncIterable[ChatEvent]:
