@@ -9,7 +9,8 @@ TEXT_MARKERS = "='\""
 SCIENTIFIC_NOTATION = re.compile(r"\d[.,]?\d*e[+-]?\d+", re.IGNORECASE)
 ZERO_DECIMALS = re.compile(r"[.,]0{1,2}$")
 THOUSANDS_FORMAT = re.compile(r"\d{1,3}([.,'’]\d{3})+")
-CODE_SEPARATORS = re.compile(r"[,;/|\r\n]")
+CODE_SEPARATORS = re.compile(r"[,;/|&\r\n]| (?:and|et|or|ou|או) ")
+HYPHENS = re.compile("[-\u2010-\u2015]")
 MIN_UNGROUPED_LENGTH = 8
 
 
@@ -33,7 +34,7 @@ def split_codes(text: str) -> list[str]:
         return [re.sub(r"\D", "", text)]
     codes: list[str] = []
     for part in CODE_SEPARATORS.split(text):
-        groups = part.replace("-", "").split()
+        groups = HYPHENS.sub("", part).split()
         # A space separates two whole codes, or the printed digit groups of one code.
         if all(len(group) >= MIN_UNGROUPED_LENGTH for group in groups):
             codes.extend(groups)

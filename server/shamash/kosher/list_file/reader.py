@@ -5,9 +5,10 @@ from dataclasses import dataclass, field
 from pathlib import Path
 from typing import NamedTuple
 
+from shamash.kosher.list_file.csv_table import read_csv_table
 from shamash.kosher.list_file.errors import InvalidRowError, ListFileError
 from shamash.kosher.list_file.rows import parse_header, parse_row
-from shamash.kosher.list_file.tables import read_table
+from shamash.kosher.list_file.xlsx_table import ZIP_SIGNATURE, read_xlsx_table
 from shamash.kosher.listings import Listing, fold_text
 
 MAX_FILE_BYTES = 100_000_000
@@ -40,7 +41,11 @@ def read_list_file(
     parsed = ParsedList()
     entries_by_product: defaultdict[str, list[NumberedListing]] = defaultdict(list)
     try:
-        rows = read_table(path.read_bytes(), encoding, sheet_name)
+        content = path.read_bytes()
+        is_xlsx = content.startswith(ZIP_SIGNATURE)
+        rows = (
+            read_xlsx_table(content, sheet_name) if is_xlsx else read_csv_table(content, encoding)
+        )
         header_row = next(rows)
         header = parse_header(header_row)
         parsed.ignored_columns = header.ignored_titles
@@ -48,7 +53,7 @@ def read_list_file(
             if not any(row.cells) or row.cells == header_row.cells:
                 continue
             try:
-                for listing in parse_row(row.cells, header):
+                for listing in parse_row(row, header):
                     entry = NumberedListing(row.number, listing)
                     entries_by_product[listing.product_id].append(entry)
             except InvalidRowError as error:
@@ -60,10 +65,12 @@ def read_list_file(
 
     conflict_by_row: dict[int, str] = {}
     for entries in entries_by_product.values():
-        conflicts = find_conflicts(entries)
-        conflict_by_row.update(conflicts)
-        if not conflicts:
-            parsed.listings.append(entries[0].listing)
+        conflict_by_row.update(find_conflicts(entries))
+    parsed.listings = [
+        entries[0].listing
+        for entries in entries_by_product.values()
+        if any(entry.row_number not in conflict_by_row for entry in entries)
+    ]
     parsed.errors.extend(RowError(*conflict) for conflict in conflict_by_row.items())
     parsed.errors.sort()
     return parsed

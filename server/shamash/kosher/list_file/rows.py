@@ -8,6 +8,7 @@ from shamash.kosher.list_file.errors import InvalidRowError, ListFileError
 from shamash.kosher.list_file.tables import Row
 from shamash.kosher.list_file.vocabulary import (
     CATEGORY_BY_TERM,
+    FALLBACK_COLUMN_BY_TERM,
     STATUS_BY_TERM,
     Column,
     identify_column,
@@ -22,6 +23,8 @@ from shamash.kosher.listings import (
 
 MAX_TEXT_LENGTH = {Column.NAME: 300, Column.BRAND: 200, Column.NOTE: 1000}
 FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#VALEUR!", "#NOM?"}
+# Excel writes a question mark for each character that the file's encoding lacks.
+LOST_CHARACTERS = "???"
 
 
 @dataclass(frozen=True)
@@ -31,15 +34,24 @@ class Header:
     width: int
 
 
+def identify_columns(titles: list[str]) -> list[Column | None]:
+    columns = [identify_column(title) for title in titles]
+    for index, title in enumerate(titles):
+        fallback = identify_column(title, FALLBACK_COLUMN_BY_TERM)
+        if fallback and fallback not in columns:
+            columns[index] = fallback
+    return columns
+
+
 def parse_header(row: Row) -> Header:
     indexes_by_column: dict[Column, list[int]] = {column: [] for column in Column}
     ignored_titles = []
     width = 0
-    for index, title in enumerate(row.cells):
+    for index, column in enumerate(identify_columns(row.cells)):
+        title = row.cells[index]
         if not title:
             continue
         width = index + 1
-        column = identify_column(title)
         if column is None:
             ignored_titles.append(title)
         elif indexes_by_column[column] and column is not Column.NOTE:
@@ -53,14 +65,18 @@ def parse_header(row: Row) -> Header:
     return Header(indexes_by_column, ignored_titles, width)
 
 
-def parse_row(cells: list[str], header: Header) -> list[Listing]:
-    """Return one listing per barcode in `cells`, or one without a barcode."""
-    if any(cells[header.width :]):
+def parse_row(row: Row, header: Header) -> list[Listing]:
+    """Return one listing per barcode in `row`, or one without a barcode."""
+    if row.has_strikethrough:
+        raise InvalidRowError(
+            "The row has strikethrough text. Delete a withdrawn product, or remove the format."
+        )
+    if any(row.cells[header.width :]):
         raise InvalidRowError(
             "The row has more cells than the header. Put quotation marks around text that "
             "contains the delimiter, or give the extra column a title."
         )
-    cells = cells + [""] * (header.width - len(cells))
+    cells = row.cells + [""] * (header.width - len(row.cells))
     values = {
         column: "; ".join([cells[index] for index in indexes if cells[index]])
         for column, indexes in header.indexes_by_column.items()
@@ -88,6 +104,11 @@ def parse_text(values: dict[Column, str], column: Column) -> str:
     text = " ".join(values[column].split())
     if text in FORMULA_ERRORS:
         raise InvalidRowError(f"The {column} is the formula error {text}.")
+    if LOST_CHARACTERS in text:
+        raise InvalidRowError(
+            f"The {column} has question marks in place of letters. "
+            "Save the original as XLSX or CSV UTF-8."
+        )
     if len(text) > MAX_TEXT_LENGTH[column]:
         raise InvalidRowError(f"The {column} exceeds {MAX_TEXT_LENGTH[column]} characters.")
     return text

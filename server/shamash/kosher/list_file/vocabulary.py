@@ -11,6 +11,7 @@ Value = TypeVar("Value")
 
 WORD_SEPARATORS = re.compile(r"[\s._\-–\u05be]+")
 HEADER_DECORATION = re.compile(r"\(.*?\)|[:*#]")
+HEADER_SEPARATORS = re.compile(r"[/|\n]")
 
 
 class Column(StrEnum):
@@ -38,15 +39,25 @@ def index_terms(terms_by_value: dict[Value, str]) -> dict[str, Value]:
 
 COLUMN_BY_TERM = index_terms(
     {
-        Column.BARCODE: "barcode, barcodes, ean, ean 13, upc, upc code, gtin, code-barres, "
-        "code-barre, codes-barres, code à barres, code ean, gencod, ברקוד, ברקודים",
+        Column.BARCODE: "barcode, barcodes, ean, ean 13, ean code, upc, upc-a, upc code, gtin, "
+        "code-barres, code-barre, codes-barres, code à barres, code ean, code ean 13, gencod, "
+        "gencode, ברקוד, ברקודים, מספר ברקוד",
         Column.NAME: "name, product, product name, nom, produit, nom du produit, nom produit, "
         "désignation, libellé, שם, מוצר, שם מוצר, שם המוצר",
-        Column.BRAND: "brand, brand name, marque, מותג, שם המותג, יצרן",
-        Column.CATEGORY: "category, kosher category, catégorie, קטגוריה, סוג, סיווג",
+        Column.BRAND: "brand, brand name, marque, מותג, שם המותג",
+        Column.CATEGORY: "category, kosher category, catégorie, קטגוריה, סיווג",
         Column.STATUS: "status, kosher status, statut, état, סטטוס, סטאטוס, מצב, כשרות",
-        Column.NOTE: "note, notes, comment, comments, remark, remarks, remarque, remarques, "
-        "commentaire, commentaires, observation, observations, הערה, הערות",
+        Column.NOTE: "note, notes, comment, comments, remark, remarks, condition, conditions, "
+        "restriction, restrictions, remarque, remarques, commentaire, commentaires, observation, "
+        "observations, הערה, הערות, תנאים, הגבלות",
+    }
+)
+
+# These titles name a column only in a header that has none of its titles above.
+FALLBACK_COLUMN_BY_TERM = index_terms(
+    {
+        Column.BRAND: "manufacturer, company, fabricant, société, יצרן, שם היצרן, חברה",
+        Column.CATEGORY: "kosher type, סוג, סוג כשרות",
     }
 )
 
@@ -54,9 +65,10 @@ COLUMN_BY_TERM = index_terms(
 STATUS_BY_TERM = index_terms(
     {
         CertificationStatus.CERTIFIED: "certified, kosher, certifié, certifiée, casher, cacher, "
-        "cachère, kasher, כשר, מאושר",
+        "cachère, cashère, kasher, kascher, כשר, מאושר",
         CertificationStatus.NOT_KOSHER: "not kosher, non kosher, non casher, non cacher, "
-        "non cachère, non kasher, pas casher, pas cacher, interdit, לא כשר, אינו כשר",
+        "non cachère, non cashère, non kasher, non kascher, pas casher, pas cacher, interdit, "
+        "treif, לא כשר, אינו כשר, טרף",
     }
 )
 
@@ -64,13 +76,20 @@ CATEGORY_BY_TERM = index_terms(
     {
         ProductCategory.MEAT: "meat, fleishig, viande, carné, bassari, בשרי, בשר",
         ProductCategory.DAIRY: "dairy, milk, milchig, lait, laitier, lacté, halavi, חלבי, חלב",
-        ProductCategory.PAREVE: "pareve, parve, parev, neutre, פרווה, פרוה, סתמי",
+        ProductCategory.PAREVE: "pareve, parve, parveh, parev, neutre, פרווה, פרוה, סתמי",
     }
 )
 
 
-def identify_column(header_cell: str) -> Column | None:
-    return COLUMN_BY_TERM.get(normalize_term(HEADER_DECORATION.sub("", header_cell)))
+def identify_column(
+    title: str, column_by_term: dict[str, Column] = COLUMN_BY_TERM
+) -> Column | None:
+    """Return the column of `title`, which may give synonyms: "Name / Nom", "UPC/EAN"."""
+    title = HEADER_DECORATION.sub("", title).strip()
+    if column := column_by_term.get(normalize_term(title)):
+        return column
+    columns = {column_by_term.get(normalize_term(term)) for term in HEADER_SEPARATORS.split(title)}
+    return columns.pop() if len(columns) == 1 else None
 
 
 def is_header(cells: list[str]) -> bool:

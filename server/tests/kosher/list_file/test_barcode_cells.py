@@ -10,6 +10,7 @@ from shamash.kosher.list_file.barcode_cells import parse_barcode_cell
         "2 000000 000015",
         "2\u202f000\u202f000\u202f000\u202f015",
         "2-000000-00001-5",
+        "2\u2011000000\u201100001\u20115",
         "2,000,000,000,015",
         "2.000.000.000.015,00",
         "2000000000015.0",
@@ -22,7 +23,7 @@ def test_reads_one_formatted_code(cell):
     assert parse_barcode_cell(cell) == ["02000000000015"]
 
 
-@pytest.mark.parametrize("separator", [",", "; ", " / ", "|", " ", "\n", " - "])
+@pytest.mark.parametrize("separator", [",", "; ", " / ", "|", " ", "\n", " - ", " & ", " et "])
 def test_reads_several_codes(separator):
     cell = f"2000000000015{separator}2000000000022"
 

@@ -40,8 +40,19 @@ def read_csv(tmp_path):
         "2000000000015;Biscuits;Sample Bakery;Lait;Certifié;Passover",
         "\u200fברקוד,שם,מותג,קטגוריה,סטטוס,הערה\n"
         "2000000000015,Biscuits,Sample Bakery,חֲלָבִי,כשר,Passover",
+        "UPC/EAN,Name / Nom,Manufacturer,Kosher type,Status / סטטוס,Conditions\n" + BISCUITS_ROW,
     ],
-    ids=["clean", "semicolons", "tabs", "title", "repeated", "reordered", "french", "hebrew"],
+    ids=[
+        "clean",
+        "semicolons",
+        "tabs",
+        "title",
+        "repeated",
+        "reordered",
+        "french",
+        "hebrew",
+        "synonyms",
+    ],
 )
 def test_reads_a_saved_list_like_a_clean_one(read_csv, text):
     parsed = read_csv(text)
@@ -68,6 +79,20 @@ def test_uses_the_given_encoding(read_csv):
     parsed = read_csv("name,status\nCrème,certified", "mac_roman", encoding="mac_roman")
 
     assert parsed.listings[0].name == "Crème"
+
+
+@pytest.mark.parametrize("file_encoding", ["cp850", "mac_roman"])
+def test_refuses_an_encoding_that_would_garble_accents(read_csv, file_encoding):
+    [error] = read_csv("name,status\nThé,certified", file_encoding).errors
+
+    assert error.row_number == 2
+    assert "--encoding" in error.message
+
+
+def test_prefers_the_brand_column_to_the_manufacturer(read_csv):
+    parsed = read_csv("שם,יצרן,מותג,סטטוס\nTea,Sample Foods,Sample Leaf,כשר")
+
+    assert parsed.listings[0].brand == "Sample Leaf"
 
 
 @pytest.mark.parametrize("status", ["not_kosher", "Not Kosher", "non-casher", "לא כשר"])
@@ -99,6 +124,7 @@ def test_id_without_a_barcode_ignores_case_and_accents(read_csv):
         (",Tea,,,,", "status is missing"),
         (",,,,certified,", "name is missing"),
         (",Tea,,drinks,certified,", 'Unknown category "drinks"'),
+        (",Tea,,,certified,??? ?????", "question marks in place of letters"),
         (",Tea,,,certified,#REF!", "formula error"),
         (f",{'x' * 301},,,certified,", "exceeds 300 characters"),
         (",Tea,,,certified,Passover, France only", "more cells than the header"),
@@ -119,6 +145,12 @@ def test_rejects_every_row_of_a_conflict(read_csv):
 
     assert [error.row_number for error in parsed.errors] == [2, 3]
     assert "different status" in parsed.errors[0].message
+    assert parsed.listings == []
+
+
+def test_a_conflict_rejects_the_other_barcodes_of_its_row(read_csv):
+    parsed = read_csv(f"{HEADER}20000004;20000011,Tea,,,certified,\n20000011,Tea,,,not kosher,")
+
     assert parsed.listings == []
 
 
