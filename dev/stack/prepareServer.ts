@@ -2,7 +2,6 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { SEED_COMMANDS } from '../sampleData/seedCommands';
 import { PYTHON_PATH, SERVER_DIRECTORY, type StackEnvironment } from './environment';
 
 const INSTALL_COMMAND = 'npm run install:server';
@@ -11,7 +10,7 @@ const INSTALL_COMMAND = 'npm run install:server';
 function runPython(args: string[], environment: StackEnvironment): void {
   const { status } = spawnSync(PYTHON_PATH, args, {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, ...environment },
+    env: { ...process.env, ...environment, PYTHONPATH: SERVER_DIRECTORY },
     stdio: 'inherit',
   });
   if (status !== 0) {
@@ -27,7 +26,6 @@ export function prepareServer(environment: StackEnvironment, { shouldReset = fal
   }
   const checkScriptPath = path.join(__dirname, 'prepare_services.py');
   runPython(shouldReset ? [checkScriptPath, '--reset'] : [checkScriptPath], environment);
-  for (const command of [['migrate'], ...SEED_COMMANDS]) {
-    runPython(['-m', 'shamash', ...command], environment);
-  }
+  runPython(['-m', 'shamash', 'migrate'], environment);
+  runPython([path.join(__dirname, '../sampleData/load_kosher_samples.py')], environment);
 }
