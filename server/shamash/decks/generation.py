@@ -27,7 +27,7 @@ different cards on `topic`, in `language`.
 the source that states the card's answer, and to null when none does.
 - Name no book, chapter, verse or ruling in the text of a card, and state no clock time.
 - Where movements differ, say so on the card. The learner's movement is `movement`.
-- Any topic is allowed. Only for a harmful one, return no cards."""
+- Any topic is allowed. Only for a harmful one, return a title and no cards."""
 
 
 class CardDraft(RequestSchema):
