@@ -11,6 +11,8 @@ test.each([
   ['Baker’s yeast', "baker's"],
   ['Oat & honey biscuits', 'honey, oat'],
   ['Rye bread', 'sample rye'],
+  ['Rye bread', 'rye\tbread\n'],
+  ['«Rye» bread (sliced)', 'rye bread sliced'],
   ['לחמניות', 'לחם'],
   ['עוּגִיּוֹת שקדים ודבש', 'עוגיות דבש'],
 ])('finds %j with the query %j', (name, query) => {

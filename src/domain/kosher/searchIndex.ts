@@ -6,7 +6,7 @@
 export const MIN_QUERY_LENGTH = 2;
 
 const IGNORED_CHARACTERS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7'’"׳״]/g;
-const WORD_SEPARATORS = /[\s!-/:-@[-`{-~«»®\u05be\u2000-\u206f]+/g;
+const WORD_SEPARATORS = /[ -/:-@[-`{-~\u00a0«»®\u05be\u2000-\u206f]+/g;
 const HEBREW_LETTER = /[\u05d0-\u05ea]/g;
 const ALEF_CODE = 0x05d0;
 /** One capital per letter from alef to tav. A final form shares the capital of its letter. */
@@ -21,25 +21,28 @@ export interface IndexMatch {
  * Removes letter case, accents, Hebrew vowel points and punctuation. Hebrew letters become ASCII
  * capitals, because an ASCII index takes half the memory and loads several times faster.
  */
-export function normalizeSearchText(text: string): string {
+function foldText(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
     .replace(/œ/g, 'oe')
     .replace(WORD_SEPARATORS, ' ')
-    .replace(HEBREW_LETTER, letter => HEBREW_CAPITALS.charAt(letter.charCodeAt(0) - ALEF_CODE))
-    .trim();
+    .replace(HEBREW_LETTER, letter => HEBREW_CAPITALS.charAt(letter.charCodeAt(0) - ALEF_CODE));
+}
+
+/** Folds `text` into single-spaced words, as they appear in an index. */
+export function normalizeSearchText(text: string): string {
+  return foldText(text.replace(/\s/g, ' ')).trim();
 }
 
 export function isSearchableQuery(query: string): boolean {
   return normalizeSearchText(query).length >= MIN_QUERY_LENGTH;
 }
 
+/** The server's names and brands contain no line break or tab. */
 export function buildSearchIndex(products: { name: string; brand: string }[]): string {
-  return products
-    .map(({ name, brand }) => `\n ${normalizeSearchText(name)} \t ${normalizeSearchText(brand)} `)
-    .join('');
+  return foldText(products.map(({ name, brand }) => `\n ${name} \t ${brand} `).join(''));
 }
 
 /** Yields the offset of each line of `index` that contains `anchor` and all of `terms`. */
