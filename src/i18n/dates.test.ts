@@ -13,7 +13,7 @@ test.each([
 });
 
 test.each([
-  ['fr', '1 février 2027'],
+  ['fr', '1er février 2027'],
   ['he', '1 בפברואר 2027'],
 ] as const)('formatLongDate uses the month names of %s', (language, expected) => {
   expect(formatLongDate('2027-02-01', language)).toBe(expected);

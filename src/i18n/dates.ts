@@ -8,7 +8,11 @@ import { getI18n } from './i18n';
 // Importing a locale also makes it moment's global default.
 moment.locale('en');
 
-const DAY_MONTH_FORMATS: Record<Language, string> = { en: 'D MMMM', fr: 'D MMMM', he: 'D [ב]MMMM' };
+const DAY_MONTH_FORMATS: Record<Language, string> = {
+  en: 'D MMMM',
+  fr: 'Do MMMM',
+  he: 'D [ב]MMMM',
+};
 
 /** "1 February 2027", in the device's timezone. `date` is ISO text or epoch milliseconds. */
 export function formatLongDate(date: string | number, language: Language): string {
