@@ -1,5 +1,10 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { PYTHON_PATH, SERVER_DIRECTORY } from '../../dev/stack/environment';
 import { expect, test } from '../support/fixtures';
 import { scanBarcode } from '../support/scanner';
+import { STACK_ENVIRONMENT } from '../support/stack';
 
 const BISCUITS = 'Oat & honey biscuits';
 const DATASET_READY = /products, available offline/;
@@ -70,4 +75,30 @@ test('the scanner and the search work offline after a restart', async ({ phone, 
   await phone.pressButton(/Crème de marrons/);
 
   await expect(page.getByTestId('authority-consistory')).toContainText('Autorisé par liste');
+});
+
+test('the worker publishes an imported list, which reaches the phone as a delta', async ({
+  phone,
+  page,
+}, testInfo) => {
+  await phone.launchSignedIn({ camera: 'granted' });
+  await phone.openTab('Scan');
+  await expect(phone.findText(DATASET_READY)).toBeVisible();
+  const listPath = testInfo.outputPath('rabbinic_list.csv');
+  const sampleRows = readFileSync('dev/sampleData/kosher/rabbinic_list.csv', 'utf8');
+  writeFileSync(listPath, `${sampleRows}2000000000107,Fig jam,Sample Orchard,parve,certified,\n`);
+
+  execFileSync(
+    PYTHON_PATH,
+    ['-m', 'shamash', 'import-kosher-list', listPath, '--authority=rabbinic_list'],
+    { cwd: SERVER_DIRECTORY, env: { ...process.env, ...STACK_ENVIRONMENT } },
+  );
+  await expect(async () => {
+    const response = page.waitForResponse(/kosher\/dataset/);
+    await phone.pressButton('Check for updates');
+    expect(await (await response).json()).toMatchObject({ isFull: false, changeCount: 1 });
+  }).toPass();
+  await scanBarcode(page, '2000000000107');
+
+  await expect(page.getByTestId('authority-rabbinic_list')).toHaveText('Rabbinic listCertified');
 });

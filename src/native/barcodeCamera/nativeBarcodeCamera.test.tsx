@@ -5,9 +5,13 @@ import * as visionCamera from 'react-native-vision-camera';
 import { createNativeBarcodeCamera } from './nativeBarcodeCamera';
 
 const mockUseBarcodeScannerOutput = jest.fn();
+const mockSetTorchMode = jest.fn();
 
 jest.mock('react-native-vision-camera', () => ({
-  Camera: jest.fn(() => null),
+  Camera: jest.fn(({ ref }) => {
+    ref.current = { controller: { setTorchMode: mockSetTorchMode } };
+    return null;
+  }),
   getDefaultCameraDevice: jest.fn(),
   isScannedCode: (object: object) => 'value' in object,
   useCameraDevice: () => ({ hasTorch: true }),
@@ -22,11 +26,15 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => {
 
 const getLastArgument = (mock: unknown) => (mock as jest.Mock).mock.lastCall[0];
 
-function renderView(platform: 'ios' | 'android') {
+beforeEach(() => {
+  mockSetTorchMode.mockReset().mockResolvedValue(undefined);
+});
+
+function renderView(platform: 'ios' | 'android', onError = jest.fn()) {
   jest.replaceProperty(Platform, 'OS', platform);
   const { View } = createNativeBarcodeCamera();
   const onRead = jest.fn();
-  render(<View isActive isTorchOn onRead={onRead} onError={jest.fn()} />);
+  render(<View isActive isTorchOn onRead={onRead} onError={onError} />);
   return onRead;
 }
 
@@ -54,11 +62,22 @@ test('Android reports the value and symbology of each barcode', () => {
 
 test('sets the torch only after the camera has started', () => {
   renderView('ios');
-  expect(getLastArgument(visionCamera.Camera).torchMode).toBeUndefined();
+  expect(mockSetTorchMode).not.toHaveBeenCalled();
 
   act(() => getLastArgument(visionCamera.Camera).onStarted());
 
-  expect(getLastArgument(visionCamera.Camera).torchMode).toBe('on');
+  expect(mockSetTorchMode).toHaveBeenCalledWith('on');
+});
+
+test('a torch failure is not reported as a camera failure', async () => {
+  mockSetTorchMode.mockRejectedValue(new Error('There is a new enableTorch being set'));
+  const onError = jest.fn();
+  renderView('android', onError);
+
+  await act(async () => getLastArgument(visionCamera.Camera).onStarted());
+
+  expect(mockSetTorchMode).toHaveBeenCalled();
+  expect(onError).not.toHaveBeenCalled();
 });
 
 test('finds no device on a phone without a back camera', async () => {

@@ -30,8 +30,10 @@ export function AuthorityRow({
         <AppText variant="bodyStrong" className="grow">
           {t(`authorities.${authority}`)}
         </AppText>
-        {category && <CategoryBadge category={category} />}
-        <StatusBadge status={certification?.status ?? 'not_listed'} />
+        <View className="shrink flex-row flex-wrap gap-x-2 gap-y-1">
+          {category && <CategoryBadge category={category} />}
+          <StatusBadge status={certification?.status ?? 'not_listed'} />
+        </View>
       </View>
       {certification?.note && (
         <View className="rounded-tile bg-accentMuted px-3 py-2">

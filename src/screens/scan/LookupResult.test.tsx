@@ -45,6 +45,16 @@ test('warns when the authorities disagree on the status', async () => {
   expect(await screen.findByText('The authorities disagree')).toBeOnTheScreen();
 });
 
+test('shows the category of a disputed product with the authority that certifies it', async () => {
+  await scanProductWith(
+    buildCertification({ category: 'dairy' }),
+    buildCertification({ authority: 'consistory', status: 'not_kosher', category: 'dairy' }),
+  );
+
+  expect(await findAuthorityRow('ou')).toHaveTextContent(/Dairy/);
+  expect(await findAuthorityRow('consistory')).not.toHaveTextContent(/Dairy/);
+});
+
 test('an unknown code is never called not kosher', async () => {
   await scanBarcode(await openScanner({ products: [] }), BISCUITS_BARCODE);
 

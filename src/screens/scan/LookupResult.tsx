@@ -53,7 +53,12 @@ export function LookupResult({ query, savedScan, onScanAgain }: LookupResultProp
     return (
       <>
         {savedScan && <SavedScanNotice scan={savedScan} currentProducts={products} />}
-        <ResultDetails barcode={query.barcode} products={products} summary={reader.summary} />
+        <ResultDetails
+          barcode={query.barcode}
+          products={products}
+          summary={reader.summary}
+          wasListed={Boolean(savedScan?.products.length)}
+        />
       </>
     );
   }

@@ -55,15 +55,19 @@ export function ProductCard({ product, barcode, lists }: ProductCardProps) {
         />
       )}
       <ListGroup>
-        {AUTHORITIES.map(authority => (
-          <AuthorityRow
-            key={authority}
-            authority={authority}
-            certification={findCertification(product, authority)}
-            showsCategory={hasOwnCategories}
-            hasList={lists.some(list => list.authority === authority)}
-          />
-        ))}
+        {AUTHORITIES.map(authority => {
+          const certification = findCertification(product, authority);
+          const isDisputedApproval = status === 'disputed' && certification?.status === 'certified';
+          return (
+            <AuthorityRow
+              key={authority}
+              authority={authority}
+              certification={certification}
+              showsCategory={hasOwnCategories || isDisputedApproval}
+              hasList={lists.some(list => list.authority === authority)}
+            />
+          );
+        })}
       </ListGroup>
     </View>
   );

@@ -14,6 +14,7 @@ import { useProductSearch } from '../../hooks/kosher/useProducts';
 import { type DatasetReader, MAX_SEARCH_RESULT_COUNT } from '../../services/kosher/datasetReader';
 import { DatasetReadError } from './DatasetReadError';
 import { formatProductDetails } from './formatProductDetails';
+import { OutdatedNotice } from './OutdatedNotice';
 import { ProductRow } from './ProductRow';
 import { SummaryBadge } from './StatusBadge';
 import { useScanNavigation } from './useScanNavigation';
@@ -59,6 +60,7 @@ export function ProductSearchResults({ reader, query }: { reader: DatasetReader;
   }
   return (
     <>
+      <OutdatedNotice summary={reader.summary} />
       <ListGroup>
         {products.map(product => (
           <ProductRow

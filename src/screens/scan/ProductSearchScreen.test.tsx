@@ -13,10 +13,13 @@ const PRODUCTS = [
   }),
 ];
 
-async function searchOffline(query: string) {
-  const { network } = await openScanner({ products: PRODUCTS });
+async function searchOffline(query: string, now?: string) {
+  const { network, clock } = await openScanner({ products: PRODUCTS });
   await screen.findByText('2 products, available offline');
   act(() => network.setOnline(false));
+  if (now) {
+    clock.setNow(now);
+  }
   await pressButton('Search by name');
   await enterText('Product or brand', query);
 }
@@ -33,6 +36,13 @@ test('points to a note that may restrict the certification', async () => {
   await searchOffline('jam');
 
   expect(await screen.findByText('Certified, see note')).toBeOnTheScreen();
+});
+
+test('warns above the results when the lists are more than 30 days old', async () => {
+  await searchOffline('jam', '2027-04-01T08:00:00Z');
+  await screen.findByText('Jam');
+
+  expect(screen.getByText('These lists may be out of date')).toBeOnTheScreen();
 });
 
 test('says that no match is not a ruling', async () => {

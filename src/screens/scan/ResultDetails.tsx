@@ -17,9 +17,11 @@ interface ResultDetailsProps {
   barcode: string | null;
   products: KosherProduct[];
   summary: DatasetSummary;
+  /** Whether an earlier dataset listed the product. */
+  wasListed: boolean;
 }
 
-export function ResultDetails({ barcode, products, summary }: ResultDetailsProps) {
+export function ResultDetails({ barcode, products, summary, wasListed }: ResultDetailsProps) {
   const { t } = useTranslation('scan');
   const listDates = useListDates(summary);
   const status = getOverallStatus(products);
@@ -38,7 +40,9 @@ export function ResultDetails({ barcode, products, summary }: ResultDetailsProps
               </AppText>
             )}
           </View>
-          <AppText color="textMuted">{t('result.unknownHint')}</AppText>
+          <AppText color="textMuted">
+            {t(wasListed ? 'result.removedHint' : 'result.unknownHint')}
+          </AppText>
           <LookupLinks />
         </>
       )}

@@ -24,7 +24,8 @@ export function ScanHistoryRow({ scan, now }: { scan: ScanRecord; now: number })
   const deleteScan = useDeleteScan();
   const { reader } = useDatasetStatus();
   const { data: currentProducts, isLoading } = useProductLookup(reader, scan.productIds);
-  const product = scan.products[0] ?? currentProducts?.[0];
+  // A barcode can be reassigned, and the current status belongs to the current product.
+  const product = currentProducts?.[0] ?? scan.products[0];
   const name = product?.name ?? scan.barcode ?? '';
   const date = formatPastDate(scan.scannedAt, now, useLanguage());
 

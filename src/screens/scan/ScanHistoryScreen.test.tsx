@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildProduct, buildScan } from '../../../test/factories/kosher';
 import { openScanner } from '../../../test/scanHelpers';
-import { pressButton } from '../../../test/userActions';
+import { pressAsyncButton, pressButton } from '../../../test/userActions';
 
 const TEA = buildProduct({ id: 'n1', name: 'Tea' });
 const JAM = buildProduct({ id: 'n2', name: 'Jam' });
@@ -12,7 +12,7 @@ const getNames = () => screen.queryAllByText(/^(Tea|Jam)$/).map(text => text.pro
 
 async function openHistory(products = [TEA, JAM], scans = SCANS) {
   await openScanner({ products, scans });
-  await pressButton('Scan history');
+  await pressAsyncButton('Scan history');
 }
 
 test('lists the newest scan first', async () => {
@@ -37,19 +37,34 @@ test('a reopened scan shows its earlier status next to the current one', async (
   expect(screen.getByText(/Not in our lists/)).toBeOnTheScreen();
 });
 
+test('a withdrawn product is not explained as a missing barcode', async () => {
+  await openHistory([JAM], [buildScan(TEA)]);
+
+  await pressButton(/^Tea/);
+
+  expect(await screen.findByText(/It was removed from the lists/)).toBeOnTheScreen();
+  expect(screen.queryByText(/listed by name only/)).toBeNull();
+});
+
+test('a reassigned barcode is shown under the name that its status belongs to', async () => {
+  await openHistory([{ ...TEA, name: 'Jam' }], [buildScan(TEA)]);
+
+  await waitFor(() => expect(getNames()).toEqual(['Jam']));
+});
+
 test('deletes one scan', async () => {
   await openHistory();
 
-  await pressButton('Delete Tea');
+  await pressAsyncButton('Delete Tea');
 
   await waitFor(() => expect(getNames()).toEqual(['Jam']));
 });
 
 test('Undo restores a deleted scan', async () => {
   await openHistory();
-  await pressButton('Delete Tea');
+  await pressAsyncButton('Delete Tea');
 
-  await pressButton('Undo');
+  await pressAsyncButton('Undo');
 
   await waitFor(() => expect(getNames()).toEqual(['Jam', 'Tea']));
 });
@@ -58,7 +73,7 @@ test('deletes all scans after confirmation', async () => {
   await openHistory();
 
   await pressButton('Clear history');
-  await pressButton('Delete all');
+  await pressAsyncButton('Delete all');
 
   expect(await screen.findByText('No saved scans')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { BISCUITS_BARCODE } from '../../../test/factories/kosher';
 import { openScanner, scanBarcode, typeBarcode } from '../../../test/scanHelpers';
-import { pressButton } from '../../../test/userActions';
+import { pressAsyncButton, pressButton } from '../../../test/userActions';
 
 const BISCUITS = 'Oat & honey biscuits';
 
@@ -10,7 +10,7 @@ describe('with the camera', () => {
   test('asks for the permission when the user allows the camera', async () => {
     await openScanner({ camera: 'undetermined' });
 
-    await pressButton('Allow camera');
+    await pressAsyncButton('Allow camera');
 
     expect(await screen.findByText('Point the camera at a barcode')).toBeOnTheScreen();
   });
