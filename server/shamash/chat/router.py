@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends
 from fastapi.sse import EventSourceResponse
 from sqlalchemy import select
 
-from shamash.auth.dependencies import CurrentUser, limit_model_calls
+from shamash.auth.dependencies import CurrentUser, ModelCaller
 from shamash.chat.admission import limit_concurrent_admissions
 from shamash.chat.conversations import find_conversations, load_owned_conversation
 from shamash.chat.models import Conversation, Message
@@ -33,7 +33,7 @@ router = APIRouter(tags=["chat"], lifespan=manage_model_client)
 
 
 async def provide_question(
-    body: ChatRequest, user: CurrentUser, session: DatabaseSession, library: LibraryDependency
+    body: ChatRequest, user: ModelCaller, session: DatabaseSession, library: LibraryDependency
 ) -> AcceptedQuestion:
     """A dependency runs before the response starts, so a refusal gets its HTTP status."""
     return await accept_question(session, library, user, body)
@@ -50,10 +50,7 @@ async def provide_events(
 @router.post(
     "/chat",
     response_class=EventSourceResponse,
-    dependencies=[
-        Depends(limit_concurrent_admissions, scope="function"),
-        Depends(limit_model_calls),
-    ],
+    dependencies=[Depends(limit_concurrent_admissions, scope="function")],
 )
 async def ask_question(
     events: Annotated[AsyncIterable[ChatEvent], Depends(provide_events)],

@@ -5,6 +5,7 @@ import pytest
 
 from shamash.core.database import get_engine
 from shamash.core.redis import get_redis
+from shamash.core.settings import get_settings
 from shamash.llm.dependencies import get_model_client
 from tests.support.chat import build_request, fetch_messages, post_question
 from tests.support.scripted_model import STALL
@@ -243,6 +244,19 @@ async def test_second_user_cannot_replay_a_message(second_client, ask):
     request = {**build_request(), "messageId": answer["questionId"]}
 
     assert (await second_client.post("/chat", json=request)).status_code == 404
+
+
+async def test_question_over_the_model_call_limit_is_refused(client, ask, monkeypatch):
+    monkeypatch.setattr(get_settings(), "model_calls_per_hour", 1)
+    await ask()
+
+    assert (await client.post("/chat", json=build_request())).status_code == 429
+
+
+async def test_deleted_account_cannot_ask(client, model):
+    await client.delete("/account")
+
+    assert (await client.post("/chat", json=build_request())).status_code == 401
 
 
 @pytest.mark.parametrize("text", ["  ", "x" * 4001], ids=["blank", "too long"])
