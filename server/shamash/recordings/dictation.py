@@ -30,7 +30,7 @@ async def create_transcript(model: ModelClient, audio_path: Path) -> str:
         async with asyncio.timeout(TIMEOUT_SECONDS):
             transcript = await model.transcribe_audio(wav, extension="wav")
     except TimeoutError:
-        raise ModelTimeoutError from None
+        raise ModelTimeoutError(f"The dictation exceeded {TIMEOUT_SECONDS} seconds.") from None
     if not transcript:
         raise NoSpeechError
     return transcript
