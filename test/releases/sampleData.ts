@@ -125,7 +125,7 @@ export const PUBLISHED_DECK: EditorialDeck = {
   icon: 'food',
   isModelWritten: true,
   title: TEXT,
-  cards: [{ ...CARD, front: TEXT, back: TEXT }],
+  cards: [{ ...CARD, front: TEXT, back: TEXT, reference: TEXT }],
 };
 
 const CONVERSATION: Schemas['ConversationSummary'] = {

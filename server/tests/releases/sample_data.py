@@ -84,7 +84,7 @@ async def store_public_data():
     barcode = "02000000000015"
     await publish_list([build_listing("n1"), build_listing(barcode, barcode=barcode, note="DE")])
     text = {"en": "Bread", "fr": "Pain", "he": "לחם"}
-    card = {"id": "bread", "hebrew": "לחם", "front": text, "back": text, "reference": "Berakhot 35"}
+    card = {"id": "bread", "hebrew": "לחם", "front": text, "back": text, "reference": text}
     deck = {"id": DECK_ID, "revision": 2, "isModelWritten": True, "title": text, "cards": [card]}
     await store_deck(EditorialDeck.model_validate(deck))
 
