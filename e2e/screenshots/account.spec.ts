@@ -64,6 +64,8 @@ test('More', async ({ phone, t, captureState }) => {
   }
   await phone.pressButton(t('account:signOut.action'));
   await captureState('account-sign-out');
+  await phone.updateDevice({ isOnline: false });
+  await captureState('account-sign-out-offline');
   await phone.pressButton(t('actions.cancel'));
 
   await phone.pressButton(t('account:about.title'));
