@@ -59,13 +59,13 @@ export function SwitchAccountView({ email, tokens, onCancel }: SwitchAccountView
         title={t('switch.erased.title')}
         message={t('switch.erased.message')}
       />
+      <ExportButton />
       <Notice
         icon={Smartphone}
         tone="success"
         title={t('switch.kept.title')}
         message={t('switch.kept.message')}
       />
-      <ExportButton />
     </Screen>
   );
 }
