@@ -145,6 +145,15 @@ test('a past thread is readable offline after a restart', async () => {
   expect(await screen.findByText(RABBI_SUGGESTION)).toBeOnTheScreen();
 });
 
+test('an answer that names an unverified reference carries a warning', async () => {
+  const { http } = await renderSignedInApp();
+  http.chat.answer.notices = ['unverified_reference'];
+
+  await askQuestion();
+
+  expect(await screen.findByText(/couldn’t verify/)).toBeOnTheScreen();
+});
+
 test('emergency help calls the local number even when the model fails', async () => {
   const { http, links } = await renderSignedInApp();
   http.chat.questionNotices = ['emergency'];
