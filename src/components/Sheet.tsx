@@ -59,7 +59,10 @@ export function Sheet({
               className="grow"
               style={{ minHeight: insets.top + 44 }}
             />
-            <View className="shrink rounded-t-sheet border-x border-t border-border bg-background" onAccessibilityEscape={onClose}>
+            <View
+              className="shrink rounded-t-sheet border-x border-t border-border bg-background"
+              onAccessibilityEscape={onClose}
+            >
               <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
                 <View className="gap-3 px-5 pt-6" style={{ paddingBottom: insets.bottom + 16 }}>
                   {title !== undefined && (
