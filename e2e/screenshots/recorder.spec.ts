@@ -81,7 +81,8 @@ test('processing', async ({ phone, t, language, captureState }) => {
   await captureState('recorder-detail-uploading');
   await phone.pressButton(t('common:actions.cancel'));
 
-  await phone.page.route(SUBMISSION_URL, route => route.fulfill({ status: 500 }));
+  const json = { code: 'processing_failed', message: t('recorder:processing.failed') };
+  await phone.page.route(SUBMISSION_URL, route => route.fulfill({ status: 500, json }));
   await pressMode(phone, t, 'summarize');
   await phone.findText(t('recorder:processing.failed')).waitFor();
   await captureState('recorder-detail-failed');

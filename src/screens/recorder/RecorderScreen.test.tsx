@@ -146,7 +146,7 @@ it('deletes a recording with its audio and returns to the list', async () => {
 
   await pressButton('Delete recording');
 
-  await waitFor(() => expect(screen.queryByRole('slider')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('slider')).not.toBeOnTheScreen());
   expect(screen.getByText('No recordings yet')).toBeOnTheScreen();
   expect(audio.files.fileNames.size).toBe(0);
 });

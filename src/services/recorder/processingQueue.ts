@@ -3,6 +3,7 @@ import uuid from 'react-native-uuid';
 import type { ProcessingMode, ProcessingRequest, Recording } from '../../domain/recorder/recording';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError, isApiError, isOutage } from '../api/apiError';
+import { ignoreNotFound } from '../api/ignoreNotFound';
 import type { AppServices } from '../appServices';
 import { Observable } from '../observable';
 import type { RecordCollection } from '../storage/recordCollection';
@@ -23,8 +24,6 @@ interface Upload {
   fraction: number;
   controller: AbortController;
 }
-
-const isNotFound = (error: unknown) => isApiError(error, 'refusal') && error.status === 404;
 
 /** Takes each stored request through upload, polling and delivery, across restarts. */
 export class ProcessingQueue {
@@ -79,7 +78,7 @@ export class ProcessingQueue {
   }
 
   /** Removes the job's request, if any, and deletes the job on the server as soon as possible. */
-  async discardJob(jobId: string): Promise<void> {
+  private async discardJob(jobId: string): Promise<void> {
     await this.store.setValue(storedProcessingBacklog, ({ requests, obsoleteJobIds }) => ({
       requests: requests.filter(request => request.jobId !== jobId),
       obsoleteJobIds: [...obsoleteJobIds, jobId],
@@ -170,9 +169,7 @@ export class ProcessingQueue {
         await this.finishRequest(request, readOutcome(job));
       }
     } catch (error) {
-      if (!isNotFound(error)) {
-        throw error;
-      }
+      ignoreNotFound(error);
       // The job has expired, or belongs to the account that was signed in before.
       await this.updateRequest(request.jobId, { jobId: uuid.v4(), isSubmitted: false });
     }
@@ -188,11 +185,7 @@ export class ProcessingQueue {
   }
 
   private async deleteObsoleteJob(jobId: string): Promise<void> {
-    await deleteJob(this.api, jobId).catch(error => {
-      if (!isNotFound(error)) {
-        throw error;
-      }
-    });
+    await deleteJob(this.api, jobId).catch(ignoreNotFound);
     await this.store.setValue(storedProcessingBacklog, backlog => ({
       ...backlog,
       obsoleteJobIds: backlog.obsoleteJobIds.filter(id => id !== jobId),
