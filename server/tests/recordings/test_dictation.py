@@ -1,6 +1,10 @@
+import asyncio
+
+import httpx2
 import pytest
 
 from shamash.core.redis import get_redis
+from shamash.llm.errors import ModelTimeoutError
 from tests.support.audio import encode_long_tone, encode_tone
 
 
@@ -37,6 +41,13 @@ async def test_an_empty_transcript_is_refused(dictate, model):
     model.queue_transcript(" ")
 
     assert (await dictate(encode_tone())).json()["code"] == "no_speech"
+
+
+async def test_a_silent_model_gets_a_timeout_error(dictate, model, monkeypatch):
+    monkeypatch.setattr("shamash.recordings.dictation.TIMEOUT_SECONDS", 0.05)
+    model.queue_response(httpx2.Response(200), before_reply=asyncio.Event().wait)
+
+    assert (await dictate(encode_tone())).json()["code"] == ModelTimeoutError.code
 
 
 async def test_a_long_recording_is_refused(dictate):
