@@ -42,7 +42,11 @@ export function createPreviewServices() {
     http: createPreviewHttpTransport(`${window.location.origin}/api`, network),
     keychain: previewKeychain,
     lifecycle,
-    links: { openUrl: async url => void window.open(url, '_blank', 'noopener') },
+    links: {
+      openUrl: async url => {
+        window.open(url, '_blank', 'noopener');
+      },
+    },
     network,
     notifier: new PreviewNotifier(),
     openStorage: openPreviewStorage,
