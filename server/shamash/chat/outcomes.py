@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import select, update
 
+from shamash.chat.admission import get_admission_semaphore
 from shamash.chat.answer import Answer
 from shamash.chat.models import Conversation, Message
 from shamash.chat.schemas import MessageStatus
@@ -16,7 +17,7 @@ ANSWER_TIME_OFFSET = timedelta(microseconds=1)
 
 async def store_answer(question: Message, answer: Answer, status: MessageStatus) -> Message:
     """Store the question's only answer. It replaces a stopped answer, never a complete one."""
-    async with open_session() as session:
+    async with get_admission_semaphore(), open_session() as session:
         conversation = await session.get(
             Conversation, question.conversation_id, with_for_update={"key_share": True}
         )
@@ -48,7 +49,7 @@ async def store_answer(question: Message, answer: Answer, status: MessageStatus)
 
 
 async def store_failure(question: Message) -> None:
-    async with open_session() as session:
+    async with get_admission_semaphore(), open_session() as session:
         await session.execute(
             update(Message).filter_by(id=question.id, status="sending").values(status="failed")
         )
