@@ -13,7 +13,7 @@ import { useSeasonalTopics } from '../../hooks/calendar/useSeasonalTopics';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Tone } from '../../theme/tones';
 
-const MIN_TILE_WIDTH = 84;
+const MIN_TILE_WIDTH = 100;
 
 export function ShortcutTiles({ onAsk }: { onAsk: (question: string) => void }) {
   const { t } = useTranslation('ask');
