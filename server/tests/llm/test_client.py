@@ -36,6 +36,13 @@ async def test_removes_characters_that_cannot_be_stored(model):
     assert await collect_text(model.create_client()) == ["Shalom"]
 
 
+async def test_does_not_follow_a_redirect(model):
+    model.queue_response(httpx2.Response(307, headers={"Location": "/moved"}))
+
+    with pytest.raises(ModelError, match="status 307"):
+        await collect_text(model.create_client())
+
+
 async def test_redacts_data_and_history(model):
     model.queue_stream("Yes")
     prompt = Prompt(
