@@ -24,7 +24,7 @@ test.each(['ios', 'android'] as const)('runs the selected action once on %s', pl
   const onCopy = jest.fn();
   renderComponent(<Menu onCopy={onCopy} />);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Copy' }));
+  fireEvent.press(screen.getByRole('button', { name: /Copy/ }));
 
   expect(onCopy).toHaveBeenCalledTimes(1);
 });
