@@ -57,7 +57,7 @@ async def test_the_worker_runs_a_queued_task(user, session, tmp_path):
     log_path = tmp_path / "worker.log"
     await enqueue_task(purge_accounts)
 
-    async with start_command("worker", "--concurrency", "1", log_path=log_path):
+    async with start_command("worker", "--concurrency", "1", "--no-beat", log_path=log_path):
         await wait_until_logged(log_path, "task_succeeded")
 
     assert await session.get(User, user.id) is None

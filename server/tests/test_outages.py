@@ -124,7 +124,7 @@ async def test_a_task_is_refused_during_a_redis_outage_and_queued_after_it(redis
 
 async def test_the_worker_reconnects_after_a_redis_outage(redis, tmp_path):
     log_path = tmp_path / "worker.log"
-    async with start_command("worker", "--concurrency", "1", log_path=log_path):
+    async with start_command("worker", "--concurrency", "1", "--no-beat", log_path=log_path):
         await wait_until_logged(log_path, "worker_ready")
         redis.stop()
         await wait_until_logged(log_path, "Cannot connect")
