@@ -39,7 +39,6 @@ aside section {
   padding: 12px 14px;
   border-radius: 14px;
   background: #faf7f0;
-  overflow-wrap: anywhere;
 }
 
 aside h2,
@@ -51,6 +50,7 @@ aside ul {
 
 aside ul {
   max-height: 200px;
+  overflow-wrap: anywhere;
   padding-inline-start: 16px;
   overflow-y: auto;
 }

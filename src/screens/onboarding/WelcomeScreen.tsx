@@ -65,7 +65,7 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingS
           >
             <HeroBackground glow="center" />
             <Animated.View key={name} entering={FadeIn}>
-              <Illustration height={(heroHeight - insets.top) * ILLUSTRATION_SCALE} />
+              <Illustration height={Math.max(heroHeight - insets.top, 0) * ILLUSTRATION_SCALE} />
             </Animated.View>
           </View>
           <ScrollView>
