@@ -1,4 +1,4 @@
-"""Queues bursts of questions and answers in front of the database pool, which other routes need too."""
+"""Queues bursts of chat writes in front of the database pool, which other routes need too."""
 
 import asyncio
 from collections.abc import AsyncIterator
