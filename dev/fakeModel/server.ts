@@ -10,7 +10,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { behaviorRuleSchema, consumeRule, type BehaviorRule } from './behavior';
 import { sendCompletion, sendJson } from './completions';
-import { createTranscript } from './responders/transcription';
+import { TRANSCRIPT } from './responders/transcription';
 
 /** An element of `GET /requests`. */
 export interface RecordedRequest {
@@ -46,7 +46,7 @@ export function createFakeModelServer(): Server {
     } else if (request.url === '/v1/chat/completions') {
       await sendCompletion(response, body, rule);
     } else if (rule.fault !== 'stall') {
-      sendJson(response, 200, { text: rule.fault === 'empty' ? '' : createTranscript() });
+      sendJson(response, 200, { text: rule.fault === 'empty' ? '' : TRANSCRIPT });
     }
   }
 

@@ -1,7 +1,8 @@
+import { getPorts } from '../stack/ports';
 import { startMailSink } from './mailSink';
 
-const portOffset = Number(process.env.PORT_OFFSET ?? 0);
+const ports = getPorts();
 
-void startMailSink(1025 + portOffset, 8025 + portOffset).then(({ smtpPort, httpPort }) => {
+void startMailSink(ports.smtp, ports.mailHttp).then(({ smtpPort, httpPort }) => {
   console.log(`Mail sink: SMTP on port ${smtpPort}, http://127.0.0.1:${httpPort}/messages`);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { ReceivedMessage } from '../../dev/mailSink/mailSink';
 import { STACK_URLS } from './stack';
 
 /** The server limits the codes sent to one address, and the stack can outlive a test run. */
@@ -8,7 +9,7 @@ export const createEmailAddress = (): string => `miriam.${randomUUID().slice(0, 
 /** Returns the code in the last message that the mail sink received for `email`. */
 export async function readEmailCode(email: string): Promise<string> {
   const response = await fetch(`${STACK_URLS.mailSink}/messages`);
-  const messages: { to: string; text: string }[] = await response.json();
+  const messages: ReceivedMessage[] = await response.json();
   const code = messages.findLast(message => message.to.includes(email))?.text.match(/\d{6}/)?.[0];
   if (code === undefined) {
     throw new Error(`The mail sink has no code for ${email}.`);

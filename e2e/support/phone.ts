@@ -23,21 +23,17 @@ export class Phone {
 
   /** Opens the app. Stored data is kept, so a fresh install needs a new test. */
   async launchApp({ now = DEFAULT_NOW, ...deviceState }: LaunchOptions = {}): Promise<void> {
-    const initialState = JSON.stringify({ clockOffsetMs: getClockOffset(now), ...deviceState });
-    await this.page.addInitScript(
-      ({ key, value }) => localStorage.getItem(key) ?? localStorage.setItem(key, value),
-      { key: DEVICE_STATE_KEY, value: initialState },
-    );
+    await this.storeInitialValue(DEVICE_STATE_KEY, {
+      clockOffsetMs: getClockOffset(now),
+      ...deviceState,
+    });
     await this.page.goto('/app.html');
   }
 
   /** Opens the app past onboarding, with a new anonymous account on the real server. */
   async launchSignedIn(options: LaunchOptions & AccountSeed = {}): Promise<void> {
     const { place, movement, language, appearance, ...launchOptions } = options;
-    await this.page.addInitScript(
-      ({ key, value }) => localStorage.getItem(key) ?? localStorage.setItem(key, value),
-      { key: ACCOUNT_SEED_KEY, value: JSON.stringify({ place, movement, language, appearance }) },
-    );
+    await this.storeInitialValue(ACCOUNT_SEED_KEY, { place, movement, language, appearance });
     await this.launchApp(launchOptions);
     await this.page.getByRole('heading').first().waitFor();
   }
@@ -70,5 +66,13 @@ export class Phone {
 
   async openTab(name: string): Promise<void> {
     await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Writes to `localStorage` before the page loads, unless `key` already has a value. */
+  private async storeInitialValue(key: string, value: object): Promise<void> {
+    await this.page.addInitScript(
+      entry => localStorage.getItem(entry.key) ?? localStorage.setItem(entry.key, entry.json),
+      { key, json: JSON.stringify(value) },
+    );
   }
 }

@@ -1,12 +1,7 @@
+import type { ReceivedMessage } from '../../mailSink/mailSink';
 import { usePolledValue } from './usePolledValue';
 
-interface Mail {
-  to: string;
-  text: string;
-  receivedAt: string;
-}
-
-async function loadMessages(): Promise<Mail[]> {
+async function loadMessages(): Promise<ReceivedMessage[]> {
   const response = await fetch('/mail/messages');
   return response.json();
 }
