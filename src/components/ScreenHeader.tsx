@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -11,6 +11,7 @@ import { IconButton } from './IconButton';
 export function ScreenHeader({ title, actions }: { title?: string; actions?: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3 pt-2">
@@ -22,7 +23,7 @@ export function ScreenHeader({ title, actions }: { title?: string; actions?: Rea
       />
       <View className="flex-1">
         {title !== undefined && (
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText role="heading" variant="headerTitle" numberOfLines={fontScale > 1 ? 3 : 2}>
             {title}
           </AppText>
         )}

@@ -25,7 +25,7 @@ export function getFontFamily(face: FontFace, language: Language): string {
 interface TextStyleDefinition {
   className: string;
   face: FontFace;
-  /** Upper limit of the system font scale, for text that is already large or cannot wrap. */
+  /** Upper limit of the system font scale, for text that is already large or does not scroll. */
   maxScale: number;
 }
 
@@ -33,6 +33,7 @@ export const TEXT_VARIANTS = {
   display: { className: 'text-display', face: 'serif', maxScale: 1 },
   title: { className: 'text-title', face: 'serif', maxScale: 1.4 },
   heading: { className: 'text-heading', face: 'serif', maxScale: 1.6 },
+  headerTitle: { className: 'text-headerTitle', face: 'serif', maxScale: 1.3 },
   body: { className: 'text-body', face: 'regular', maxScale: 2 },
   bodyStrong: { className: 'text-body', face: 'semibold', maxScale: 2 },
   caption: { className: 'text-caption', face: 'regular', maxScale: 2 },
