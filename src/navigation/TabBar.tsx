@@ -5,17 +5,17 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
-import { useDirection } from '../contexts/LanguageContext';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { TAB_BAR_HEIGHT } from '../theme/layout';
 import type { TabParamList } from './routes';
 import { TabBarBackdrop } from './TabBarBackdrop';
+import { TabBarPill } from './TabBarPill';
 
 const TABS = {
   AskTab: { icon: MessageCircle, labelKey: 'tabs.ask', firstScreen: 'Ask' },
@@ -26,7 +26,6 @@ const TABS = {
 } as const;
 
 const NARROW_WINDOW_WIDTH = 360;
-const BAR_PADDING = 5;
 
 type TabRoute = BottomTabBarProps['state']['routes'][number];
 
@@ -41,19 +40,17 @@ function showsFirstScreen(route: TabRoute): boolean {
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const windowWidth = useWindowDimensions().width;
-  const isNarrow = windowWidth < NARROW_WINDOW_WIDTH;
-  const margin = isNarrow ? 6 : 16;
-  const tabWidth = (windowWidth - 2 * (margin + BAR_PADDING + 1)) / state.routes.length;
-  const pillOffset = state.index * tabWidth * (useDirection() === 'rtl' ? -1 : 1);
-  const pillStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withTiming(pillOffset, { duration: 180 }) }] }),
-    [pillOffset],
-  );
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  // A tab is as wide as its label plus an equal share of the remaining space.
+  const [tabWidths, setTabWidths] = useState(() => state.routes.map(() => 0));
 
   const focusedRoute = state.routes[state.index];
   if (focusedRoute && !showsFirstScreen(focusedRoute)) {
     return null;
+  }
+
+  function saveTabWidth(tabIndex: number, width: number) {
+    setTabWidths(widths => widths.map((value, index) => (index === tabIndex ? width : value)));
   }
 
   function selectTab(route: TabRoute) {
@@ -67,22 +64,19 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     <>
       <TabBarBackdrop height={bottomInset + TAB_BAR_HEIGHT} />
       <View
-        className="absolute inset-x-0 flex-row rounded-sheet border border-border bg-surface"
+        className="absolute inset-x-0 flex-row rounded-sheet border border-border bg-surface p-[5px]"
         style={{
           bottom: bottomInset,
           height: TAB_BAR_HEIGHT,
-          marginHorizontal: margin,
-          padding: BAR_PADDING,
+          marginHorizontal: isNarrow ? 6 : 16,
           boxShadow: '0 8px 24px rgba(15, 20, 36, 0.14)',
         }}
       >
         <View role="tablist" className="flex-1 flex-row">
-          <View className="absolute inset-0 flex-row">
-            <Animated.View style={[{ width: tabWidth }, pillStyle]}>
-              <View className="flex-1 rounded-[22px] bg-primary" />
-            </Animated.View>
-          </View>
-          {state.routes.map(route => {
+          {!tabWidths.includes(0) && (
+            <TabBarPill tabWidths={tabWidths} selectedIndex={state.index} />
+          )}
+          {state.routes.map((route, tabIndex) => {
             const { icon, labelKey } = getTab(route);
             const color = route === focusedRoute ? 'onPrimary' : 'textMuted';
             return (
@@ -92,14 +86,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
                 aria-label={t(labelKey)}
                 aria-selected={route === focusedRoute}
                 onPress={() => selectTab(route)}
-                className="flex-1 items-center justify-center gap-0.5 active:opacity-70"
+                onLayout={event => saveTabWidth(tabIndex, event.nativeEvent.layout.width)}
+                className="shrink grow items-center justify-center gap-0.5 active:opacity-70"
               >
                 <Icon icon={icon} color={color} />
                 <AppText
                   variant="micro"
                   color={color}
+                  align="center"
                   numberOfLines={1}
-                  adjustsFontSizeToFit
+                  className="min-w-8"
                   style={isNarrow && { fontSize: 10 }}
                 >
                   {t(labelKey)}
