@@ -7,22 +7,25 @@ import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { SkeletonList } from '../../components/SkeletonList';
+import { isOutdated } from '../../domain/kosher/dataset';
 import type { KosherProduct } from '../../domain/kosher/product';
 import { createProductQuery } from '../../domain/kosher/scan';
 import { isSearchableQuery } from '../../domain/kosher/searchIndex';
 import { useProductSearch } from '../../hooks/kosher/useProducts';
+import { useNow } from '../../hooks/useNow';
 import { type DatasetReader, MAX_SEARCH_RESULT_COUNT } from '../../services/kosher/datasetReader';
 import { DatasetReadError } from './DatasetReadError';
 import { formatProductDetails } from './formatProductDetails';
 import { OutdatedNotice } from './OutdatedNotice';
 import { ProductRow } from './ProductRow';
-import { SummaryBadge } from './StatusBadge';
+import { SummaryBadge } from './SummaryBadge';
 import { useScanNavigation } from './useScanNavigation';
 
 export function ProductSearchResults({ reader, query }: { reader: DatasetReader; query: string }) {
   const { t } = useTranslation('scan');
   const navigation = useScanNavigation();
   const { data: products, error, refetch } = useProductSearch(reader, query);
+  const isDatasetOutdated = isOutdated(reader.summary, useNow());
 
   function openProduct(product: KosherProduct) {
     Keyboard.dismiss();
@@ -69,7 +72,7 @@ export function ProductSearchResults({ reader, query }: { reader: DatasetReader;
             details={formatProductDetails(product.brand, createProductQuery(product).barcode)}
             onPress={() => openProduct(product)}
           >
-            <SummaryBadge products={[product]} />
+            <SummaryBadge products={[product]} isDatasetOutdated={isDatasetOutdated} />
           </ProductRow>
         ))}
       </ListGroup>

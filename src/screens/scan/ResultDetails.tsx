@@ -28,6 +28,7 @@ export function ResultDetails({ barcode, products, summary, wasListed }: ResultD
 
   return (
     <>
+      <OutdatedNotice summary={summary} />
       {products.length === 0 && (
         <>
           <View className="gap-1">
@@ -56,7 +57,6 @@ export function ResultDetails({ barcode, products, summary, wasListed }: ResultD
       {products.map(product => (
         <ProductCard key={product.id} product={product} barcode={barcode} lists={summary.lists} />
       ))}
-      <OutdatedNotice summary={summary} />
       {(status === 'certified' || status === 'disputed') && (
         <Footnote icon={PackageSearch}>
           {t(barcode ? 'result.checkPackage' : 'result.checkName')}

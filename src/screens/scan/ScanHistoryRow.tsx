@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { isOutdated } from '../../domain/kosher/dataset';
 import { hasStatusChanged } from '../../domain/kosher/product';
 import type { ScanRecord } from '../../domain/kosher/scan';
 import { useDeleteScan } from '../../hooks/kosher/useDeleteScan';
@@ -14,7 +15,7 @@ import { useProductLookup } from '../../hooks/kosher/useProducts';
 import { formatPastDate } from '../../i18n/dates';
 import { formatProductDetails } from './formatProductDetails';
 import { ProductRow } from './ProductRow';
-import { SummaryBadge } from './StatusBadge';
+import { SummaryBadge } from './SummaryBadge';
 import { useScanNavigation } from './useScanNavigation';
 
 /** Shows the current status only: the saved one may have been withdrawn. */
@@ -28,6 +29,26 @@ export function ScanHistoryRow({ scan, now }: { scan: ScanRecord; now: number })
   const product = currentProducts?.[0] ?? scan.products[0];
   const name = product?.name ?? scan.barcode ?? '';
   const date = formatPastDate(scan.scannedAt, now, useLanguage());
+
+  function renderBadges() {
+    if (isLoading || reader === undefined) {
+      return <Skeleton className="h-6 w-24" />;
+    }
+    if (!reader || !currentProducts) {
+      return <Badge label={t('statuses.unchecked')} tone="neutral" />;
+    }
+    return (
+      <>
+        <SummaryBadge
+          products={currentProducts}
+          isDatasetOutdated={isOutdated(reader.summary, now)}
+        />
+        {hasStatusChanged(scan.products, currentProducts) && (
+          <Badge label={t('history.changed')} tone="accent" icon={TriangleAlert} />
+        )}
+      </>
+    );
+  }
 
   const deleteButton = (
     <IconButton
@@ -44,11 +65,7 @@ export function ScanHistoryRow({ scan, now }: { scan: ScanRecord; now: number })
       control={deleteButton}
       onPress={() => navigation.push('ScanResult', { query: scan, savedScan: scan })}
     >
-      {isLoading && <Skeleton className="h-6 w-24" />}
-      {currentProducts && <SummaryBadge products={currentProducts} />}
-      {currentProducts && hasStatusChanged(scan.products, currentProducts) && (
-        <Badge label={t('history.changed')} tone="accent" icon={TriangleAlert} />
-      )}
+      {renderBadges()}
     </ProductRow>
   );
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProduct, buildScan } from '../../../test/factories/kosher';
 import { openScanner } from '../../../test/scanHelpers';
@@ -12,6 +12,22 @@ const getNames = () => screen.queryAllByText(/^(Tea|Jam)$/).map(text => text.pro
 
 async function openHistory(products = [TEA, JAM], scans = SCANS) {
   await openScanner({ products, scans });
+  await pressAsyncButton('Scan history');
+}
+
+async function openOutdatedHistory() {
+  const { network, clock } = await openScanner({ products: [TEA], scans: [buildScan(TEA)] });
+  await screen.findByText('1 product, available offline');
+  act(() => network.setOnline(false));
+  clock.setNow('2027-04-01T08:00:00Z');
+  await pressAsyncButton('Scan history');
+}
+
+async function openHistoryWithoutDataset() {
+  await openScanner({
+    scans: [buildScan(TEA)],
+    arrange: ({ network }) => network.setOnline(false),
+  });
   await pressAsyncButton('Scan history');
 }
 
@@ -50,6 +66,34 @@ test('a reassigned barcode is shown under the name that its status belongs to', 
   await openHistory([{ ...TEA, name: 'Jam' }], [buildScan(TEA)]);
 
   await waitFor(() => expect(getNames()).toEqual(['Jam']));
+});
+
+test('warns when the lists are more than 30 days old', async () => {
+  await openOutdatedHistory();
+
+  expect(await screen.findByText('These lists may be out of date')).toBeOnTheScreen();
+});
+
+test('qualifies a certification from lists that are more than 30 days old', async () => {
+  await openOutdatedHistory();
+
+  expect(await screen.findByText('Certified, may have changed')).toBeOnTheScreen();
+});
+
+test('says that a scan cannot be checked without the lists', async () => {
+  await openHistoryWithoutDataset();
+
+  expect(await screen.findByText('Can’t be checked now')).toBeOnTheScreen();
+  expect(screen.getByText('No kosher lists on this phone yet')).toBeOnTheScreen();
+});
+
+test('gives no status to digits that two products share', async () => {
+  const scan = buildScan(TEA, { productIds: [TEA.id, JAM.id], products: [TEA, JAM] });
+
+  await openHistory([TEA, JAM], [scan]);
+
+  expect(await screen.findByText('Two products share these digits')).toBeOnTheScreen();
+  expect(screen.queryByText('Certified')).toBeNull();
 });
 
 test('deletes one scan', async () => {

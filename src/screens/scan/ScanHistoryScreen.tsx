@@ -3,6 +3,7 @@ import ListX from 'lucide-react-native/icons/list-x';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,6 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListGroupItem } from '../../components/ListGroupItem';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonList } from '../../components/SkeletonList';
+import { useDatasetStatus } from '../../hooks/kosher/useKosherDataset';
 import { useClearScans } from '../../hooks/kosher/useScanMutations';
 import { useStoredRecords } from '../../hooks/storage/useStoredCollection';
 import { useScrollPaddingBottom } from '../../hooks/useBottomInset';
@@ -19,6 +21,8 @@ import { useDescribeError } from '../../hooks/useDescribeError';
 import { useNow } from '../../hooks/useNow';
 import { storedScans } from '../../services/kosher/storedScans';
 import { SCREEN_PADDING } from '../../theme/layout';
+import { MissingDataset } from './MissingDataset';
+import { OutdatedNotice } from './OutdatedNotice';
 import { ScanHistoryRow } from './ScanHistoryRow';
 import { useScanNavigation } from './useScanNavigation';
 
@@ -35,6 +39,7 @@ export function ScanHistoryScreen() {
   const describeError = useDescribeError();
   const [loadCount, setLoadCount] = useState(PAGE_SIZE);
   const { records, isLoading, error, retry } = useStoredRecords(storedScans, loadCount);
+  const { reader } = useDatasetStatus();
   const clearScans = useClearScans();
   const [isConfirming, setIsConfirming] = useState(false);
   // Undo stores a scan as the newest record, but it returns to its position by date.
@@ -60,6 +65,11 @@ export function ScanHistoryScreen() {
     );
   }
 
+  const datasetNotice = (
+    <View className="pb-3">
+      {reader ? <OutdatedNotice summary={reader.summary} /> : <MissingDataset />}
+    </View>
+  );
   const clearButton = scans.length > 0 && (
     <IconButton icon={ListX} label={t('history.clear')} onPress={() => setIsConfirming(true)} />
   );
@@ -72,6 +82,7 @@ export function ScanHistoryScreen() {
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
+        ListHeaderComponent={scans.length > 0 ? datasetNotice : null}
         ListEmptyComponent={renderEmptyList()}
         renderItem={({ item, index }) => (
           <ListGroupItem index={index} itemCount={scans.length}>
