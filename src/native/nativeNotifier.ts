@@ -10,10 +10,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
-import {
-  notificationRequestSchema,
-  type NotificationRequest,
-} from '../domain/notifications/notificationRequest';
+import type { NotificationRequest } from '../domain/notifications/notificationRequest';
 import type { Notifier } from '../services/notifications/notifier';
 
 function toNotification(request: NotificationRequest): Notification {
@@ -53,9 +50,7 @@ function getImportance(request: NotificationRequest): AndroidImportance {
 /** Returns undefined for a notification that this adapter did not schedule. */
 function readRequest(notification: Notification | undefined): NotificationRequest | undefined {
   const json = notification?.data?.request;
-  return typeof json === 'string'
-    ? notificationRequestSchema.safeParse(JSON.parse(json)).data
-    : undefined;
+  return typeof json === 'string' ? JSON.parse(json) : undefined;
 }
 
 async function canUseExactAlarms(): Promise<boolean> {

@@ -1,30 +1,27 @@
-import { z } from 'zod';
-
-import { REMINDER_KINDS } from './preferences';
+import type { Instant } from '../calendar/instant';
+import type { ReminderKind } from './preferences';
 
 /** The operating system keeps requests across app updates: add only optional fields. */
-export const notificationRequestSchema = z.object({
-  id: z.string(),
-  kind: z.enum([...REMINDER_KINDS, 'renewal', 'test']),
-  fireAt: z.number(),
-  title: z.string(),
-  body: z.string(),
+export interface NotificationRequest {
+  id: string;
+  kind: ReminderKind | 'renewal' | 'test';
+  fireAt: Instant;
+  title: string;
+  body: string;
   /** The day that a tap opens, as `YYYY-MM-DD`; null opens the Reminders screen. */
-  targetDate: z.string().nullable(),
+  targetDate: string | null;
   /** Delivered without sound or vibration. */
-  isSilent: z.boolean(),
+  isSilent: boolean;
   /** Delivered during an iOS Focus. */
-  isTimeSensitive: z.boolean(),
+  isTimeSensitive: boolean;
   /** The Android channel, and its name in the system settings. */
-  channelId: z.enum(['prayers', 'shabbat', 'silent', 'general']),
-  channelName: z.string(),
+  channelId: 'prayers' | 'shabbat' | 'silent' | 'general';
+  channelName: string;
   /** Uses an exact Android alarm, which needs a permission. */
-  isExact: z.boolean(),
+  isExact: boolean;
   /** iOS stores a wall-clock time, so a request is stale once the device changes timezone. */
-  deviceTimezone: z.string(),
-});
-
-export type NotificationRequest = z.infer<typeof notificationRequestSchema>;
+  deviceTimezone: string;
+}
 
 /** The operating system's list of scheduled notifications. */
 export interface NotificationQueue {
@@ -34,8 +31,7 @@ export interface NotificationQueue {
   pending(): Promise<NotificationRequest[]>;
 }
 
-const REQUEST_FIELDS = notificationRequestSchema.keyof().options;
-
 export function areRequestsEqual(first: NotificationRequest, second: NotificationRequest): boolean {
-  return REQUEST_FIELDS.every(key => first[key] === second[key]);
+  const fields = Object.keys({ ...first, ...second }) as (keyof NotificationRequest)[];
+  return fields.every(field => first[field] === second[field]);
 }
