@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { askQuestion, QUESTION } from '../../../test/askSteps';
 import { renderSignedInApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { enterText, pressButton } from '../../../test/userActions';
 
 const renderWithConversations = (...titles: string[]) =>
   renderSignedInApp({
@@ -93,6 +93,29 @@ test.each([true, false])('searches conversations when isOnline is %s', async isO
 
   await waitFor(() => expect(screen.queryByText('Driving')).not.toBeOnTheScreen());
   expect(await screen.findByText('Mezuzah')).toBeOnTheScreen();
+});
+
+test('an offline search ignores accents and word order', async () => {
+  const { network } = await renderWithConversations('Driving', 'Une fête en famille');
+  await screen.findByText('Driving');
+  act(() => network.setOnline(false));
+  await pressButton('Search conversations');
+
+  await enterText('Title or question', 'famille fete');
+
+  await waitFor(() => expect(screen.queryByText('Driving')).not.toBeOnTheScreen());
+  expect(screen.getByText('Une fête en famille')).toBeOnTheScreen();
+});
+
+test('search shows the error of a list that failed to load, not an empty list', async () => {
+  await renderSignedInApp({
+    arrange: ({ services }) => services.http.refuse('GET /conversations'),
+  });
+
+  await pressButton('Search conversations');
+
+  await screen.findByLabelText('Title or question');
+  expect(await screen.findByText('The request was refused.')).toBeOnTheScreen();
 });
 
 test('loads the conversations on Retry after an error', async () => {

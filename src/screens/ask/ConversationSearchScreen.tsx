@@ -7,15 +7,26 @@ import { EmptyState } from '../../components/EmptyState';
 import { FixedScreen } from '../../components/FixedScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SearchField } from '../../components/SearchField';
-import { useConversations, useConversationSearch } from '../../hooks/chat/useConversations';
+import { SearchHeader } from '../../components/SearchHeader';
+import { normalizeSearchText } from '../../domain/kosher/searchIndex';
+import {
+  useConversations,
+  useConversationSearch,
+  type ListedConversation,
+} from '../../hooks/chat/useConversations';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ConversationList } from './ConversationList';
 
 const SEARCH_DELAY_MS = 200;
-const MAX_QUERY_LENGTH = 100;
+
+function filterByTitle(conversations: ListedConversation[], query: string): ListedConversation[] {
+  const words = normalizeSearchText(query).split(' ');
+  return conversations.filter(({ title }) => {
+    const normalizedTitle = normalizeSearchText(title);
+    return words.every(word => normalizedTitle.includes(word));
+  });
+}
 
 /** The server searches titles and questions. Offline, the phone searches the titles that it has. */
 export function ConversationSearchScreen() {
@@ -23,36 +34,40 @@ export function ConversationSearchScreen() {
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
-  const { conversations } = useConversations();
+  const list = useConversations();
   const search = useConversationSearch(query);
-  const matches =
-    isOnline && query !== ''
-      ? search.data?.items
-      : conversations.filter(({ title }) => title.toLowerCase().includes(query.toLowerCase()));
+  const isServerSearch = isOnline && query !== '';
+  const request = isServerSearch ? search : list.query;
+  const matches = isServerSearch ? search.data?.items : filterByTitle(list.conversations, query);
 
+  const header = (
+    <SearchHeader
+      title={t('search.title')}
+      label={t('search.label')}
+      value={text}
+      onChangeText={setText}
+    />
+  );
   return (
-    <FixedScreen header={<ScreenHeader title={t('search.title')} />}>
-      <View className="gap-3 px-5 pb-3">
-        <SearchField
-          label={t('search.label')}
-          value={text}
-          onChangeText={setText}
-          maxLength={MAX_QUERY_LENGTH}
-          autoFocus
-        />
-        <OfflineBanner message={t('offline.search')} />
-      </View>
+    <FixedScreen header={header}>
       <ConversationList
         conversations={matches ?? []}
+        ListHeaderComponent={
+          isOnline ? null : (
+            <View className="pb-3">
+              <OfflineBanner message={t('offline.search')} />
+            </View>
+          )
+        }
         ListEmptyComponent={
-          matches ? (
+          request.data ? (
             <EmptyState
               icon={SearchX}
               title={t('search.emptyTitle')}
               message={t(query === '' ? 'search.noConversations' : 'search.noMatches')}
             />
           ) : (
-            <QueryPlaceholder query={search} offlineMessage={t('offline.list')} />
+            <QueryPlaceholder query={request} offlineMessage={t('offline.list')} />
           )
         }
       />
