@@ -1,9 +1,13 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own hook yields to the event loop before it unmounts, so a pending timer, such as
+// that of a tab transition, would update the app after its test has ended. This hook runs first.
+afterEach(cleanupAsync);
 
 // The garbage collection timers of unused queries must not keep Jest running.
 timeoutManager.setTimeoutProvider({
