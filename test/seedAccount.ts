@@ -16,6 +16,16 @@ export const PARIS: Place = {
   source: 'search',
 };
 
+/** Paris as the city search returns it, with its name in each language. */
+export const LABELLED_PARIS: Place = {
+  ...PARIS,
+  labels: {
+    en: { name: 'Paris', region: 'Île-de-France' },
+    fr: { name: 'Paris', region: 'Île-de-France' },
+    he: { name: 'פריז', region: 'איל-דה-פראנס' },
+  },
+};
+
 export interface AccountSeed extends Partial<Preferences> {
   /** Paris by default. With null, the app opens on the Location step. */
   place?: Place | null;
@@ -24,7 +34,7 @@ export interface AccountSeed extends Partial<Preferences> {
 /** Leaves `services` as onboarding does: with an anonymous account and a Place. */
 export async function seedAccount(
   services: AppServices,
-  { place = PARIS, ...preferences }: AccountSeed = {},
+  { place = LABELLED_PARIS, ...preferences }: AccountSeed = {},
 ): Promise<Session> {
   const session = new Session(services);
   await session.restore();

@@ -52,7 +52,7 @@ test('calendar: another timezone and the method', async ({ phone, t, captureStat
   await captureState('calendar-week-other-timezone');
 
   await phone.pressButton(new RegExp(`^${t('calendar:week.today')} ·`));
-  await phone.findText(t('calendar:day.footnote', { place: 'Paris' })).scrollIntoViewIfNeeded();
+  await phone.findButton(t('calendar:method.title')).scrollIntoViewIfNeeded();
   await captureState('calendar-day-end');
 
   await phone.pressButton(t('calendar:method.title'));

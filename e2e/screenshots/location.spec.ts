@@ -57,7 +57,7 @@ test('device location', async ({ phone, t, captureState }) => {
 test('changing the location', async ({ phone, t, captureState }) => {
   await phone.launchSignedIn();
   await phone.openTab(t('common:tabs.more'));
-  await phone.pressButton(/Paris/);
+  await phone.pressButton(t('location:title'));
   await expect(phone.findButton(t('location:device.action'))).toBeVisible();
   await captureState('location-change');
 });
