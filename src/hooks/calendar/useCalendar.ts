@@ -25,23 +25,23 @@ export interface Calendar {
   formatter: TimeFormatter;
 }
 
-/** Returns the week at the stored Place, or null without one. It rolls over while mounted. */
-export function useCalendar(): Calendar | null {
+/** Returns the week at the stored Place. It rolls over while mounted. */
+export function useCalendar(): Calendar {
   const place = usePlace();
+  if (place === null) {
+    throw new Error('useCalendar requires a stored Place, which SessionGate ensures.');
+  }
   const { settings } = useCalendarSettings();
   const language = useLanguage();
   const is24HourClock = useServices().deviceSettings.uses24HourClock();
   const now = useNow();
-  const today = place && getDateInTimezone(now, place.timezone);
+  const today = getDateInTimezone(now, place.timezone);
 
   const week = useMemo(() => {
-    if (place === null || today === null) {
-      return null;
-    }
     const schedule = computeSchedule(place, settings, today, WEEK_DAY_COUNT);
     const formatter = createTimeFormatter(language, place.timezone, is24HourClock);
     return { place, settings, today, schedule, formatter };
   }, [place, settings, today, language, is24HourClock]);
 
-  return week && { ...week, now };
+  return { ...week, now };
 }

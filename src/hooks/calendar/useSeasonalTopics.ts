@@ -19,12 +19,9 @@ export interface SeasonalTopics {
 /** Names are in the app's language. */
 export function useSeasonalTopics(): SeasonalTopics {
   const language = useLanguage();
-  const { schedule, settings, today } = useCalendar() ?? {};
+  const { schedule, settings, today } = useCalendar();
 
   return useMemo(() => {
-    if (!schedule || !settings || !today) {
-      return { parashah: null, festivals: [] };
-    }
     const shabbat = schedule.days.find(day => day.date >= today && day.parashah.length > 0);
     const festivals = listUpcomingFestivals(
       today,

@@ -10,10 +10,9 @@ import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { useCalendar, type Calendar } from '../../hooks/calendar/useCalendar';
+import { useCalendar } from '../../hooks/calendar/useCalendar';
 import { DayRow } from './DayRow';
 import { HighLatitudeNotice } from './HighLatitudeNotice';
-import { NoPlaceState } from './NoPlaceState';
 import { RestPeriodCard } from './RestPeriodCard';
 import { ShareTimesButton } from './ShareTimesButton';
 import { TimezoneNotice } from './TimezoneNotice';
@@ -22,28 +21,34 @@ export function CalendarScreen() {
   const { t } = useTranslation(['calendar', 'reminders']);
   const navigation = useNavigation();
   const calendar = useCalendar();
+  const days = calendar.schedule.days.filter(day => day.date >= calendar.today);
 
   const header = (
     <TabHeader
       title={t('week.title')}
-      caption={calendar && <PlaceButton placeName={calendar.place.name} />}
+      caption={<PlaceButton placeName={calendar.place.name} />}
       actions={
-        calendar && (
-          <>
-            <ShareTimesButton calendar={calendar} />
-            <IconButton
-              icon={Bell}
-              label={t('reminders:title')}
-              onPress={() => navigation.navigate('Reminders')}
-            />
-          </>
-        )
+        <>
+          <ShareTimesButton calendar={calendar} />
+          <IconButton
+            icon={Bell}
+            label={t('reminders:title')}
+            onPress={() => navigation.navigate('Reminders')}
+          />
+        </>
       }
     />
   );
   return (
     <Screen hasTabBar header={header}>
-      {calendar ? <Week calendar={calendar} /> : <NoPlaceState />}
+      <TimezoneNotice calendar={calendar} />
+      <RestPeriodCard calendar={calendar} />
+      <HighLatitudeNotice days={days} />
+      <ListGroup>
+        {days.map(day => (
+          <DayRow key={day.date} day={day} calendar={calendar} />
+        ))}
+      </ListGroup>
     </Screen>
   );
 }
@@ -63,21 +68,5 @@ function PlaceButton({ placeName }: { placeName: string }) {
         {placeName}
       </AppText>
     </Pressable>
-  );
-}
-
-function Week({ calendar }: { calendar: Calendar }) {
-  const days = calendar.schedule.days.filter(day => day.date >= calendar.today);
-  return (
-    <>
-      <TimezoneNotice calendar={calendar} />
-      <RestPeriodCard calendar={calendar} />
-      <HighLatitudeNotice days={days} />
-      <ListGroup>
-        {days.map(day => (
-          <DayRow key={day.date} day={day} calendar={calendar} />
-        ))}
-      </ListGroup>
-    </>
   );
 }

@@ -7,16 +7,14 @@ import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
-import type { CivilDate } from '../../domain/calendar/civilDate';
 import { computeCalendarDay } from '../../domain/calendar/computeCalendarDays';
-import { useCalendar, type Calendar } from '../../hooks/calendar/useCalendar';
+import { useCalendar } from '../../hooks/calendar/useCalendar';
 import { formatEventName, formatParashah } from '../../i18n/calendarNames';
 import { capitalizeFirstLetter } from '../../i18n/timeFormatter';
 import type { RootScreenProps } from '../../navigation/routes';
 import { EVENT_TONES } from './dayBadges';
 import { HighLatitudeNotice } from './HighLatitudeNotice';
 import { MethodRow } from './MethodRow';
-import { NoPlaceState } from './NoPlaceState';
 import { ObservanceList } from './ObservanceList';
 import { PrayerWindowList } from './PrayerWindowList';
 import { SecondDayNotice } from './SecondDayNotice';
@@ -26,18 +24,9 @@ import { SunCard } from './SunCard';
 import { TimezoneNotice } from './TimezoneNotice';
 
 export function DayScreen({ route }: RootScreenProps<'Day'>) {
-  const calendar = useCalendar();
-  return calendar ? (
-    <DayDetail date={route.params.date} calendar={calendar} />
-  ) : (
-    <Screen header={<ScreenHeader />}>
-      <NoPlaceState />
-    </Screen>
-  );
-}
-
-function DayDetail({ date, calendar }: { date: CivilDate; calendar: Calendar }) {
   const { t } = useTranslation('calendar');
+  const { date } = route.params;
+  const calendar = useCalendar();
   const { place, settings, formatter } = calendar;
   const { language } = formatter;
   // An old notification can open a date outside the current week.

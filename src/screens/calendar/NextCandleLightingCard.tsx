@@ -18,11 +18,7 @@ import { KIND_ICONS } from './icons';
 /** The next candle lighting, or havdalah during Shabbat. A tap opens its day. */
 export function NextCandleLightingCard() {
   const navigation = useNavigation();
-  const calendar = useCalendar();
-  if (calendar === null) {
-    return null;
-  }
-  const { place, schedule, now, today, formatter } = calendar;
+  const { place, schedule, now, today, formatter } = useCalendar();
   const { language } = formatter;
   const period = getNextRestPeriod(schedule, now);
   const time = getNextRestPeriodTime(period, now);

@@ -18,11 +18,7 @@ import {
 export function TimesCard() {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
-  const calendar = useCalendar();
-  if (calendar === null) {
-    return null;
-  }
-  const { place, schedule, now, today, formatter } = calendar;
+  const { place, schedule, now, today, formatter } = useCalendar();
   const { language, formatTime, formatDate, getDate } = formatter;
   const period = getNextRestPeriod(schedule, now);
   const { prayers, fast, fastTonight } = schedule.days.find(day => day.date === today)!;

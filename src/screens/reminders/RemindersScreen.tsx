@@ -48,7 +48,7 @@ export function RemindersScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
-      {calendar && <TimezoneNotice calendar={calendar} />}
+      <TimezoneNotice calendar={calendar} />
       <ReminderStatus
         hasEnabledKind={listEnabledKinds(preferences).length > 0}
         permissionStatus={permission.status}

@@ -19,7 +19,7 @@ export function ScheduleSummary() {
   const calendar = useCalendar();
   const { upcoming = [] } = useScheduledReminders();
   // A plan always has its renewal reminder, so an empty list means that the first run is under way.
-  if (calendar === null || upcoming.length === 0) {
+  if (upcoming.length === 0) {
     return (
       <View className="overflow-hidden rounded-card">
         <Skeleton className="h-16" />

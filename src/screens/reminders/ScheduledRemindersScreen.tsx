@@ -21,15 +21,15 @@ import { KIND_ICONS } from '../calendar/icons';
 
 export function ScheduledRemindersScreen({ navigation }: RootScreenProps<'ScheduledReminders'>) {
   const { t } = useTranslation('reminders');
-  const calendar = useCalendar();
+  const { formatter } = useCalendar();
   const { upcoming = [] } = useScheduledReminders();
 
   return (
     <Screen header={<ScreenHeader title={t('scheduled.title')} />}>
-      {calendar && upcoming.length > 0 ? (
+      {upcoming.length > 0 ? (
         <>
           <Footnote>{t('scheduled.footnote')}</Footnote>
-          <RequestsByDate requests={upcoming} formatter={calendar.formatter} />
+          <RequestsByDate requests={upcoming} formatter={formatter} />
         </>
       ) : (
         <EmptyState
