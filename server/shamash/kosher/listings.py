@@ -1,12 +1,13 @@
 """A listing is what one authority states about one product."""
 
 import hashlib
-import re
-import unicodedata
 from enum import StrEnum
 from typing import NamedTuple
 
-COMBINING_MARKS = re.compile("[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c2\u05c4-\u05c7]")
+from shamash.core.diacritics import remove_diacritics
+
+PASEQ = "\u05c0"
+INVERTED_NUN = "\u05c6"
 
 
 class Authority(StrEnum):
@@ -40,8 +41,8 @@ class Listing(NamedTuple):
 
 def fold_text(text: str) -> str:
     """Remove the letter case, accents, vowel points and apostrophe style of `text`."""
-    decomposed = unicodedata.normalize("NFKD", text.casefold())
-    return COMBINING_MARKS.sub("", decomposed).replace("’", "'")
+    folded = remove_diacritics(text.casefold())
+    return folded.replace("’", "'").replace(PASEQ, "").replace(INVERTED_NUN, "")
 
 
 def compute_product_id(barcode: str | None, name: str, brand: str) -> str:

@@ -1,15 +1,15 @@
 """Search keys: the form in which names and queries are compared."""
 
 import re
-import unicodedata
+
+from shamash.core.diacritics import remove_diacritics
 
 # NFKD does not decompose these letters. Hebrew final forms become medial, for prefix matching.
 LETTER_REPLACEMENTS = str.maketrans(
     {"ł": "l", "ø": "o", "đ": "d", "ð": "d", "ı": "i", "ħ": "h", "æ": "ae", "œ": "oe", "þ": "th"}
     | {"ך": "כ", "ם": "מ", "ן": "נ", "ף": "פ", "ץ": "צ"}
 )
-# Latin accents, Hebrew vowel points (without the maqaf), geresh, and apostrophes.
-IGNORED_MARKS = re.compile(r"[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7׳״'\"`‘’ʻʼʾʿ]")
+APOSTROPHES_AND_QUOTES = re.compile(r"[׳״'\"`‘’ʻʼʾʿ]")
 WORD = re.compile(r"[^\W_]+")
 # French districts: "Paris 17e" is listed as "Paris 17".
 ORDINAL_SUFFIX = re.compile(r"(?<=\d)(e|er|eme)\b")
@@ -19,7 +19,7 @@ ARTICLES = {"the", "le", "la", "les"}
 
 def split_words(text: str) -> list[str]:
     """Return the words of `text` without case, accents or punctuation."""
-    folded_text = IGNORED_MARKS.sub("", unicodedata.normalize("NFKD", text).casefold())
+    folded_text = APOSTROPHES_AND_QUOTES.sub("", remove_diacritics(text).casefold())
     if not folded_text.isascii():
         # Hebrew spelling doubles yod and vav optionally: קריית and קרית.
         folded_text = folded_text.translate(LETTER_REPLACEMENTS)

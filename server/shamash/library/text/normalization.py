@@ -1,12 +1,10 @@
 """Splits text into words and reduces their spelling variants."""
 
 import re
-import unicodedata
 
+from shamash.core.diacritics import remove_diacritics
 from shamash.core.language import Language
 
-# Accents, Hebrew vowel points and cantillation marks, but not the maqaf, which separates words.
-DIACRITICS = re.compile("[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]+")
 APOSTROPHES = re.compile("[’‘ʼ`׳]")
 FRENCH_ELISION = re.compile(r"\b(?:[cdjlmnst]|\w*qu)'")
 ENGLISH_CLITIC = re.compile(r"'(?:s|m|re|ve|ll|d)\b")
@@ -35,8 +33,7 @@ TRANSLITERATION_RULES = [
 
 def fold_text(text: str) -> str:
     """Return `text` in lower case, without diacritics and with one kind of apostrophe."""
-    decomposed = unicodedata.normalize("NFKD", text.lower().replace("œ", "oe"))
-    return APOSTROPHES.sub("'", DIACRITICS.sub("", decomposed))
+    return APOSTROPHES.sub("'", remove_diacritics(text.lower().replace("œ", "oe")))
 
 
 def split_words(text: str, language: Language) -> list[str]:

@@ -6,12 +6,13 @@ from collections.abc import Container
 from dataclasses import dataclass
 from functools import lru_cache
 
+from shamash.core.diacritics import HEBREW_MARKS
 from shamash.library.text.hebrew import FINAL_LETTERS, is_hebrew, strip_prefixes
 from shamash.library.text.normalization import fold_text
 
 # An apostrophe or a geresh belongs to a Hebrew word (צ׳דר) and separates Latin words (d'agneau).
 TOKEN = re.compile(
-    r"""[א-ת](?:[א-ת\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7'’׳]|["״](?=[א-ת]))*
+    rf"""[א-ת](?:[א-ת{HEBREW_MARKS}'’׳]|["״](?=[א-ת]))*
       | [^\W\d_א-ת]+
       | [,;.:!?()\[\]/&+\n–—]""",
     re.VERBOSE,
