@@ -7,8 +7,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+interface ScreenHeaderProps {
+  title?: string;
+  titleLineCount?: number;
+  actions?: ReactNode;
+}
+
 /** The header of a pushed screen: back button, title and `actions` at the end. */
-export function ScreenHeader({ title, actions }: { title?: string; actions?: ReactNode }) {
+export function ScreenHeader({ title, titleLineCount, actions }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
@@ -23,7 +29,11 @@ export function ScreenHeader({ title, actions }: { title?: string; actions?: Rea
       />
       <View className="flex-1">
         {title !== undefined && (
-          <AppText role="heading" variant="headerTitle" numberOfLines={fontScale > 1 ? 3 : 2}>
+          <AppText
+            role="heading"
+            variant="headerTitle"
+            numberOfLines={titleLineCount ?? (fontScale > 1 ? 3 : 2)}
+          >
             {title}
           </AppText>
         )}
