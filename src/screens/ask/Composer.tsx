@@ -2,12 +2,13 @@ import { clsx } from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { AppTextInput } from '../../components/AppTextInput';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { EmergencyButton } from '../emergency/EmergencyButton';
 import { DictationButton } from '../recorder/DictationButton';
 
 const MAX_QUESTION_LENGTH = 4000;
@@ -31,13 +32,14 @@ export function Composer({ placeholder, text, onChangeText, onSend, onStop }: Co
 
   function sendQuestion() {
     if (canSend) {
+      Keyboard.dismiss();
       onChangeText('');
       onSend(question);
     }
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-1">
       <View
         className={clsx(
           'flex-row items-end gap-2 rounded-[26px] border border-border p-[3px] ps-4',
@@ -81,6 +83,7 @@ export function Composer({ placeholder, text, onChangeText, onSend, onStop }: Co
         )}
       </View>
       {excessLength > 0 && <FieldError message={t('composer.tooLong', { count: excessLength })} />}
+      {!isOnline && <EmergencyButton />}
     </View>
   );
 }

@@ -3,16 +3,22 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../components/ActionSheet';
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { TextEntrySheet } from '../../components/TextEntrySheet';
-import { useDeleteConversation, useRenameConversation } from '../../hooks/chat/useConversations';
+import { useLanguage } from '../../contexts/LanguageContext';
+import { formatTitle } from '../../domain/chat/displayText';
+import {
+  useDeleteConversation,
+  useRenameConversation,
+  type ListedConversation,
+} from '../../hooks/chat/useConversations';
 import { useDescribeError } from '../../hooks/useDescribeError';
 
 const MAX_TITLE_LENGTH = 80;
 
 interface ConversationMenuProps {
-  conversation: { id: string; title: string };
+  conversation: Pick<ListedConversation, 'id' | 'title' | 'isUnsent'>;
   isVisible: boolean;
   onClose: () => void;
   onRenamed?: (title: string) => void;
@@ -20,8 +26,9 @@ interface ConversationMenuProps {
 }
 
 export function ConversationMenu(props: ConversationMenuProps) {
-  const { id, title } = props.conversation;
+  const { id, title, isUnsent } = props.conversation;
   const { t } = useTranslation(['ask', 'common']);
+  const language = useLanguage();
   const describeError = useDescribeError();
   const renaming = useRenameConversation();
   const deletion = useDeleteConversation();
@@ -42,21 +49,26 @@ export function ConversationMenu(props: ConversationMenuProps) {
     renaming.mutate({ id, title: newTitle }, { onSuccess });
   }
 
+  const renameAction: SheetAction = {
+    label: t('common:actions.rename'),
+    icon: Pencil,
+    onPress: () => showSheet('rename'),
+  };
+  const deleteAction: SheetAction = {
+    label: t('common:actions.delete'),
+    icon: Trash,
+    isDestructive: true,
+    onPress: () => showSheet('delete'),
+  };
+
   return (
     <>
       <ActionSheet
         isVisible={props.isVisible}
-        title={title}
+        title={formatTitle(title, language)}
         onClose={props.onClose}
-        actions={[
-          { label: t('common:actions.rename'), icon: Pencil, onPress: () => showSheet('rename') },
-          {
-            label: t('common:actions.delete'),
-            icon: Trash,
-            isDestructive: true,
-            onPress: () => showSheet('delete'),
-          },
-        ]}
+        // The server cannot rename a conversation that it has not received.
+        actions={isUnsent ? [deleteAction] : [renameAction, deleteAction]}
       />
       <TextEntrySheet
         isVisible={openSheet === 'rename'}

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useChat } from '../../contexts/ChatContext';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { attachPunctuation } from '../../domain/chat/displayText';
 import { detectTextLanguage } from '../../domain/chat/textLanguage';
 import type { ChatMessage, Exchange } from '../../services/chat/chatTypes';
-import { EmergencyHelp } from './EmergencyHelp';
+import { EmergencyHelp } from '../emergency/EmergencyHelp';
 import { RememberedNotice } from './RememberedNotice';
-import { RetryRow } from './RetryRow';
+import { RetryCard } from './RetryCard';
 import { StoredAnswer } from './StoredAnswer';
 import { StreamingAnswer } from './StreamingAnswer';
 
@@ -29,7 +30,7 @@ export const ExchangeRow = memo((props: ExchangeRowProps) => {
     <View className="gap-3 pb-4">
       <View className="max-w-[85%] self-end rounded-card rounded-ee-md bg-primary px-4 py-2.5">
         <AppText color="onPrimary" language={language} selectable>
-          {question.text}
+          {attachPunctuation(question.text)}
         </AppText>
       </View>
       {isEmergency && <EmergencyHelp />}
@@ -37,9 +38,10 @@ export const ExchangeRow = memo((props: ExchangeRowProps) => {
       {attempt && status !== 'failed' && <StreamingAnswer attempt={attempt} />}
       {answer && !attempt && <StoredAnswer answer={answer} onOpenMenu={onOpenMenu} />}
       {(status === 'failed' || status === 'stopped') && (
-        <RetryRow
+        <RetryCard
           isStopped={status === 'stopped'}
           error={attempt?.error}
+          hasEmergencyHelp={isEmergency}
           onRetry={() => chat.requestAnswer(question)}
         />
       )}

@@ -10,7 +10,7 @@ import { usePlace } from '../../hooks/places/usePlace';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 const HELPLINE_DIRECTORY_URL = 'https://findahelpline.com';
-const LEFT_TO_RIGHT_MARK = '\u200e';
+const NO_BREAK_SPACE = '\u00a0';
 
 /** The phone picks the numbers, because the server does not know the user's country. */
 export function EmergencyHelp() {
@@ -37,14 +37,15 @@ export function EmergencyHelp() {
       <Button
         label={
           crisisLine
-            ? // The mark keeps the groups of digits in order in Hebrew text.
-              t('emergency.crisisLine', { number: LEFT_TO_RIGHT_MARK + crisisLine })
+            ? // No-break spaces keep the groups of digits on one line, and in order in Hebrew text.
+              t('emergency.crisisLine', { number: crisisLine.replaceAll(' ', NO_BREAK_SPACE) })
             : t('emergency.findCrisisLine')
         }
         icon={HeartHandshake}
         variant="secondary"
         onPress={() => (crisisLine ? callNumber(crisisLine) : openUrl(HELPLINE_DIRECTORY_URL))}
       />
+      {place && <AppText variant="caption">{t('emergency.place', { place: place.name })}</AppText>}
     </View>
   );
 }
