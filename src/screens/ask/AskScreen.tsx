@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FixedScreen } from '../../components/FixedScreen';
 import { IconButton } from '../../components/IconButton';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { TabHeader } from '../../components/TabHeader';
 import { useChat } from '../../contexts/ChatContext';
 import { useDateCaption } from '../../hooks/calendar/useDateCaption';
@@ -12,6 +11,7 @@ import { useNow } from '../../hooks/useNow';
 import type { AskScreenProps } from '../../navigation/AskStack';
 import { AskIntro } from './AskIntro';
 import { ConversationList } from './ConversationList';
+import { ConversationsPlaceholder } from './ConversationsPlaceholder';
 import { OlderItemsStatus } from './OlderItemsStatus';
 
 function getPartOfDay(now: number): 'morning' | 'afternoon' | 'evening' {
@@ -54,9 +54,7 @@ export function AskScreen({ navigation }: AskScreenProps<'Ask'>) {
         conversations={conversations}
         hasTabBar
         ListHeaderComponent={<AskIntro isFirstUse={isFirstUse} onAsk={startConversation} />}
-        ListEmptyComponent={
-          isFirstUse ? null : <QueryPlaceholder query={query} offlineMessage={t('offline.list')} />
-        }
+        ListEmptyComponent={isFirstUse ? null : <ConversationsPlaceholder query={query} />}
         ListFooterComponent={<OlderItemsStatus list={list} />}
         onEndReached={list.loadOlder}
       />

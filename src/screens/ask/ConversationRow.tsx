@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroupItem } from '../../components/ListGroupItem';
 import { ListRow } from '../../components/ListRow';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { formatTitle } from '../../domain/chat/displayText';
 import type { ListedConversation } from '../../hooks/chat/useConversations';
 import { formatPastDate } from '../../i18n/dates';
 import type { AskStackParamList } from '../../navigation/AskStack';
@@ -43,7 +44,7 @@ export const ConversationRow = memo(function MemoizedConversationRow({
   return (
     <ListGroupItem index={index} itemCount={itemCount}>
       <ListRow
-        title={title}
+        title={formatTitle(title, language)}
         titleLineCount={2}
         subtitle={describeConversation()}
         onPress={() => navigation.navigate('Thread', { id, title })}

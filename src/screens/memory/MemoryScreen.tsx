@@ -27,7 +27,7 @@ export function MemoryScreen() {
   const describeError = useDescribeError();
   const query = useFacts();
   const facts = query.data;
-  const reset = useForgetEverything();
+  const deletion = useForgetEverything();
   const [openSheet, setOpenSheet] = useState<'add' | 'forget'>();
   const closeSheet = () => setOpenSheet(undefined);
   const addAction = { label: t('add.action'), onPress: () => setOpenSheet('add') };
@@ -72,11 +72,11 @@ export function MemoryScreen() {
         title={t('forget.title')}
         message={t('forget.message')}
         confirmLabel={t('forget.action')}
-        isLoading={reset.isPending}
-        error={reset.error ? describeError(reset.error) : undefined}
-        onConfirm={() => reset.mutate(undefined, { onSuccess: closeSheet })}
+        isLoading={deletion.isPending}
+        error={deletion.error ? describeError(deletion.error) : undefined}
+        onConfirm={() => deletion.mutate(undefined, { onSuccess: closeSheet })}
         onClose={closeSheet}
-        onClosed={reset.reset}
+        onClosed={deletion.reset}
       />
     </Screen>
   );

@@ -9,19 +9,24 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Footnote } from '../../components/Footnote';
+import { useLanguage } from '../../contexts/LanguageContext';
+import { detectTextLanguage } from '../../domain/chat/textLanguage';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { Schemas } from '../../services/api/apiClient';
 
 export function RulingView({ ruling }: { ruling: Schemas['RulingDetail'] }) {
   const { t } = useTranslation(['ask', 'common']);
+  const language = useLanguage();
   const openUrl = useOpenUrl();
   return (
     <>
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row">
         <Badge label={t(`common:movements.${ruling.movement}`)} />
-        <Badge label={t('source.ruling')} tone="neutral" />
       </View>
       <Card className="gap-3 p-4">
+        <AppText variant="bodyStrong" language={detectTextLanguage(ruling.title, language)}>
+          {ruling.title}
+        </AppText>
         <AppText selectable>{ruling.text}</AppText>
         <Divider />
         <AppText variant="caption" color="textMuted">

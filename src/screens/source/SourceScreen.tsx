@@ -13,9 +13,12 @@ export function SourceScreen({ route }: AskScreenProps<'Source'>) {
   const { t } = useTranslation('ask');
   const query = useSource(route.params.id);
   const source = query.data;
+  // A ruling's title can be a sentence, which the header would truncate.
+  const title =
+    source?.kind === 'ruling' ? t('source.ruling') : (source?.title ?? route.params.title);
 
   return (
-    <Screen header={<ScreenHeader title={source?.title ?? route.params.title} />}>
+    <Screen header={<ScreenHeader title={title} />}>
       {!source && <QueryPlaceholder query={query} offlineMessage={t('offline.source')} />}
       {source?.kind === 'passage' && <PassageView passage={source} />}
       {source?.kind === 'guide' && <GuideTopicView topic={source} />}

@@ -5,16 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import type { ChatMessage } from '../../services/chat/chatTypes';
-import { TimesCard } from '../calendar/TimesCard';
 
-/** The feature of the app that completes an answer. */
+/** The button that opens the feature to which an answer refers. */
 export function AnswerAction({ action }: { action: ChatMessage['action'] }) {
   const { t } = useTranslation('ask');
   const navigation = useNavigation();
 
   switch (action) {
-    case 'times':
-      return <TimesCard />;
     case 'scanner':
       return (
         <Button

@@ -25,6 +25,20 @@ test('Copy gives plain text with the sources and the rabbi suggestion', async ()
   ]);
 });
 
+test('Copy says that a stopped answer is incomplete', async () => {
+  const { clipboard } = await renderSignedInApp({
+    arrange: ({ services }) => {
+      services.http.chat.addExchange('driving', 'Driving').status = 'stopped';
+    },
+  });
+  await pressButton(/Driving/);
+  await pressButton('Answer options');
+
+  await pressButton('Copy');
+
+  expect(clipboard.text).toContain('Stopped before the end.');
+});
+
 test('Save to memory proposes the opening of the answer', async () => {
   const { http } = await openAnswerMenu();
 

@@ -29,8 +29,9 @@ export function AnswerMenu({ answer, isVisible, onClose }: AnswerMenuProps) {
   function copyAnswer() {
     const sections = [
       formatPlainText(parseAnswer(answer.text)),
+      answer.status === 'stopped' && t('answer.stopped'),
       answer.sources
-        .map((source, i) => `[${i + 1}] ${source.title} (${source.subtitle})`)
+        .map((source, index) => `[${index + 1}] ${source.title} (${source.subtitle})`)
         .join('\n'),
       answer.notices.includes('no_source') && t('answer.noSource'),
       answer.notices.includes('unverified_reference') && t('answer.unverifiedReference'),

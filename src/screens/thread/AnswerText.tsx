@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { parseAnswer, type Block, type Span } from '../../domain/chat/answerMarkdown';
+import { attachPunctuation } from '../../domain/chat/displayText';
 import { detectTextLanguage } from '../../domain/chat/textLanguage';
 import { isRightToLeft, type Language } from '../../domain/language';
 import type { MessageSource } from '../../services/chat/chatTypes';
@@ -19,7 +20,7 @@ interface TextOptions {
   variant: 'body' | 'caption';
 }
 
-/** An answer's Markdown. A quote is drawn as the inset that holds the other movements' views. */
+/** An answer's Markdown. A blockquote holds the other movements' views and is rendered as an inset. */
 export function AnswerText({ text, sources }: { text: string; sources: MessageSource[] }) {
   const language = detectTextLanguage(text, useLanguage());
   const blocks = useMemo(() => parseAnswer(text), [text]);
@@ -75,12 +76,13 @@ function SpanText({ span, ...options }: TextOptions & { span: Span }) {
   if (span.kind === 'citation') {
     return <CitationMark sourceNumber={span.sourceNumber} {...options} />;
   }
+  const text = attachPunctuation(span.text);
   return span.isBold ? (
     <AppText variant={options.variant} language={options.language} face="semibold">
-      {span.text}
+      {text}
     </AppText>
   ) : (
-    span.text
+    text
   );
 }
 

@@ -49,6 +49,7 @@ export function ReportSheet({ messageId, isVisible, onClose }: ReportSheetProps)
         value={comment}
         onChangeText={setComment}
         maxLength={MAX_COMMENT_LENGTH}
+        multiline
         error={report.error ? describeError(report.error) : undefined}
       />
       <Button

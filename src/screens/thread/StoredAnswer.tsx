@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Divider } from '../../components/Divider';
 import { Footnote } from '../../components/Footnote';
+import { Notice } from '../../components/Notice';
 import type { ChatMessage } from '../../services/chat/chatTypes';
+import { TimesCard } from '../calendar/TimesCard';
 import { AnswerAction } from './AnswerAction';
 import { AnswerCard } from './AnswerCard';
 import { AnswerText } from './AnswerText';
@@ -18,7 +20,6 @@ interface StoredAnswerProps {
 export function StoredAnswer({ answer, onOpenMenu }: StoredAnswerProps) {
   const { t } = useTranslation('ask');
   const hasNoSource = answer.notices.includes('no_source');
-  const isUnverified = answer.notices.includes('unverified_reference');
   const suggestsRabbi = answer.notices.includes('consult_rabbi');
 
   return (
@@ -27,12 +28,20 @@ export function StoredAnswer({ answer, onOpenMenu }: StoredAnswerProps) {
       hasDifferingViews={answer.notices.includes('views_differ')}
       onOpenMenu={() => onOpenMenu(answer)}
     >
-      <AnswerText text={answer.text} sources={answer.sources} />
+      {/* The card is the answer to a question about times, so it precedes the text. */}
+      {answer.action === 'times' && <TimesCard />}
+      {answer.text !== '' && <AnswerText text={answer.text} sources={answer.sources} />}
+      {answer.notices.includes('unverified_reference') && (
+        <Notice
+          icon={TriangleAlert}
+          title={t('answer.checkReference')}
+          message={t('answer.unverifiedReference')}
+        />
+      )}
       <AnswerAction action={answer.action} />
       <SourceList sources={answer.sources} isCited />
-      {(hasNoSource || isUnverified || suggestsRabbi) && <Divider />}
+      {(hasNoSource || suggestsRabbi) && <Divider />}
       {hasNoSource && <Footnote icon={BookDashed}>{t('answer.noSource')}</Footnote>}
-      {isUnverified && <Footnote icon={TriangleAlert}>{t('answer.unverifiedReference')}</Footnote>}
       {suggestsRabbi && <Footnote>{t('answer.consultRabbi')}</Footnote>}
     </AnswerCard>
   );
