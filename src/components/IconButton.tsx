@@ -22,6 +22,7 @@ interface IconButtonProps {
   variant?: keyof typeof VARIANTS;
   isLarge?: boolean;
   isDirectional?: boolean;
+  isFilled?: boolean;
   isDisabled?: boolean;
 }
 
@@ -32,6 +33,7 @@ export function IconButton({
   variant = 'secondary',
   isLarge = false,
   isDirectional,
+  isFilled,
   isDisabled = false,
 }: IconButtonProps) {
   const { className, foreground } = VARIANTS[variant];
@@ -49,7 +51,13 @@ export function IconButton({
         isDisabled && 'opacity-40',
       )}
     >
-      <Icon icon={icon} size={isLarge ? 26 : 20} color={foreground} isDirectional={isDirectional} />
+      <Icon
+        icon={icon}
+        size={isLarge ? 26 : 20}
+        color={foreground}
+        isDirectional={isDirectional}
+        isFilled={isFilled}
+      />
     </Pressable>
   );
 }

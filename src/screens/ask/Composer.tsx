@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -66,7 +66,8 @@ export function Composer({ placeholder, text, onChangeText, onSend, onStop }: Co
         />
         {onStop && (
           <IconButton
-            icon={CircleStop}
+            icon={Square}
+            isFilled
             label={t('composer.stop')}
             variant="primary"
             onPress={onStop}

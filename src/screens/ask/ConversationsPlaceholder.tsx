@@ -23,7 +23,7 @@ export function ConversationsPlaceholder({ query }: { query: UseQueryResult }) {
         tone="danger"
         title={t('conversations.loadFailed')}
         message={describeError(query.error)}
-        action={{ label: t('common:actions.retry'), onPress: () => void query.refetch() }}
+        action={{ label: t('common:actions.retry'), onPress: () => query.refetch() }}
       />
     );
   }

@@ -1,4 +1,3 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,7 +26,7 @@ export function RetryCard({ isStopped, error, hasEmergencyHelp, onRetry }: Retry
   return (
     <Card className="gap-3 p-4">
       {isStopped ? (
-        <Footnote icon={CircleStop}>{t('answer.stopped')}</Footnote>
+        <Footnote>{t('answer.stopped')}</Footnote>
       ) : (
         <FieldError message={error ? describeError(error) : t('answer.failed')} />
       )}
