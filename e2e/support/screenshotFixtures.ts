@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import { findControlProblems } from './findControlProblems';
 import { test as base, expect } from './fixtures';
 import type { Phone } from './phone';
@@ -16,12 +18,18 @@ async function applyVariant(phone: Phone, variant: ScreenshotVariant): Promise<v
   await phone.page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
-export const test = base.extend<{ captureState: (stateName: string) => Promise<void> }>({
-  /** Saves the current screen in every variant. `stateName` starts with the feature's name. */
+/**
+ * Saves the current screen in every variant, scrolled to `target` if there is one. `stateName`
+ * starts with the feature's name.
+ */
+type CaptureState = (stateName: string, target?: Locator) => Promise<void>;
+
+export const test = base.extend<{ captureState: CaptureState }>({
   captureState: ({ phone, language }, provide) =>
-    provide(async stateName => {
+    provide(async (stateName, target) => {
       for (const variant of SCREENSHOT_VARIANTS) {
         await applyVariant(phone, variant);
+        await target?.scrollIntoViewIfNeeded();
         await phone.page.screenshot({
           path: getScreenshotPath(stateName, language, variant.name),
           animations: 'disabled',
