@@ -5,7 +5,8 @@ import type { Files } from '../services/files';
 export const nativeFiles: Files = {
   async writeTemporaryFile(fileName, text) {
     const path = `${CachesDirectoryPath}/${fileName}`;
-    await writeFile(path, text, 'utf8');
+    // The library's own conversion to Base64 is JavaScript, which takes a second for 2 MB.
+    await writeFile(path, btoa(unescape(encodeURIComponent(text))), 'base64');
     return `file://${path}`;
   },
   deleteTemporaryFile: fileName => nativeFiles.deleteFile(`${CachesDirectoryPath}/${fileName}`),
