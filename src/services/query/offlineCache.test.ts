@@ -55,6 +55,17 @@ it('leaves no entry of data that it has replaced', async () => {
   expect(entries.size).toBe(entryCount);
 });
 
+it('does not write unchanged data again', async () => {
+  const { services, session, fetchQuery } = await createCache();
+  const { entries } = services.openStorage(RECORD_STORAGE_NAME);
+  await fetchQuery(['messages', 1], 'Answer');
+  const storageKeys = [...entries.keys()];
+  session.queryClient.setQueryData(['messages', 1], 'Answer');
+  await flushWrites(session);
+  expect([...entries.keys()]).toEqual(storageKeys);
+  expect(await readAfterRestart(services, ['messages', 1])).toBe('Answer');
+});
+
 it('stores no other query', async () => {
   const { services, fetchQuery } = await createCache();
   await fetchQuery(['search'], 'Result', {});

@@ -48,6 +48,8 @@ function splitIntoChunks(text: string): Map<string, VersionedData> {
 /** Saves the data of opted-in queries, and restores it when a screen first observes the query. */
 export class OfflineCache {
   private readonly storage: EncryptedStorage;
+  /** A refetch that changes nothing keeps the reference of the data, which is then not encrypted again. */
+  private readonly storedDataByQuery = new WeakMap<Query, unknown>();
 
   constructor(
     private readonly queryClient: QueryClient,
@@ -109,6 +111,7 @@ export class OfflineCache {
       const data: unknown = JSON.parse(chunks.map(chunk => chunk?.data).join(''));
       // `setState` rather than `setQueryData`, whose success event would save the data again.
       query.setState({ data, dataUpdatedAt: entry.updatedAt, status: 'success' });
+      this.storedDataByQuery.set(query, data);
     }
   }
 
@@ -118,14 +121,19 @@ export class OfflineCache {
       return;
     }
     const { queryHash, queryKey, state } = query;
-    const chunksByKey = splitIntoChunks(JSON.stringify(state.data));
+    const unchangedEntry = index.find(
+      entry => entry.queryHash === queryHash && this.storedDataByQuery.get(query) === state.data,
+    );
+    const chunksByKey = splitIntoChunks(unchangedEntry ? '' : JSON.stringify(state.data));
+    const storageKeys = unchangedEntry?.storageKeys ?? [...chunksByKey.keys()];
     const entries = [
-      { queryHash, queryKey, storageKeys: [...chunksByKey.keys()], updatedAt: state.dataUpdatedAt },
+      { queryHash, queryKey, storageKeys, updatedAt: state.dataUpdatedAt },
       ...index.filter(entry => entry.queryHash !== queryHash),
     ].slice(0, MAX_CACHED_QUERY_COUNT);
     // The outdated chunks go first, so that a failed write leaves none that the index has lost.
-    const outdated = index.filter(entry => !entries.includes(entry));
+    const outdated = index.filter(entry => entry !== unchangedEntry && !entries.includes(entry));
     await this.storage.remove(outdated.flatMap(entry => entry.storageKeys));
     await this.storage.write([...chunksByKey, [INDEX_KEY, { version: 1, data: entries }]]);
+    this.storedDataByQuery.set(query, state.data);
   }
 }
