@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
@@ -29,10 +30,17 @@ export function useSwitchAccount(email: string) {
   return useMutation({ mutationFn: (tokens: Tokens) => signInWithEmail(session, tokens, email) });
 }
 
+/** `percent` is the decrypted share of the phone's records. It is 0 until the server has answered. */
 export function useExportData() {
   const services = useServices();
   const { api } = useSession();
-  return useMutation({ mutationFn: () => shareExport(services, api) });
+  const [percent, setPercent] = useState(0);
+  const mutation = useMutation({
+    mutationFn: () =>
+      shareExport(services, api, fraction => setPercent(Math.floor(fraction * 100))),
+    onSettled: () => setPercent(0),
+  });
+  return { ...mutation, percent };
 }
 
 export function useDeleteAccount() {

@@ -1,19 +1,19 @@
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
-import type { Definition, StoredRecord } from '../../services/storage/definitions';
+import type { CollectionDefinition, StoredRecord } from '../../services/storage/definitions';
 import type { CollectionState, RecordCollection } from '../../services/storage/recordCollection';
 import { useRecordStore } from './useRecordStore';
 
 /** Returns the collection for writes and single reads, without decrypting its records. */
 export function useCollection<Item extends StoredRecord>(
-  definition: Definition<Item>,
+  definition: CollectionDefinition<Item>,
 ): RecordCollection<Item> {
   return useRecordStore().getCollection(definition);
 }
 
 /** Loads the newest `count` records, all by default, and renders again after each write. */
 export function useStoredRecords<Item extends StoredRecord>(
-  definition: Definition<Item>,
+  definition: CollectionDefinition<Item>,
   count = Infinity,
 ): CollectionState<Item> & { retry: () => void } {
   const collection = useCollection(definition);

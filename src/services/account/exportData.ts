@@ -11,9 +11,13 @@ export function deleteExportFile({ files }: AppServices): Promise<void> {
 }
 
 /** Shares one JSON file: the server's export, with this phone's records as `phoneRecords`. */
-export async function shareExport(services: AppServices, api: ApiClient): Promise<void> {
+export async function shareExport(
+  services: AppServices,
+  api: ApiClient,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
   const serverExport = await api.get('/export', { timeoutMs: EXPORT_TIMEOUT_MS });
-  const phoneRecords = await getRecordStore(services).exportAll();
+  const phoneRecords = await getRecordStore(services).exportAll(onProgress);
   const text = JSON.stringify({ ...serverExport, phoneRecords }, null, 2);
   try {
     const uri = await services.files.writeTemporaryFile(EXPORT_FILE_NAME, text);

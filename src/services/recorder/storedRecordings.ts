@@ -1,7 +1,11 @@
 import type { ProcessingRequest, Recording } from '../../domain/recorder/recording';
 import { defineCollection, defineValue } from '../storage/definitions';
 
-export const storedRecordings = defineCollection<Recording>({ name: 'recordings' });
+/** The transcript of a long recording has about 30 kB. */
+export const storedRecordings = defineCollection<Recording>({
+  name: 'recordings',
+  loadBatchSize: 5,
+});
 
 export interface ProcessingBacklog {
   /** At most one per recording, oldest first. */

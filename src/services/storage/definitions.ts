@@ -11,6 +11,11 @@ export interface ValueDefinition<Value> extends Definition<Value> {
   defaultValue: Value;
 }
 
+export interface CollectionDefinition<Item> extends Definition<Item> {
+  /** How many records are decrypted between two frames. Lower it for large records. */
+  loadBatchSize?: number;
+}
+
 export interface StoredRecord {
   /** Stored unencrypted, so it must be random or otherwise impersonal. */
   id: string;
@@ -29,8 +34,8 @@ export function defineValue<Value>(definition: ValueDefinition<Value>): ValueDef
 
 /** Declares a collection of JSON records, each encrypted on its own. */
 export function defineCollection<Item extends StoredRecord>(
-  definition: Definition<Item>,
-): Definition<Item> {
+  definition: CollectionDefinition<Item>,
+): CollectionDefinition<Item> {
   return definition;
 }
 

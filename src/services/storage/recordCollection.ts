@@ -1,7 +1,12 @@
 import { splitIntoBatches } from '../../domain/batches';
 import { Observable } from '../observable';
 import type { EnqueueTask } from '../taskQueue';
-import { addVersion, migrateData, type Definition, type StoredRecord } from './definitions';
+import {
+  addVersion,
+  migrateData,
+  type CollectionDefinition,
+  type StoredRecord,
+} from './definitions';
 import type { EncryptedStorage } from './encryptedStorage';
 
 /** Keys are `collection/<name>/<sequence number>/<id>`: their order needs no decryption. */
@@ -31,7 +36,7 @@ export class RecordCollection<Item extends StoredRecord> {
   private nextSequenceNumber = 0;
 
   constructor(
-    private readonly definition: Definition<Item>,
+    private readonly definition: CollectionDefinition<Item>,
     private readonly storage: EncryptedStorage,
     private readonly enqueue: EnqueueTask,
   ) {
@@ -46,7 +51,8 @@ export class RecordCollection<Item extends StoredRecord> {
     try {
       const ids = await this.enqueue(async () => [...(await this.loadKeys()).keys()].reverse());
       const unloadedIds = ids.slice(0, count).filter(id => !this.recordsById.has(id));
-      for (const batch of splitIntoBatches(unloadedIds, LOAD_BATCH_SIZE)) {
+      const { loadBatchSize = LOAD_BATCH_SIZE } = this.definition;
+      for (const batch of splitIntoBatches(unloadedIds, loadBatchSize)) {
         await this.enqueue(() => this.loadRecords(batch));
         this.publish({ error: null });
       }

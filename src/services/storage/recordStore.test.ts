@@ -67,6 +67,13 @@ describe('values', () => {
     expect((await restart()).getValue(secondVersion)).toEqual({ name: 'Paris' });
   });
 
+  it('reads back a long text whose characters take one to four bytes', async () => {
+    const { store, restart } = await createDevice();
+    const text = '%é€🕯'.repeat(5000);
+    await store.setValue(storedCity, text);
+    expect((await restart()).getValue(storedCity)).toBe(text);
+  });
+
   it('refuses a value that Android could not read back', async () => {
     const { store } = await createDevice();
     await expect(store.setValue(storedCity, 'x'.repeat(1_000_000))).rejects.toThrow(RangeError);
@@ -105,6 +112,16 @@ describe('collections', () => {
       isLoading: true,
       records: createNotes(250).reverse().slice(0, LOAD_BATCH_SIZE),
     });
+  });
+
+  it('decrypts in batches of the size that the collection declares', async () => {
+    const { store, restart } = await createDevice();
+    await store.getCollection(storedNotes).putMany(createNotes(3));
+    const notes = (await restart()).getCollection({ ...storedNotes, loadBatchSize: 2 });
+    const recordCounts = new Set<number>();
+    notes.state.subscribe(() => recordCounts.add(notes.state.getValue().records.length));
+    await notes.getAll();
+    expect([...recordCounts]).toEqual([2, 3]);
   });
 
   it('keeps the position of a replaced record', async () => {
@@ -189,6 +206,14 @@ it('exports every value and collection without their definitions', async () => {
   await store.setValue(storedCity, 'Paris');
   await store.getCollection(storedNotes).putMany(createNotes(2));
   expect(await (await restart()).exportAll()).toEqual({ city: 'Paris', notes: createNotes(2) });
+});
+
+it('reports the progress of an export', async () => {
+  const { store } = await createDevice();
+  await store.getCollection(storedNotes).putMany(createNotes(20));
+  const onProgress = jest.fn();
+  await store.exportAll(onProgress);
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
 
 it('erases the entries, the key and the memory copies', async () => {

@@ -5,16 +5,18 @@ import { createTaskQueue } from '../taskQueue';
 import {
   addVersion,
   migrateData,
-  type Definition,
+  type CollectionDefinition,
   type StoredRecord,
   type ValueDefinition,
   type VersionedData,
 } from './definitions';
 import { EncryptedStorage, type StorageStatus } from './encryptedStorage';
-import { COLLECTION_PREFIX, LOAD_BATCH_SIZE, RecordCollection } from './recordCollection';
+import { COLLECTION_PREFIX, RecordCollection } from './recordCollection';
 
 export const RECORD_STORAGE_NAME = 'records';
 const VALUE_PREFIX = 'value/';
+/** Small, because the export does not know the size of a collection's records. */
+const EXPORT_BATCH_SIZE = 10;
 
 type StorageServices = Pick<AppServices, 'keychain' | 'openStorage'>;
 export type ValueUpdate<Value> = Value | ((currentValue: Value) => Value);
@@ -90,7 +92,9 @@ export class RecordStore {
     });
   }
 
-  getCollection<Item extends StoredRecord>(definition: Definition<Item>): RecordCollection<Item> {
+  getCollection<Item extends StoredRecord>(
+    definition: CollectionDefinition<Item>,
+  ): RecordCollection<Item> {
     const collection =
       this.collections.get(definition.name) ??
       new RecordCollection<StoredRecord>(definition, this.storage, this.enqueue);
@@ -98,18 +102,23 @@ export class RecordStore {
     return collection as unknown as RecordCollection<Item>;
   }
 
-  /** Returns every value and collection in the storage by name, whichever feature declared it. */
-  async exportAll(): Promise<Record<string, unknown>> {
+  /**
+   * Returns every value and collection in the storage by name, whichever feature declared it.
+   * `onProgress` receives the decrypted fraction of the records, from 0 to 1.
+   */
+  async exportAll(onProgress?: (fraction: number) => void): Promise<Record<string, unknown>> {
     const exported: Record<string, unknown> = {};
     for (const [key, entry] of this.values.getValue()) {
       exported[key.slice(VALUE_PREFIX.length)] = entry.data;
     }
     const keys = await this.enqueue(() => this.storage.listKeys(COLLECTION_PREFIX));
-    for (const batch of splitIntoBatches(keys.sort(), LOAD_BATCH_SIZE)) {
+    const batches = splitIntoBatches(keys.sort(), EXPORT_BATCH_SIZE);
+    for (const [index, batch] of batches.entries()) {
       for (const [key, entry] of await this.enqueue(() => this.storage.read(batch))) {
         const [, name = ''] = key.split('/');
         ((exported[name] ??= []) as unknown[]).push(entry.data);
       }
+      onProgress?.((index + 1) / batches.length);
     }
     return exported;
   }
