@@ -21,6 +21,12 @@ test.each([
   );
 });
 
+test('the first day of a month is an ordinal in French', () => {
+  expect(createTimeFormatter('fr', 'UTC', true).formatDate('2027-02-01', 'long')).toBe(
+    'lundi 1er février',
+  );
+});
+
 test.each([
   ['2027-02-04', 'today'],
   ['2027-02-05', 'tomorrow'],

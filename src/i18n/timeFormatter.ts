@@ -4,26 +4,18 @@ import { addDays, type CivilDate } from '../domain/calendar/civilDate';
 import type { Instant } from '../domain/calendar/instant';
 import { getDateInTimezone, getUtcOffsetMinutes } from '../domain/calendar/timezone';
 import type { Language } from '../domain/language';
-// Loads moment's French and Hebrew locales.
-import './dates';
+import { formatMoment, type DateStyle } from './dates';
 import { getI18n } from './i18n';
 
 export const NO_BREAK_SPACE = '\u00a0';
 const MISSING_TIME = '—';
-
-const DATE_PATTERNS = {
-  weekday: { en: 'dddd', fr: 'dddd', he: '[יום] dddd' },
-  shortWeekday: { en: 'ddd', fr: 'ddd', he: 'ddd' },
-  short: { en: 'ddd D MMM', fr: 'ddd D MMM', he: 'D [ב]MMMM' },
-  long: { en: 'dddd, D MMMM', fr: 'dddd D MMMM', he: '[יום] dddd, D [ב]MMMM' },
-} satisfies Record<string, Record<Language, string>>;
 
 /** Formats instants on the clocks of one timezone, whatever the device's timezone is. */
 export interface TimeFormatter {
   language: Language;
   /** "17:36" or "5:36 PM", and a dash for a time that does not occur. */
   formatTime(instant: Instant | null): string;
-  formatDate(date: CivilDate, style: keyof typeof DATE_PATTERNS): string;
+  formatDate(date: CivilDate, style: DateStyle): string;
   /** "today", "tomorrow", a weekday within the week, or else a short date. */
   formatRelativeDate(date: CivilDate, today: CivilDate): string;
   getDate(instant: Instant): CivilDate;
@@ -36,7 +28,7 @@ export function createTimeFormatter(
 ): TimeFormatter {
   const t = getI18n(language).getFixedT(null, 'calendar');
   const formatDate: TimeFormatter['formatDate'] = (date, style) =>
-    moment.utc(date).locale(language).format(DATE_PATTERNS[style][language]);
+    formatMoment(moment.utc(date), style, language);
 
   return {
     language,
