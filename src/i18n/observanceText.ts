@@ -1,6 +1,6 @@
 /** The wording of candle lighting and havdalah, shared by screens, notifications and sharing. */
 import type { CalendarDay } from '../domain/calendar/calendarDay';
-import { Weekday } from '../domain/calendar/civilDate';
+import { Weekday, type CivilDate } from '../domain/calendar/civilDate';
 import type { RestPeriodTime } from '../domain/calendar/overview';
 import type { Language } from '../domain/language';
 import { getI18n } from './i18n';
@@ -29,6 +29,14 @@ export function formatObservanceTime(
     : formatTime(at);
 }
 
+/** The date of the clock time, which in the far north can be past midnight. */
+export function getObservanceDate(
+  { day, at }: RestPeriodTime,
+  formatter: TimeFormatter,
+): CivilDate {
+  return at === null ? day.date : formatter.getDate(at);
+}
+
 /** Returns what a person must know, besides the time, to light or make havdalah on `day`. */
 export function listObservanceCautions(day: CalendarDay, language: Language): string[] {
   const t = getI18n(language).getFixedT(null, 'calendar');
@@ -49,6 +57,11 @@ export function listLightingPreparations(day: CalendarDay, language: Language): 
     day.chanukahCandleCountTonight !== null && day.weekday === Weekday.Friday;
   return [
     isChanukahFriday && t('chanukah.beforeShabbat'),
-    day.needsEruvTavshilin && t('eruv.title'),
+    day.needsEruvTavshilin && t('eruv.preparation'),
   ].filter(preparation => typeof preparation === 'string');
+}
+
+/** The cautions and the preparations, for a text that has no other line about `day`. */
+export function listObservanceNotes(day: CalendarDay, language: Language): string[] {
+  return [...listObservanceCautions(day, language), ...listLightingPreparations(day, language)];
 }

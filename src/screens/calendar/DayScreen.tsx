@@ -35,7 +35,7 @@ export function DayScreen({ route }: RootScreenProps<'Day'>) {
 
   const header = (
     <ScreenHeader
-      title={capitalizeFirstLetter(formatter.formatDate(date, 'long'))}
+      title={capitalizeFirstLetter(formatter.formatDate(date, 'title'))}
       actions={hasSharedTimes && <ShareTimesButton calendar={calendar} />}
     />
   );

@@ -32,6 +32,12 @@ test('it suggests asking a rabbi where the sun does not set', async () => {
   expect(await screen.findByText(/No time here. Ask your rabbi/)).toBeOnTheScreen();
 });
 
+test('it recalls the eruv tavshilin', async () => {
+  await openAskTab('2027-04-21T09:00+02:00');
+
+  expect(await screen.findByText(/Set aside an eruv tavshilin/)).toBeOnTheScreen();
+});
+
 test('the Hebrew date above it has advanced after nightfall', async () => {
   await openAskTab('2027-02-04T20:00+01:00');
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/HeroCard';
@@ -10,19 +10,24 @@ import { formatRestPeriodName } from '../../i18n/calendarNames';
 import {
   formatObservanceName,
   formatObservanceTime,
+  getObservanceDate,
   joinPhrases,
-  listObservanceCautions,
+  listObservanceNotes,
 } from '../../i18n/observanceText';
 import { KIND_ICONS } from './icons';
+
+/** With less room than this at the normal text size, the time moves below the text. */
+const MIN_TEXT_WIDTH = 144;
 
 /** The next candle lighting, or havdalah during Shabbat. A tap opens its day. */
 export function NextCandleLightingCard() {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const { place, schedule, now, today, formatter } = useCalendar();
   const { language } = formatter;
   const period = getNextRestPeriod(schedule, now);
   const time = getNextRestPeriodTime(period, now);
-  const date = time.at === null ? time.day.date : formatter.getDate(time.at);
+  const date = getObservanceDate(time, formatter);
 
   return (
     <Pressable
@@ -33,7 +38,7 @@ export function NextCandleLightingCard() {
       <HeroCard className="flex-row items-center gap-3 px-4 py-3.5">
         <Icon icon={KIND_ICONS[time.kind].icon} color="heroHighlight" />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-          <View className="grow basis-36">
+          <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
             <AppText variant="bodyStrong" color="heroText">
               {`${formatObservanceName(time.day, language)} ${formatter.formatRelativeDate(date, today)}`}
             </AppText>
@@ -41,13 +46,15 @@ export function NextCandleLightingCard() {
               {joinPhrases([
                 place.name,
                 formatRestPeriodName(period, language),
-                ...listObservanceCautions(time.day, language),
+                ...listObservanceNotes(time.day, language),
               ])}
             </AppText>
           </View>
-          <AppText variant="heading" color="heroHighlight">
-            {formatObservanceTime(time, formatter)}
-          </AppText>
+          {time.at !== null && (
+            <AppText variant="heading" color="heroHighlight">
+              {formatObservanceTime(time, formatter)}
+            </AppText>
+          )}
         </View>
       </HeroCard>
     </Pressable>

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import type { CalendarDay } from '../../domain/calendar/calendarDay';
 import type { Calendar } from '../../hooks/calendar/useCalendar';
 import { joinPhrases } from '../../i18n/observanceText';
 import { listObservanceRows, type ObservanceRow } from './observanceRows';
+import { describeAdjacentDate } from './timeText';
 
 export function ObservanceList({ day, calendar }: { day: CalendarDay; calendar: Calendar }) {
   const { t } = useTranslation('calendar');
-  const { formatTime, formatDate, getDate } = calendar.formatter;
+  const { formatter } = calendar;
   const rows = listObservanceRows(day, calendar);
   if (rows.length === 0) {
     return null;
@@ -21,27 +21,30 @@ export function ObservanceList({ day, calendar }: { day: CalendarDay; calendar: 
     if (at === null) {
       return t('time.askRabbi');
     }
-    const date = at === undefined ? day.date : getDate(at);
-    const weekday = formatDate(date, 'weekday');
-    return joinPhrases([subtitle, date > day.date && t('time.afterMidnight', { weekday })]);
+    return joinPhrases([subtitle, at !== undefined && describeAdjacentDate(day, at, formatter)]);
   }
 
   return (
-    <View className="rounded-card bg-accentMuted py-1">
+    <View className="gap-4 rounded-card bg-accentMuted p-4">
       {rows.map(row => (
-        <ListRow
-          key={row.title}
-          leading={<Icon icon={row.icon} color="accent" />}
-          title={row.title}
-          subtitle={formatSubtitle(row)}
-          value={
-            typeof row.at === 'number' && (
-              <AppText variant="heading" color="accent">
-                {formatTime(row.at)}
+        <View key={row.title} accessible className="flex-row items-center gap-3">
+          <Icon icon={row.icon} color="accent" />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+              <AppText variant="bodyStrong" className="shrink">
+                {row.title}
               </AppText>
-            )
-          }
-        />
+              {typeof row.at === 'number' && (
+                <AppText variant="heading" color="accent">
+                  {formatter.formatTime(row.at)}
+                </AppText>
+              )}
+            </View>
+            <AppText variant="caption" color="textMuted">
+              {formatSubtitle(row)}
+            </AppText>
+          </View>
+        </View>
       ))}
     </View>
   );

@@ -8,6 +8,7 @@ import type { PrayerName } from '../../domain/calendar/dayTimes';
 import type { Calendar } from '../../hooks/calendar/useCalendar';
 import { joinPhrases } from '../../i18n/observanceText';
 import { KIND_ICONS } from './icons';
+import { formatPrayerWindow } from './timeText';
 
 export function PrayerWindowList({ day, calendar }: { day: CalendarDay; calendar: Calendar }) {
   const { t } = useTranslation('calendar');
@@ -22,7 +23,8 @@ export function PrayerWindowList({ day, calendar }: { day: CalendarDay; calendar
 
   return (
     <ListGroup>
-      {day.prayers.map(({ name, start, end }) => {
+      {day.prayers.map(prayer => {
+        const { name, start, end } = prayer;
         const hasTime = start !== null || end !== null;
         const isCurrent = start !== null && end !== null && start <= now && now < end;
         return (
@@ -36,7 +38,7 @@ export function PrayerWindowList({ day, calendar }: { day: CalendarDay; calendar
             value={
               hasTime && (
                 <AppText variant="bodyStrong" color={isCurrent ? 'primary' : 'text'}>
-                  {`${formatTime(start)} – ${formatTime(end)}`}
+                  {formatPrayerWindow(prayer, formatter)}
                 </AppText>
               )
             }

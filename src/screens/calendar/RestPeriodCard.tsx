@@ -13,20 +13,32 @@ import {
 } from '../../domain/calendar/overview';
 import type { Calendar } from '../../hooks/calendar/useCalendar';
 import { formatRestPeriodName } from '../../i18n/calendarNames';
-import { formatObservanceName, joinPhrases } from '../../i18n/observanceText';
+import {
+  formatObservanceName,
+  getObservanceDate,
+  listLightingPreparations,
+} from '../../i18n/observanceText';
 import { NO_BREAK_SPACE } from '../../i18n/timeFormatter';
+import { formatFastTimes } from './timeText';
 
-/** Every candle lighting and the havdalah of the current or next Shabbat or festival. */
+/** The remaining candle lightings and the havdalah of the current or next Shabbat or festival. */
 export function RestPeriodCard({ calendar }: { calendar: Calendar }) {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
-  const period = getNextRestPeriod(calendar.schedule, calendar.now);
-  const nextDate = getNextRestPeriodTime(period, calendar.now).day.date;
-  const caution = joinPhrases([
-    period.restDays.some(day => day.candleLighting?.isFromExistingFlame) &&
+  const { schedule, now, today, formatter } = calendar;
+  const period = getNextRestPeriod(schedule, now);
+  const nextDate = getNextRestPeriodTime(period, now).day.date;
+  // Beside the list of the coming week, last Friday's time would read as next Friday's.
+  const times = listRestPeriodTimes(period).filter(
+    ({ day }) => day.date >= today || day.date >= nextDate,
+  );
+  const cautions = [
+    ...times.flatMap(({ day }) => listLightingPreparations(day, formatter.language)),
+    times.some(({ day }) => day.candleLighting?.isFromExistingFlame) &&
       t('candles.existingFlameOnFestival'),
+    ...times.map(({ day }) => day.fastTonight && formatFastTimes(day, formatter)),
     period.lastDay.havdalah?.isPostponedByFast && t('havdalah.postponed'),
-  ]);
+  ].filter(caution => typeof caution === 'string');
 
   return (
     <Pressable
@@ -37,10 +49,10 @@ export function RestPeriodCard({ calendar }: { calendar: Calendar }) {
       <HeroCard className="flex-row items-end gap-2 px-5">
         <View className="flex-1 gap-1 py-4">
           <AppText variant="overline" color="heroMuted">
-            {formatRestPeriodName(period, calendar.formatter.language)}
+            {formatRestPeriodName(period, formatter.language)}
           </AppText>
-          <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-            {listRestPeriodTimes(period).map(time => (
+          <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+            {times.map(time => (
               <TimeColumn
                 key={time.day.date}
                 time={time}
@@ -49,13 +61,13 @@ export function RestPeriodCard({ calendar }: { calendar: Calendar }) {
               />
             ))}
           </View>
-          {caution !== '' && (
-            <AppText variant="label" color="heroText" className="pt-1">
+          {cautions.map(caution => (
+            <AppText key={caution} variant="label" color="heroText" className="pt-1">
               {caution}
             </AppText>
-          )}
+          ))}
         </View>
-        <View className="-mb-1 flex-row gap-3">
+        <View className="-mb-1 flex-row gap-2">
           <Candle height={84} />
           <Candle height={84} />
         </View>
@@ -70,19 +82,19 @@ interface TimeColumnProps {
   calendar: Calendar;
 }
 
-function TimeColumn({ time: { kind, day, at }, isNext, calendar }: TimeColumnProps) {
+function TimeColumn({ time, isNext, calendar }: TimeColumnProps) {
   const { t } = useTranslation('calendar');
-  const { language, formatTime, formatDate, getDate } = calendar.formatter;
+  const { kind, day, at } = time;
+  const { language, formatTime, formatDate } = calendar.formatter;
   const isAfterNightfall = day.candleLighting?.rule === 'afterNightfall';
   const name = kind === 'candles' ? t('candles.short') : formatObservanceName(day, language);
-  // The weekday is that of the clock time, which in the far north can be past midnight.
-  const weekday = formatDate(at === null ? day.date : getDate(at), 'shortWeekday');
+  const weekday = formatDate(getObservanceDate(time, calendar.formatter), 'shortWeekday');
   const isAtMidnight = (isAfterNightfall || kind === 'havdalah') && day.times.isNightfallAtMidnight;
   const [digits, dayPeriod] = formatTime(at).split(NO_BREAK_SPACE);
   const color = isNext ? 'heroHighlight' : 'heroText';
 
   return (
-    <View className="min-w-20 max-w-full">
+    <View className="min-w-[42%] max-w-full">
       <AppText variant="title" color={color}>
         {digits}
         {dayPeriod && (

@@ -12,18 +12,19 @@ import { formatRestPeriodName } from '../../i18n/calendarNames';
 import {
   formatObservanceName,
   formatObservanceTime,
+  getObservanceDate,
   joinPhrases,
-  listObservanceCautions,
+  listObservanceNotes,
 } from '../../i18n/observanceText';
 import { capitalizeFirstLetter, type TimeFormatter } from '../../i18n/timeFormatter';
 
 function formatTimeLine(time: RestPeriodTime, formatter: TimeFormatter): string {
-  const { language, formatDate, getDate } = formatter;
-  const { day, at } = time;
+  const { language, formatDate } = formatter;
+  const { day } = time;
   return joinPhrases([
-    capitalizeFirstLetter(formatDate(at === null ? day.date : getDate(at), 'long')),
+    capitalizeFirstLetter(formatDate(getObservanceDate(time, formatter), 'long')),
     `${formatObservanceName(day, language)} ${formatObservanceTime(time, formatter)}`,
-    ...listObservanceCautions(day, language),
+    ...listObservanceNotes(day, language),
   ]);
 }
 

@@ -4,7 +4,9 @@ import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import type { CalendarDay } from '../../domain/calendar/calendarDay';
-import type { TimeFormatter } from '../../i18n/timeFormatter';
+import { joinPhrases } from '../../i18n/observanceText';
+import { capitalizeFirstLetter, type TimeFormatter } from '../../i18n/timeFormatter';
+import { describeAdjacentDate } from './timeText';
 
 const TIME_NAMES = ['dawn', 'midday', 'nightfall', 'midnight'] as const;
 
@@ -14,16 +16,24 @@ export function SolarTimeList({ day, formatter }: { day: CalendarDay; formatter:
 
   return (
     <ListGroup>
-      {TIME_NAMES.filter(name => times[name] !== null).map(name => {
+      {TIME_NAMES.map(name => {
+        const at = times[name];
+        if (at === null) {
+          return null;
+        }
         const isAtMidnight =
           (name === 'dawn' && times.isDawnAtMidnight) ||
           (name === 'nightfall' && times.isNightfallAtMidnight);
+        const subtitle = joinPhrases([
+          isAtMidnight && t('times.atMidnight'),
+          describeAdjacentDate(day, at, formatter),
+        ]);
         return (
           <ListRow
             key={name}
             title={t(`times.${name}`)}
-            subtitle={isAtMidnight ? t('times.atMidnight') : undefined}
-            value={<AppText variant="bodyStrong">{formatter.formatTime(times[name])}</AppText>}
+            subtitle={capitalizeFirstLetter(subtitle) || undefined}
+            value={<AppText variant="bodyStrong">{formatter.formatTime(at)}</AppText>}
           />
         );
       })}

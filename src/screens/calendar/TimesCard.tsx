@@ -10,18 +10,21 @@ import { formatRestPeriodName } from '../../i18n/calendarNames';
 import {
   formatObservanceName,
   formatObservanceTime,
+  getObservanceDate,
   joinPhrases,
-  listObservanceCautions,
+  listObservanceNotes,
 } from '../../i18n/observanceText';
+import { formatPrayerWindow, formatTimeOnDay } from './timeText';
 
 /** The computed times that accompany an answer about when to light or pray. */
 export function TimesCard() {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { place, schedule, now, today, formatter } = useCalendar();
-  const { language, formatTime, formatDate, getDate } = formatter;
+  const { language, formatDate } = formatter;
   const period = getNextRestPeriod(schedule, now);
-  const { prayers, fast, fastTonight } = schedule.days.find(day => day.date === today)!;
+  const day = schedule.days.find(({ date }) => date === today)!;
+  const { prayers, fast, fastTonight } = day;
   const fastDetail = fast?.isForFirstbornOnly ? t('fast.firstbornOnly') : undefined;
 
   return (
@@ -34,8 +37,8 @@ export function TimesCard() {
           key={time.day.date}
           label={formatObservanceName(time.day, language)}
           detail={joinPhrases([
-            formatDate(time.at === null ? time.day.date : getDate(time.at), 'short'),
-            ...listObservanceCautions(time.day, language),
+            formatDate(getObservanceDate(time, formatter), 'short'),
+            ...listObservanceNotes(time.day, language),
           ])}
           value={formatObservanceTime(time, formatter)}
         />
@@ -43,18 +46,33 @@ export function TimesCard() {
       <AppText role="heading" variant="overline" color="textMuted" className="pt-2">
         {t('timesCard.title', { place: place.name })}
       </AppText>
-      {prayers.map(({ name, start, end }) => (
+      {prayers.map(prayer => (
         <TimeLine
-          key={name}
-          label={t(`prayers.${name}`)}
-          value={start === null ? t('time.none') : `${formatTime(start)} – ${formatTime(end)}`}
+          key={prayer.name}
+          label={t(`prayers.${prayer.name}`)}
+          value={formatPrayerWindow(prayer, formatter)}
         />
       ))}
       {fast && !fast.startsOnPreviousEvening && (
-        <TimeLine label={t('fast.starts')} detail={fastDetail} value={formatTime(fast.start)} />
+        <TimeLine
+          label={t('fast.starts')}
+          detail={fastDetail}
+          value={formatTimeOnDay(day, fast.start, formatter)}
+        />
       )}
-      {fast && <TimeLine label={t('fast.ends')} detail={fastDetail} value={formatTime(fast.end)} />}
-      {fastTonight && <TimeLine label={t('fast.starts')} value={formatTime(fastTonight.start)} />}
+      {fast && (
+        <TimeLine
+          label={t('fast.ends')}
+          detail={fastDetail}
+          value={formatTimeOnDay(day, fast.end, formatter)}
+        />
+      )}
+      {fastTonight && (
+        <TimeLine
+          label={t('fast.starts')}
+          value={formatTimeOnDay(day, fastTonight.start, formatter)}
+        />
+      )}
       <Button
         label={t('timesCard.open')}
         variant="tinted"

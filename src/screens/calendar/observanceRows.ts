@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import FlameKindling from 'lucide-react-native/icons/flame-kindling';
 import Utensils from 'lucide-react-native/icons/utensils';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import Wheat from 'lucide-react-native/icons/wheat';
@@ -36,13 +35,16 @@ export function listObservanceRows(day: CalendarDay, calendar: Calendar): Observ
     times.isNightfallAtMidnight ? 'times.atMidnight' : 'havdalah.atNightfall',
   );
   const dawnText = t(times.isDawnAtMidnight ? 'times.atMidnight' : 'fast.atDawn');
+  // Of the two fasts that start in the evening, only Yom Kippur has a candle lighting.
+  const hasLighting = fast ? day.isYomTov : candleLighting !== null;
+  const eveningText = t(hasLighting ? 'fast.atCandleLighting' : 'fast.atSunset');
   const firstbornText = fast?.isForFirstbornOnly && t('fast.firstbornOnly');
   const isFriday = day.weekday === Weekday.Friday;
   const minutes = calendar.settings.lightingOffsetMinutes;
 
   const createChanukahRow = (subtitle: string): ObservanceRow | false =>
     candleCount !== null && {
-      icon: FlameKindling,
+      icon: KIND_ICONS.candles.icon,
       title: t('chanukah.tonight', { count: candleCount }),
       subtitle,
     };
@@ -51,10 +53,7 @@ export function listObservanceRows(day: CalendarDay, calendar: Calendar): Observ
     fast && {
       icon: UtensilsCrossed,
       title: t('fast.starts'),
-      subtitle: joinPhrases([
-        fast.startsOnPreviousEvening ? t('fast.previousEvening') : dawnText,
-        firstbornText,
-      ]),
+      subtitle: joinPhrases([fast.startsOnPreviousEvening ? eveningText : dawnText, firstbornText]),
       at: fast.start,
     },
     ...day.chametzDeadlines.map(({ action, hour, at }) => ({
@@ -81,7 +80,7 @@ export function listObservanceRows(day: CalendarDay, calendar: Calendar): Observ
     fastTonight && {
       icon: UtensilsCrossed,
       title: t('fast.starts'),
-      subtitle: t(candleLighting ? 'fast.atCandleLighting' : 'fast.atSunset'),
+      subtitle: eveningText,
       at: fastTonight.start,
     },
     fast && {
