@@ -30,8 +30,7 @@ test('reminders: settings and the scheduled list', async ({ phone, t, captureSta
   await summary.scrollIntoViewIfNeeded();
   await captureState('reminders-on');
 
-  await phone.findButton(t('reminders:test.action')).scrollIntoViewIfNeeded();
-  await captureState('reminders-end');
+  await captureState('reminders-end', phone.findButton(t('reminders:test.action')));
 
   await phone.page
     .getByRole('radio', { name: t('reminders:offset.other') })
@@ -49,6 +48,18 @@ test('reminders: settings and the scheduled list', async ({ phone, t, captureSta
   await phone.updateDevice({ notifications: 'denied' });
   await expect(phone.findText(t('reminders:scheduled.emptyTitle'))).toBeVisible();
   await captureState('reminders-scheduled-empty');
+});
+
+test('reminders: a last call for Mincha, and a festival', async ({ phone, t, captureState }) => {
+  await openReminders(phone, t, { now: '2027-04-21T09:00+02:00', is24HourClock: false });
+  await toggleReminder(phone, t('reminders:kinds.candles'));
+  await toggleReminder(phone, t('reminders:kinds.mincha'));
+  await phone.page.getByRole('radio', { name: t('reminders:minchaReference.sunset') }).click();
+  await captureState('reminders-last-call', phone.findText(t('reminders:minchaReference.hint')));
+
+  await phone.pressButton(/8:0\d/);
+  await expect(phone.findText(t('reminders:scheduled.footnote'))).toBeVisible();
+  await captureState('reminders-scheduled-festival');
 });
 
 test('reminders: notifications denied', async ({ phone, t, captureState }) => {

@@ -39,10 +39,10 @@ export function ReminderRow({ kind, onEnable }: { kind: ReminderKind; onEnable: 
   }
 
   function describeOffset(): string {
-    if (offsetMinutes === 0) {
-      return t(isBeforeSunset ? 'offset.atSunset' : `offset.atEvent.${kind}`);
-    }
-    return t(isBeforeSunset ? 'offset.beforeSunset' : 'offset.before', { count: offsetMinutes });
+    const event = isBeforeSunset ? 'sunset' : kind;
+    return offsetMinutes === 0
+      ? t(`offset.atEvent.${event}`)
+      : t('offset.before', { count: offsetMinutes, event: t(`offset.events.${event}`) });
   }
 
   return (

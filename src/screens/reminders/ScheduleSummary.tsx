@@ -22,14 +22,12 @@ export function ScheduleSummary() {
   if (upcoming.length === 0) {
     return (
       <View className="overflow-hidden rounded-card">
-        <Skeleton className="h-16" />
+        <Skeleton className="h-20" />
       </View>
     );
   }
 
-  const alerts = upcoming.flatMap(({ kind, fireAt }) =>
-    isReminderKind(kind) ? { kind, fireAt } : [],
-  );
+  const alerts = upcoming.filter(({ kind }) => isReminderKind(kind));
   const next = alerts[0];
   const last = alerts[alerts.length - 1];
   if (!next || !last) {
@@ -44,19 +42,19 @@ export function ScheduleSummary() {
   }
 
   const { formatTime, formatDate, formatRelativeDate, getDate } = calendar.formatter;
+  const coverage = t('summary.count', {
+    count: alerts.length,
+    date: formatDate(getDate(last.fireAt), 'short'),
+  });
   return (
     <View className="rounded-card bg-successMuted">
       <ListRow
         leading={<Icon icon={BellRing} color="success" />}
         title={t('summary.next', {
-          kind: t(`kinds.${next.kind}`),
           day: formatRelativeDate(getDate(next.fireAt), calendar.today),
           time: formatTime(next.fireAt),
         })}
-        subtitle={t('summary.count', {
-          count: alerts.length,
-          date: formatDate(getDate(last.fireAt), 'short'),
-        })}
+        subtitle={`${next.title}\n${coverage}`}
         onPress={() => navigation.navigate('ScheduledReminders')}
       />
     </View>
