@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
+import { StepIntro } from '../../components/StepIntro';
 import { LocationPicker } from './LocationPicker';
 import { SunsetIllustration } from './SunsetIllustration';
 
@@ -12,12 +12,7 @@ export function LocationStepScreen() {
   const introduction = (
     <>
       <SunsetIllustration />
-      <AppText role="heading" variant="title" className="mt-2">
-        {t('step.title')}
-      </AppText>
-      <AppText color="textMuted" className="mb-2">
-        {t('step.introduction')}
-      </AppText>
+      <StepIntro title={t('step.title')} message={t('step.introduction')} />
     </>
   );
   return (

@@ -18,7 +18,7 @@ const STARS = [
 export function SunsetIllustration() {
   const { colors } = useTheme();
   return (
-    <HeroCard aria-hidden>
+    <HeroCard aria-hidden className="mb-2">
       <View>
         <Svg
           width="100%"
@@ -26,9 +26,9 @@ export function SunsetIllustration() {
           viewBox="0 0 350 148"
           preserveAspectRatio="xMidYMax slice"
         >
-          <Circle cx={176} cy={136} r={70} fill={colors.heroHighlight} opacity={0.08} />
-          <Circle cx={176} cy={136} r={48} fill={colors.heroHighlight} opacity={0.14} />
-          <Circle cx={176} cy={136} r={27} fill={colors.heroHighlight} />
+          <Circle cx={176} cy={134} r={68} fill={colors.heroHighlight} opacity={0.08} />
+          <Circle cx={176} cy={134} r={44} fill={colors.heroHighlight} opacity={0.14} />
+          <Circle cx={176} cy={134} r={22} fill={colors.heroHighlight} />
           {STARS.map(([x, y]) => (
             <Circle key={x} cx={x} cy={y} r={1.6} fill={colors.heroMuted} />
           ))}
