@@ -1,4 +1,5 @@
 import { BUNDLED_DECKS } from '../../src/domain/learning/bundledDecks';
+import { dragCard } from '../support/cards';
 import { expect, test } from '../support/screenshotFixtures';
 
 const GENERATE_ROUTE = '**/decks/generate';
@@ -14,6 +15,9 @@ test('studying', async ({ phone, page, t, language, captureState }) => {
   await captureState('learn-card-front');
   await phone.pressButton(deck.cards[0]!.front[language]);
   await captureState('learn-card-back');
+  await dragCard(page, 70);
+  await captureState('learn-card-swipe');
+  await page.mouse.up();
 
   for (let index = 0; index < 14; index += 1) {
     await expect(page.getByRole('progressbar')).toHaveAccessibleName(new RegExp(`^${index + 1} `));
@@ -28,6 +32,35 @@ test('studying', async ({ phone, page, t, language, captureState }) => {
   await phone.pressButton(t('learn:menu.reset.action'));
   await expect(phone.findText(t('learn:menu.reset.title'))).toBeVisible();
   await captureState('learn-reset');
+});
+
+test('a letter, and a failed save', async ({ phone, page, t, language, captureState }) => {
+  const deck = BUNDLED_DECKS.find(({ id }) => id === 'alef-bet')!;
+  await phone.launchSignedIn();
+  await phone.openTab(t('common:tabs.learn'));
+  await phone.pressButton(deck.title[language]);
+  await phone.pressButton(deck.cards[0]!.front[language]);
+  await captureState('learn-card-letter');
+
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The storage is full.', 'QuotaExceededError');
+    };
+  });
+  await phone.pressButton(t('learn:study.know'));
+  await expect(phone.findText(t('learn:study.saveFailed'))).toBeVisible();
+  await captureState('learn-save-failed');
+});
+
+test('a slow and a failing storage', async ({ phone, t, captureState }) => {
+  await phone.launchSignedIn();
+  await phone.updateDevice({ storageStatus: 'slow' });
+  await phone.openTab(t('common:tabs.learn'));
+  await captureState('learn-loading');
+
+  await phone.updateDevice({ storageStatus: 'failing' });
+  await expect(phone.findButton(t('common:actions.retry'))).toBeVisible();
+  await captureState('learn-error');
 });
 
 test('generating', async ({ phone, page, t, captureState }) => {
@@ -54,9 +87,16 @@ test('generating', async ({ phone, page, t, captureState }) => {
   await phone.pressButton(t('common:actions.retry'));
   await expect(phone.findButton(t('learn:preview.save'))).toBeVisible();
   await captureState('learn-preview');
+  await phone.pressButton(t('common:actions.back'));
+  await expect(phone.findText(t('learn:preview.discardTitle'))).toBeVisible();
+  await captureState('learn-discard');
+  await phone.pressButton(t('learn:preview.keepReading'));
   await phone.pressButton(t('learn:preview.save'));
   await phone.pressButton(
     t('learn:menu.label', { title: t('learn:generator.suggestions.mezuzah') }),
   );
   await captureState('learn-menu');
+  await phone.pressButton(t('learn:menu.delete.action'));
+  await expect(phone.findText(t('learn:menu.delete.title'))).toBeVisible();
+  await captureState('learn-delete');
 });

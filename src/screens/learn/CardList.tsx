@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { ListGroup } from '../../components/ListGroup';
 import type { Language } from '../../domain/language';
 import type { StudyCard } from '../../domain/learning/deck';
@@ -26,9 +25,9 @@ export function CardList({ cards, language }: { cards: StudyCard[]; language: La
             {card.back}
           </AppText>
           {card.reference !== null && (
-            <View className="flex-row pt-1">
-              <Badge tone="neutral" label={card.reference} />
-            </View>
+            <AppText variant="label" face="medium" language={language} color="accent">
+              {card.reference}
+            </AppText>
           )}
         </View>
       ))}

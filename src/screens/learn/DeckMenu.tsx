@@ -9,8 +9,13 @@ import type { Deck } from '../../domain/learning/deck';
 import { useClearDeck } from '../../hooks/learning/useDeckMutations';
 import { useDescribeError } from '../../hooks/useDescribeError';
 
-/** Resets a deck's progress or deletes a generated deck. It is open while `deck` is set. */
-export function DeckMenu({ deck, onClose }: { deck: Deck | undefined; onClose: () => void }) {
+export interface MenuTarget {
+  deck: Deck;
+  isStarted: boolean;
+}
+
+/** Resets a started deck or deletes a generated one. It is open while `target` is set. */
+export function DeckMenu({ target, onClose }: { target?: MenuTarget; onClose: () => void }) {
   const { t } = useTranslation('learn');
   const describeError = useDescribeError();
   const clearDeck = useClearDeck();
@@ -23,7 +28,7 @@ export function DeckMenu({ deck, onClose }: { deck: Deck | undefined; onClose: (
     setIsConfirming(true);
   }
 
-  function listActions({ id, source }: Deck): SheetAction[] {
+  function listActions({ deck: { id, source }, isStarted }: MenuTarget): SheetAction[] {
     const resetAction = {
       label: t('menu.reset.action'),
       icon: RotateCcw,
@@ -35,16 +40,16 @@ export function DeckMenu({ deck, onClose }: { deck: Deck | undefined; onClose: (
       isDestructive: true,
       onPress: () => askForConfirmation(id, true),
     };
-    return source === 'generated' ? [resetAction, deleteAction] : [resetAction];
+    return [...(isStarted ? [resetAction] : []), ...(source === 'generated' ? [deleteAction] : [])];
   }
 
   const operation = request.shouldDeleteDeck ? 'delete' : 'reset';
   return (
     <>
       <ActionSheet
-        isVisible={deck !== undefined}
-        title={deck?.title}
-        actions={deck ? listActions(deck) : []}
+        isVisible={target !== undefined}
+        title={target?.deck.title}
+        actions={target ? listActions(target) : []}
         onClose={onClose}
       />
       <ConfirmSheet

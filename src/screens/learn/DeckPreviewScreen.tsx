@@ -47,12 +47,17 @@ export function DeckPreviewScreen({
 
   return (
     <Screen header={<ScreenHeader title={t('preview.title')} />} footer={footer}>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="title" language={deck.language}>
         {deck.title}
       </AppText>
       <Footnote>{t(hasSources ? 'preview.withSources' : 'preview.withoutSources')}</Footnote>
       <CardList cards={deck.cards} language={deck.language} />
-      <DiscardGuard hasUnsavedChanges={!save.isSuccess} />
+      <DiscardGuard
+        hasUnsavedChanges={!save.isSuccess}
+        title={t('preview.discardTitle')}
+        message={t('preview.discardMessage')}
+        cancelLabel={t('preview.keepReading')}
+      />
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { Deck } from '../../domain/learning/deck';
 import { countProgress, type CardProgressById } from '../../domain/learning/progress';
+import { joinPhrases } from '../../i18n/observanceText';
 import type { Tone } from '../../theme/tones';
 
 const DEFAULT_TILE = { icon: ScrollText, tone: 'accent' } as const;
@@ -36,7 +37,7 @@ interface DeckRowProps {
   deck: Deck;
   progress: CardProgressById;
   onPress: () => void;
-  onOpenMenu: () => void;
+  onOpenMenu: (isStarted: boolean) => void;
 }
 
 export function DeckRow({ deck, progress, onPress, onOpenMenu }: DeckRowProps) {
@@ -45,10 +46,10 @@ export function DeckRow({ deck, progress, onPress, onOpenMenu }: DeckRowProps) {
   const total = deck.cards.length;
   const isStarted = counts.new < total;
   const subtitle = isStarted
-    ? [
+    ? joinPhrases([
         t('progress.known', { known: counts.known, total }),
-        ...(counts.review > 0 ? [t('progress.review', { review: counts.review })] : []),
-      ].join(' · ')
+        counts.review > 0 && t('progress.review', { review: counts.review }),
+      ])
     : t('progress.cards', { count: total });
 
   return (
@@ -76,7 +77,7 @@ export function DeckRow({ deck, progress, onPress, onOpenMenu }: DeckRowProps) {
           icon={EllipsisVertical}
           label={t('menu.label', { title: deck.title })}
           variant="plain"
-          onPress={onOpenMenu}
+          onPress={() => onOpenMenu(isStarted)}
         />
       )}
     </View>

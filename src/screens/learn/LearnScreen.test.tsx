@@ -131,6 +131,17 @@ test('a generated deck can be deleted', async () => {
   await waitFor(() => expect(screen.queryByText('Your decks')).toBeNull());
 });
 
+test('a deck without progress offers no reset', async () => {
+  await renderSignedInApp();
+  await generateDeck();
+  await pressButton('Save deck');
+
+  await pressButton('Options for Honey');
+
+  expect(screen.getByText('Delete deck')).toBeOnTheScreen();
+  expect(screen.queryByText('Reset progress')).toBeNull();
+});
+
 test('resetting a deck makes its cards new', async () => {
   await renderSignedInApp({
     arrange: ({ store }) => store.getCollection(storedDeckProgress).put(KIDDUSH_PROGRESS),

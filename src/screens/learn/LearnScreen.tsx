@@ -20,7 +20,7 @@ import { useDescribeError } from '../../hooks/useDescribeError';
 import type { LearnStackParamList } from '../../navigation/LearnStack';
 import type { TabScreenProps } from '../../navigation/routes';
 import { storedDeckProgress, storedGeneratedDecks } from '../../services/learning/storedDecks';
-import { DeckMenu } from './DeckMenu';
+import { DeckMenu, type MenuTarget } from './DeckMenu';
 import { DeckRow } from './DeckRow';
 
 export function LearnScreen({ navigation }: TabScreenProps<LearnStackParamList, 'Learn'>) {
@@ -29,7 +29,7 @@ export function LearnScreen({ navigation }: TabScreenProps<LearnStackParamList, 
   const editorialDecks = useEditorialDecks();
   const generatedDecks = useStoredRecords(storedGeneratedDecks);
   const progressRecords = useStoredRecords(storedDeckProgress);
-  const [menuDeck, setMenuDeck] = useState<Deck>();
+  const [menuTarget, setMenuTarget] = useState<MenuTarget>();
 
   function renderDecks(label: string, decks: readonly Deck[]) {
     return (
@@ -44,7 +44,7 @@ export function LearnScreen({ navigation }: TabScreenProps<LearnStackParamList, 
                 deck={deck}
                 progress={progress?.cards ?? {}}
                 onPress={() => navigation.navigate('Study', { deck, progress })}
-                onOpenMenu={() => setMenuDeck(deck)}
+                onOpenMenu={isStarted => setMenuTarget({ deck, isStarted })}
               />
             );
           })}
@@ -93,7 +93,7 @@ export function LearnScreen({ navigation }: TabScreenProps<LearnStackParamList, 
       </Pressable>
       {renderContent()}
       <Footnote>{t('list.notice')}</Footnote>
-      <DeckMenu deck={menuDeck} onClose={() => setMenuDeck(undefined)} />
+      <DeckMenu target={menuTarget} onClose={() => setMenuTarget(undefined)} />
     </Screen>
   );
 }
