@@ -1,6 +1,8 @@
 import asyncio
+from functools import cache
 
 from celery import Celery, Task
+from kombu.connection import ConnectionPool
 from kombu.exceptions import OperationalError
 from redis.exceptions import RedisError
 
@@ -26,14 +28,19 @@ celery_app.conf.update(
 )
 
 
-def publish_task(task: Task, arguments: tuple[str | int, ...]) -> None:
+@cache
+def get_broker_pool(url: str) -> ConnectionPool:
+    """Opening a broker connection takes several times the CPU time of publishing on it."""
     transport_options = {
         "max_retries": 0,
         "socket_timeout": REDIS_TIMEOUT_SECONDS,
         "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     }
-    url = str(get_settings().redis_url)
-    with celery_app.connection_for_write(url, transport_options=transport_options) as connection:
+    return celery_app.connection_for_write(url, transport_options=transport_options).Pool()
+
+
+def publish_task(task: Task, arguments: tuple[str | int, ...]) -> None:
+    with get_broker_pool(str(get_settings().redis_url)).acquire() as connection:
         task.apply_async(arguments, connection=connection, retry=False)
 
 
