@@ -1,6 +1,5 @@
 """Ranks the passages of one import."""
 
-from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from functools import cache
@@ -58,8 +57,8 @@ class PassageIndex:
         self._chapter_terms = TermIndex.load(directory / "chapters")
         self._subject_terms = TermIndex.load(directory / "subjects")
         self._work_by_chapter = np.load(directory / "chapter-works.npy")
-        chapter_sizes = np.load(directory / "chapter-sizes.npy")
-        self._chapter_indexes = np.repeat(np.arange(len(chapter_sizes)), chapter_sizes)
+        self._chapter_sizes = np.load(directory / "chapter-sizes.npy")
+        self._chapter_indexes = np.arange(len(self._chapter_sizes)).repeat(self._chapter_sizes)
         # Only the guide's references are cached, so the cache is bounded by the guide.
         self._resolve_guide_reference = cache(self.store.resolve_reference)
         self._query_builder = QueryBuilder(Analyzer(directory / "glossary"), self.has_token)
@@ -97,10 +96,13 @@ class PassageIndex:
         self, query: Query, topic_matches: list[TopicMatch], count: int
     ) -> list[PassageMatch]:
         passage_matches = self._passage_terms.match_query(query)
-        chapter_scores = self._score_chapters(query)
-        scores = normalize_scores(passage_matches.scores) + chapter_scores[self._chapter_indexes]
-        scores *= self._get_chapter_priors(query)[self._chapter_indexes]
-        scores += self._score_guide_references(topic_matches, len(chapter_scores))
+        cited_passage_scores, cited_chapter_scores = self._score_guide_references(topic_matches)
+        chapter_priors = self._get_chapter_priors(query)
+        chapter_scores = self._score_chapters(query) * chapter_priors + cited_chapter_scores
+        scores = normalize_scores(passage_matches.scores)
+        scores *= chapter_priors.repeat(self._chapter_sizes)
+        scores += chapter_scores.repeat(self._chapter_sizes)
+        scores += cited_passage_scores
 
         scores_by_index = self._diversify(normalize_scores(scores))
         indexes = sorted(scores_by_index, key=lambda index: -scores_by_index[index])[:count]
@@ -119,16 +121,14 @@ class PassageIndex:
     def _get_chapter_priors(self, query: Query) -> Scores:
         work_priors = priors.get_work_priors(self._works, query.text)
         chapter_priors: Scores = work_priors[self._work_by_chapter]
-        other_occasions = self._subject_terms.score_tokens(priors.list_other_occasions(query))
-        chapter_priors[other_occasions > 0] *= priors.OTHER_OCCASION_PRIOR
+        other_occasions = self._subject_terms.find_postings(priors.list_other_occasions(query))
+        chapter_priors[other_occasions.document_indexes] *= priors.OTHER_OCCASION_PRIOR
         return chapter_priors
 
-    def _score_guide_references(
-        self, topic_matches: list[TopicMatch], chapter_count: int
-    ) -> Scores:
-        """Favor the passages that the matching topics cite, and the rest of their chapters."""
+    def _score_guide_references(self, topic_matches: list[TopicMatch]) -> tuple[Scores, Scores]:
+        """Return a bonus for the passages that the matching topics cite, and for their chapters."""
         passage_scores = np.zeros(len(self._chapter_indexes), dtype=np.float32)
-        chapter_scores = np.zeros(chapter_count, dtype=np.float32)
+        chapter_scores = np.zeros(len(self._chapter_sizes), dtype=np.float32)
         for match in topic_matches:
             confidence = match.relative_score**3 * match.coverage
             indexes = [
@@ -139,16 +139,16 @@ class PassageIndex:
             np.maximum.at(passage_scores, indexes, GUIDE_PASSAGE_WEIGHT * confidence)
             chapter_indexes = self._chapter_indexes[indexes]
             np.maximum.at(chapter_scores, chapter_indexes, GUIDE_CHAPTER_WEIGHT * confidence)
-        passage_scores += chapter_scores[self._chapter_indexes]
-        return passage_scores
+        return passage_scores, chapter_scores
 
     def _diversify(self, scores: Scores) -> dict[int, float]:
         indexes = find_best_indexes(scores, CANDIDATE_COUNT)
-        passage_counts: Counter[int] = Counter()
+        decays_by_chapter: dict[int, float] = {}
         scores_by_index = {}
         for index, chapter_index, score in zip(
             indexes, self._chapter_indexes[indexes].tolist(), scores[indexes].tolist(), strict=True
         ):
-            scores_by_index[index] = score * SAME_CHAPTER_DECAY ** passage_counts[chapter_index]
-            passage_counts[chapter_index] += 1
+            decay = decays_by_chapter.get(chapter_index, 1)
+            scores_by_index[index] = score * decay
+            decays_by_chapter[chapter_index] = decay * SAME_CHAPTER_DECAY
         return scores_by_index

@@ -1,10 +1,10 @@
 """A BM25 index that scores weighted queries."""
 
 import math
+from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import reduce
 from pathlib import Path
-from typing import Self
+from typing import NamedTuple, Self
 
 import bm25s
 import numpy as np
@@ -18,12 +18,25 @@ SUBSTITUTE_COVERAGE = 0.6
 MAX_REQUIRED_TERM_COUNT = 6
 
 
+class Postings(NamedTuple):
+    """The documents that contain a token, in ascending order, and their scores for it."""
+
+    document_indexes: NDArray[np.integer]
+    scores: Scores
+
+    def match_documents(self, document_indexes: list[int]) -> NDArray[np.bool_]:
+        """Return whether each of `document_indexes` contains the token."""
+        indexes = np.array(document_indexes, dtype=self.document_indexes.dtype)
+        search = self.document_indexes.searchsorted
+        return search(indexes, "right") > search(indexes, "left")
+
+
 @dataclass(frozen=True)
 class Matches:
     query: Query
     scores: Scores
-    scores_by_term: dict[Alternatives, Scores]
-    scores_by_extra_token: dict[str, Scores]
+    postings_by_term: dict[Alternatives, Postings]
+    postings_by_extra_token: dict[str, Postings]
 
     def get_coverages(self, document_indexes: list[int]) -> list[float]:
         """Return the share of the query's terms that each document has; rare terms count more.
@@ -38,11 +51,12 @@ class Matches:
             # Beside a Jewish term, an unknown word is a name or a detail, not another subject.
             if term.kind == "unknown" and has_jewish_term:
                 continue
-            scores = self.scores_by_term[alternatives]
-            idf = math.log(1 + len(scores) / (1 + np.count_nonzero(scores > 0)))
-            shares = (scores[document_indexes] > 0).astype(float)
-            for token in self.scores_by_extra_token.keys() & term.substitute_tokens:
-                has_substitute = self.scores_by_extra_token[token][document_indexes] > 0
+            postings = self.postings_by_term[alternatives]
+            idf = math.log(1 + len(self.scores) / (1 + len(postings.scores)))
+            shares = postings.match_documents(document_indexes).astype(float)
+            for token in self.postings_by_extra_token.keys() & term.substitute_tokens:
+                substitute_postings = self.postings_by_extra_token[token]
+                has_substitute = substitute_postings.match_documents(document_indexes)
                 shares = np.maximum(shares, has_substitute * SUBSTITUTE_COVERAGE)
             weights.append(term.weight * math.sqrt(idf))
             covered_weights += weights[-1] * shares
@@ -53,6 +67,12 @@ class Matches:
 class TermIndex:
     def __init__(self, retriever: bm25s.BM25) -> None:
         self._retriever = retriever
+        # bm25s scores all documents for each token, though few contain it, so its sparse matrix
+        # (CSC, one column per token) is read directly. A view is faster to slice than a memmap.
+        matrix = retriever.scores
+        self._column_offsets = np.asarray(matrix["indptr"])
+        self._postings = Postings(np.asarray(matrix["indices"]), np.asarray(matrix["data"]))
+        self._document_count: int = matrix["num_docs"]
 
     @classmethod
     def build(cls, documents: list[list[str]], k1: float, b: float) -> Self:
@@ -73,27 +93,36 @@ class TermIndex:
         return token in self._retriever.vocab_dict
 
     def match_query(self, query: Query) -> Matches:
-        scores_by_term = {
-            alternatives: self._score_term(alternatives) for alternatives in query.terms
+        postings_by_term = {
+            alternatives: self.find_postings(alternatives) for alternatives in query.terms
         }
-        scores_by_extra_token = {
-            token: self.score_tokens([token])
+        postings_by_extra_token = {
+            token: self._get_token_postings(token)
             for token in query.extra_weights
             if self.has_token(token) and (token,) not in query.terms
         }
-        scores = self.score_tokens([])
-        for alternatives, term_scores in scores_by_term.items():
-            scores += query.terms[alternatives].weight * term_scores
-        for token, token_scores in scores_by_extra_token.items():
-            scores += query.extra_weights[token] * token_scores
-        return Matches(query, scores, scores_by_term, scores_by_extra_token)
+        scores = np.zeros(self._document_count, dtype=np.float32)
+        for alternatives, (indexes, term_scores) in postings_by_term.items():
+            np.add.at(scores, indexes, query.terms[alternatives].weight * term_scores)
+        for token, (indexes, token_scores) in postings_by_extra_token.items():
+            np.add.at(scores, indexes, query.extra_weights[token] * token_scores)
+        return Matches(query, scores, postings_by_term, postings_by_extra_token)
 
-    def score_tokens(self, tokens: list[str]) -> Scores:
-        scores: Scores = self._retriever.get_scores_from_ids(self._retriever.get_tokens_ids(tokens))
-        return scores
+    def find_postings(self, tokens: Sequence[str]) -> Postings:
+        """Return the documents that contain any of `tokens`, each with its best score."""
+        postings = [self._get_token_postings(token) for token in tokens if self.has_token(token)]
+        if len(postings) == 1:
+            return postings[0]
+        best_scores = np.zeros(self._document_count, dtype=np.float32)
+        for indexes, scores in postings:
+            np.maximum.at(best_scores, indexes, scores)
+        indexes = np.flatnonzero(best_scores > 0)
+        return Postings(indexes, best_scores[indexes])
 
-    def _score_term(self, alternatives: Alternatives) -> Scores:
-        return reduce(np.maximum, (self.score_tokens([token]) for token in alternatives))
+    def _get_token_postings(self, token: str) -> Postings:
+        column = self._retriever.vocab_dict[token]
+        rows = slice(self._column_offsets[column], self._column_offsets[column + 1])
+        return Postings(self._postings.document_indexes[rows], self._postings.scores[rows])
 
 
 def normalize_scores(scores: Scores) -> Scores:
@@ -103,7 +132,7 @@ def normalize_scores(scores: Scores) -> Scores:
 
 def find_best_indexes(scores: Scores, count: int) -> list[int]:
     """Return the indexes of the `count` highest positive scores, best first."""
-    indexes = np.flatnonzero(scores > 0)
-    if len(indexes) > count:
-        indexes = np.sort(indexes[np.argpartition(-scores[indexes], count)[:count]])
-    return [int(index) for index in indexes[np.argsort(-scores[indexes], kind="stable")]]
+    min_score = np.partition(scores, -count)[-count] if len(scores) > count else 0
+    indexes = np.flatnonzero((scores >= min_score) & (scores > 0))
+    best_indexes: list[int] = indexes[np.argsort(-scores[indexes], kind="stable")][:count].tolist()
+    return best_indexes
