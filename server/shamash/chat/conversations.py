@@ -2,15 +2,28 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shamash.chat.models import Conversation, Message
+from shamash.core.columns import EncryptedText
 from shamash.core.errors import NotFoundError
 from shamash.library.text.normalization import fold_text
 
 MAX_MATCH_COUNT = 50
-ROWS_PER_FETCH = 500
+ROWS_PER_FETCH = 200
+
+_questions = select(Message.text).filter_by(conversation_id=Conversation.id, role="user")
+# Each conversation's id, title and questions, newest first.
+_SELECT_TEXTS = (
+    select(
+        Conversation.id,
+        Conversation.title,
+        func.array(_questions.scalar_subquery(), type_=ARRAY(EncryptedText)),
+    )
+    .filter(Conversation.user_id == bindparam("user"))
+    .order_by(Conversation.updated_at.desc())
+)
 
 
 async def load_owned_conversation(
@@ -22,6 +35,11 @@ async def load_owned_conversation(
     return conversation
 
 
+def has_all_words(text: str, folded_words: list[str]) -> bool:
+    folded_text = fold_text(text)
+    return all(word in folded_text for word in folded_words)
+
+
 async def find_conversations(
     session: AsyncSession, user_id: UUID, query: str
 ) -> list[Conversation]:
@@ -30,26 +48,24 @@ async def find_conversations(
     The texts are encrypted, so they are compared here and not in SQL.
     """
     words = fold_text(query).split()
-    is_owned = Conversation.user_id == user_id
-    titles = select(Conversation.id, Conversation.title).where(is_owned)
-    questions = (
-        select(Conversation.id, Message.text).join(Message).where(is_owned, Message.role == "user")
-    )
-    matching_ids = set()
+    matching_ids: list[UUID] = []
     # Fetching in batches lets other requests run while a long history is decrypted.
     result = await session.stream(
-        titles.union_all(questions).execution_options(yield_per=ROWS_PER_FETCH)
+        _SELECT_TEXTS, {"user": user_id}, execution_options={"yield_per": ROWS_PER_FETCH}
     )
     async for batch in result.partitions():
-        for conversation_id, text in batch:
-            folded = fold_text(text)
-            if all(word in folded for word in words):
-                matching_ids.add(conversation_id)
+        matching_ids += [
+            conversation_id
+            for conversation_id, title, questions in batch
+            if any(has_all_words(text, words) for text in (title, *questions))
+        ]
+        if len(matching_ids) >= MAX_MATCH_COUNT:
+            break
+    await result.close()
 
     matches = await session.scalars(
         select(Conversation)
-        .where(Conversation.id.in_(matching_ids))
+        .where(Conversation.id.in_(matching_ids[:MAX_MATCH_COUNT]))
         .order_by(Conversation.updated_at.desc())
-        .limit(MAX_MATCH_COUNT)
     )
     return list(matches)

@@ -1,5 +1,7 @@
 import pytest
 
+from shamash.chat import conversations
+
 
 async def list_titles(client):
     return [item["title"] for item in (await client.get("/conversations")).json()["items"]]
@@ -75,6 +77,15 @@ async def test_search_finds_a_follow_up_question(client, ask):
     await ask("And a bicycle?", conversation_id=first_answer["conversationId"])
 
     assert await search_titles(client, "bicycle") == ["First?"]
+
+
+async def test_search_returns_the_newest_matches(client, ask, monkeypatch):
+    monkeypatch.setattr(conversations, "MAX_MATCH_COUNT", 2)
+    monkeypatch.setattr(conversations, "ROWS_PER_FETCH", 2)
+    for question in ("Bicycle 1?", "Bicycle 2?", "Bicycle 3?", "Unrelated"):
+        await ask(question)
+
+    assert await search_titles(client, "bicycle") == ["Bicycle 3?", "Bicycle 2?"]
 
 
 async def test_second_user_finds_nothing(second_client, ask):
