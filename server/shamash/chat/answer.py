@@ -9,7 +9,7 @@ from shamash.chat.emergencies import is_emergency
 from shamash.chat.intents import detect_action, is_permission_question
 from shamash.chat.prompt import AnswerContext, build_answer_prompt
 from shamash.chat.prose_references import has_unverified_reference
-from shamash.chat.schemas import AnswerAction, AnswerNotice, MessageSource, TextEvent
+from shamash.chat.schemas import AnswerAction, AnswerNotice, MessageSource
 from shamash.chat.views import format_missing_views
 from shamash.llm.client import ModelClient
 from shamash.llm.errors import ModelOutputError
@@ -30,12 +30,11 @@ class Answer:
     def invalid_citation_count(self) -> int:
         return self._citations.invalid_citation_count
 
-    async def generate_text(self, model: ModelClient) -> AsyncGenerator[TextEvent, None]:
+    async def generate_text(self, model: ModelClient) -> AsyncGenerator[str, None]:
         async with aclosing(model.stream_text(build_answer_prompt(self.context))) as reply:
             is_about_times = self.get_action() == AnswerAction.TIMES
             async for chunk in filter_clock_times(reply) if is_about_times else reply:
-                if event := self._append_chunk(chunk):
-                    yield event
+                yield self._append_chunk(chunk)
                 if len(self.text) > MAX_ANSWER_LENGTH:
                     raise ModelOutputError(f"The reply exceeded {MAX_ANSWER_LENGTH} characters.")
 
@@ -47,8 +46,7 @@ class Answer:
         if self._is_urgent():
             return
         views = format_missing_views(self.text, self._citations.cited_sources, self.context)
-        if event := self._append_chunk(views):
-            yield event
+        yield self._append_chunk(views)
 
     def get_action(self) -> AnswerAction | None:
         tagged_actions = (action for action in AnswerAction if action in self._citations.tags)
@@ -84,14 +82,12 @@ class Answer:
         tags = self._citations.tags
         return "emergency" in tags or (is_emergency(self.context.question) and "ruling" not in tags)
 
-    def _append_chunk(self, chunk: str) -> TextEvent | None:
+    def _append_chunk(self, chunk: str) -> str:
+        """Return the part of `chunk` that was added to `text`, which may be empty."""
         text = self._citations.filter_chunk(chunk)
         if not self.text:
             text = text.lstrip()
-        if not text:
-            return None
         newly_cited = self._citations.cited_sources[len(self.sources) :]
-        new_sources = [MessageSource.model_validate(source) for source in newly_cited]
+        self.sources += map(MessageSource.model_validate, newly_cited)
         self.text += text
-        self.sources += new_sources
-        return TextEvent(text=text, new_sources=new_sources)
+        return text

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
-from fastapi.sse import EventSourceResponse
+from fastapi.responses import StreamingResponse
 from sqlalchemy import select
 
 from shamash.auth.dependencies import CurrentUser, ModelCaller
@@ -13,6 +13,7 @@ from shamash.chat.conversations import find_conversations, load_owned_conversati
 from shamash.chat.models import Conversation, Message
 from shamash.chat.questions import AcceptedQuestion, accept_question
 from shamash.chat.reports import store_report
+from shamash.chat.responses import OPENAPI_RESPONSE, create_event_response
 from shamash.chat.schemas import (
     ChatEvent,
     ChatMessage,
@@ -42,22 +43,23 @@ async def provide_question(
 async def provide_events(
     accepted: Annotated[AcceptedQuestion, Depends(provide_question)], model: ModelClientDependency
 ) -> AsyncIterator[AsyncIterable[ChatEvent]]:
-    """FastAPI does not close a route's generator after a disconnect, but it exits dependencies."""
+    """A response does not close its generator after a disconnect, but dependencies are exited."""
     async with aclosing(stream_answer(accepted, model)) as events:
         yield events
 
 
 @router.post(
     "/chat",
-    response_class=EventSourceResponse,
+    response_class=StreamingResponse,
+    response_model=ChatEvent,
+    responses={200: OPENAPI_RESPONSE},
     dependencies=[Depends(limit_concurrent_admissions, scope="function")],
 )
 async def ask_question(
     events: Annotated[AsyncIterable[ChatEvent], Depends(provide_events)],
-) -> AsyncIterable[ChatEvent]:
+) -> StreamingResponse:
     """Stream an answer. Repeating `messageId` stores no second question and no second answer."""
-    async for event in events:
-        yield event
+    return create_event_response(events)
 
 
 @router.get("/conversations")

@@ -3,7 +3,8 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, RootModel, StringConstraints
+from pydantic import Field, StringConstraints
+from typing_extensions import TypeAliasType
 
 from shamash.account.movement import Movement
 from shamash.core.errors import ErrorBody
@@ -125,5 +126,4 @@ class FailureEvent(Schema):
     error: ErrorBody
 
 
-class ChatEvent(RootModel[SourcesEvent | TextEvent | AnswerEvent | FailureEvent]):
-    pass
+ChatEvent = TypeAliasType("ChatEvent", SourcesEvent | TextEvent | AnswerEvent | FailureEvent)

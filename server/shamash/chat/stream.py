@@ -7,7 +7,7 @@ import anyio
 import structlog
 
 from shamash.chat.answer import Answer
-from shamash.chat.batching import batch_text_events
+from shamash.chat.batching import batch_chunks
 from shamash.chat.outcomes import store_answer, store_failure
 from shamash.chat.questions import AcceptedQuestion
 from shamash.chat.schemas import (
@@ -17,6 +17,7 @@ from shamash.chat.schemas import (
     ChatMessage,
     FailureEvent,
     SourcesEvent,
+    TextEvent,
 )
 from shamash.core.celery import enqueue_task
 from shamash.core.error_handlers import convert_exception
@@ -45,24 +46,27 @@ async def stream_answer(
     A disconnect cancels or closes this generator, which closes the model request.
     """
     if accepted.stored_answer:
-        yield ChatEvent(build_sources_event(accepted))
-        yield ChatEvent(AnswerEvent(message=ChatMessage.model_validate(accepted.stored_answer)))
+        yield build_sources_event(accepted)
+        yield AnswerEvent(message=ChatMessage.model_validate(accepted.stored_answer))
         return
 
     question = accepted.question
     answer = Answer(accepted.context)
     try:
-        yield ChatEvent(build_sources_event(accepted))
-        async with aclosing(answer.generate_text(model)) as text_events:
-            async for text_event in batch_text_events(text_events):
-                yield ChatEvent(text_event)
+        yield build_sources_event(accepted)
+        sent_source_count = 0
+        async with aclosing(answer.generate_text(model)) as chunks:
+            async for text in batch_chunks(chunks):
+                new_sources = answer.sources[sent_source_count:]
+                sent_source_count += len(new_sources)
+                yield TextEvent(text=text, new_sources=new_sources)
         with anyio.CancelScope(shield=True):
             message = await store_answer(question, answer, "sent")
     except Exception as exception:
         error = convert_exception(exception)
         logger.warning("answer_failed", code=error.code, cause=error.detail, exc_info=exception)
         await run_shielded(store_failure(question))
-        yield ChatEvent(FailureEvent(error=error.build_body(accepted.context.language)))
+        yield FailureEvent(error=error.build_body(accepted.context.language))
         return
     except (anyio.get_cancelled_exc_class(), GeneratorExit):
         await run_shielded(
@@ -71,7 +75,7 @@ async def stream_answer(
         raise
 
     try:
-        yield ChatEvent(AnswerEvent(message=ChatMessage.model_validate(message)))
+        yield AnswerEvent(message=ChatMessage.model_validate(message))
     finally:
         # Extraction starts after the answer, so that the two never compete for the model.
         is_emergency = AnswerNotice.EMERGENCY in [*question.notices, *message.notices]

@@ -3,12 +3,14 @@
 import asyncio
 import json
 from collections.abc import AsyncGenerator, Iterator
-from contextlib import contextmanager
+from contextlib import aclosing, contextmanager
+from dataclasses import dataclass
+from http import HTTPStatus
 from typing import Self, TypeVar
 
 import httpx2
 import openai
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel, TypeAdapter, ValidationError
 
 from shamash.core.schemas import UNSTORABLE_CHARACTER
 from shamash.llm.errors import ModelBusyError, ModelError, ModelOutputError, ModelTimeoutError
@@ -19,6 +21,10 @@ STREAM_IDLE_TIMEOUT_SECONDS = 25.0
 COMPLETION_TIMEOUT_SECONDS = 25.0
 TRANSCRIPTION_TIMEOUT_SECONDS = 600.0
 CONNECT_TIMEOUT_SECONDS = 5.0
+# Common model servers close an idle connection after 5 seconds, which fails a request sent then.
+CONNECTION_LIMITS = httpx2.Limits(
+    max_connections=1000, max_keepalive_connections=20, keepalive_expiry=4
+)
 
 _ALLOWED_HEADERS = frozenset(
     {"accept", "authorization", "content-length", "content-type", "host", "transfer-encoding"}
@@ -27,19 +33,26 @@ _ALLOWED_HEADERS = frozenset(
 OutputT = TypeVar("OutputT", bound=BaseModel)
 
 
-class _Delta(BaseModel):
+@dataclass
+class _Delta:
     content: str | None = None
 
 
-class _Choice(BaseModel):
+@dataclass
+class _Choice:
     delta: _Delta | None = None
     finish_reason: str | None = None
 
 
-class _Chunk(BaseModel):
+@dataclass
+class _Chunk:
     """The fields of a streamed chunk that the client reads."""
 
     choices: list[_Choice] | None = None
+    error: object = None
+
+
+_CHUNK_ADAPTER = TypeAdapter(_Chunk)
 
 
 class ModelClient:
@@ -58,18 +71,24 @@ class ModelClient:
         self._chat_model = chat_model
         self._transcription_model = transcription_model
         self._stream_idle_timeout_seconds = stream_idle_timeout_seconds
-        self._client = openai.AsyncOpenAI(
+        # The openai library requires a key. Servers without authentication ignore it.
+        api_key = api_key or "none"
+        self._http_client = httpx2.AsyncClient(
             base_url=base_url,
-            # The library requires a key. Servers without authentication ignore it.
-            api_key=api_key or "none",
-            max_retries=0,
+            headers={"authorization": f"Bearer {api_key}"},
             # Each method sets its own deadline with asyncio.timeout.
             timeout=httpx2.Timeout(None, connect=CONNECT_TIMEOUT_SECONDS),
-            http_client=openai.DefaultAsyncHttpxClient(
-                transport=transport,
-                follow_redirects=False,
-                event_hooks={"request": [_remove_identifying_headers]},
-            ),
+            limits=CONNECTION_LIMITS,
+            transport=transport,
+            follow_redirects=False,
+            event_hooks={"request": [_remove_identifying_headers]},
+        )
+        self._client = openai.AsyncOpenAI(
+            base_url=base_url,
+            api_key=api_key,
+            max_retries=0,
+            timeout=self._http_client.timeout,
+            http_client=self._http_client,
         )
 
     async def __aenter__(self) -> Self:
@@ -80,41 +99,38 @@ class ModelClient:
 
     async def stream_text(self, prompt: Prompt) -> AsyncGenerator[str, None]:
         """Yield the reply as it arrives. Closing the generator closes the request."""
-        loop = asyncio.get_running_loop()
-        deadline = loop.time() + self._stream_idle_timeout_seconds
         has_text = False
         with _translate_errors():
-            async with asyncio.timeout_at(deadline):
-                # `chat.completions.create` spends milliseconds on the type hints of its
-                # parameters and of each chunk, which delays the first token.
-                stream = await self._client.post(
-                    "/chat/completions",
-                    body={
-                        "model": self._chat_model,
-                        "messages": build_messages(prompt),
-                        "stream": True,
-                    },
-                    cast_to=object,
-                    stream=True,
-                    stream_cls=openai.AsyncStream[object],
-                )
-            async with stream:
-                finish_reason = None
+            async with aclosing(self._read_stream(prompt)) as texts:
                 while True:
-                    async with asyncio.timeout_at(deadline):
-                        chunk = await anext(stream, None)
-                    if chunk is None:
+                    async with asyncio.timeout(self._stream_idle_timeout_seconds):
+                        text = await anext(texts, None)
+                    if text is None:
                         break
-                    for choice in _Chunk.model_validate(chunk).choices or ():
-                        finish_reason = choice.finish_reason or finish_reason
-                        if choice.delta and (text := choice.delta.content):
-                            has_text = has_text or not text.isspace()
-                            yield UNSTORABLE_CHARACTER.sub("", text)
-                            deadline = loop.time() + self._stream_idle_timeout_seconds
-        if finish_reason in (None, "length", "content_filter"):
-            raise ModelError(f"The stream ended early with finish_reason={finish_reason}.")
+                    has_text = has_text or not text.isspace()
+                    yield UNSTORABLE_CHARACTER.sub("", text)
         if not has_text:
             raise ModelOutputError("The stream contained no text.")
+
+    async def _read_stream(self, prompt: Prompt) -> AsyncGenerator[str, None]:
+        """The openai library's stream is slower, and closes its connection after every reply."""
+        body = {"model": self._chat_model, "messages": build_messages(prompt), "stream": True}
+        finish_reason = None
+        async with self._http_client.sse("chat/completions", method="POST", json=body) as events:
+            if not events.response.is_success:
+                raise _create_status_error(events.response.status_code)
+            async for event in events:
+                if event.data in ("", "[DONE]"):
+                    continue
+                chunk = _CHUNK_ADAPTER.validate_python(event.json())
+                if chunk.error:
+                    raise ModelError("The stream reported an error.")
+                for choice in chunk.choices or ():
+                    finish_reason = choice.finish_reason or finish_reason
+                    if choice.delta and choice.delta.content:
+                        yield choice.delta.content
+        if finish_reason in (None, "length", "content_filter"):
+            raise ModelError(f"The stream ended early with finish_reason={finish_reason}.")
 
     async def complete_json(
         self,
@@ -166,16 +182,19 @@ async def _remove_identifying_headers(request: httpx2.Request) -> None:
     request.headers["user-agent"] = "shamash"
 
 
+def _create_status_error(status_code: int) -> ModelError:
+    error_type = ModelBusyError if status_code == HTTPStatus.TOO_MANY_REQUESTS else ModelError
+    return error_type(f"The model server returned status {status_code}.")
+
+
 @contextmanager
 def _translate_errors() -> Iterator[None]:
     # Causes are dropped because a model server's error body may quote the prompt.
     try:
         yield
-    except (TimeoutError, openai.APITimeoutError):
+    except (TimeoutError, httpx2.TimeoutException, openai.APITimeoutError):
         raise ModelTimeoutError("The model server timed out.") from None
-    except openai.RateLimitError:
-        raise ModelBusyError("The model server returned status 429.") from None
     except openai.APIStatusError as error:
-        raise ModelError(f"The model server returned status {error.status_code}.") from None
-    except (openai.APIError, json.JSONDecodeError, ValidationError) as error:
+        raise _create_status_error(error.status_code) from None
+    except (httpx2.HTTPError, openai.APIError, json.JSONDecodeError, ValidationError) as error:
         raise ModelError(f"The model request failed with {type(error).__name__}.") from None

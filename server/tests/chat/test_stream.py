@@ -62,6 +62,16 @@ async def test_sends_sources_then_text_then_the_stored_message(client, model):
     assert events[-1]["message"] == (await fetch_messages(client, request))[1]
 
 
+async def test_source_is_sent_with_the_text_that_first_cites_it(client, model):
+    model.queue_stream("No fire.[2]", " None.[2]", " No car.[1]")
+
+    events = await post_question(client, build_request())
+
+    titles = [[source["title"] for source in event["newSources"]] for event in events[1:-1]]
+    assert titles[0] == ["Exodus 35:3"]
+    assert [title for event_titles in titles[1:] for title in event_titles] == ["Driving"]
+
+
 async def test_invented_citation_reaches_neither_the_stream_nor_the_message(client, model):
     model.queue_stream("No fire.[", "2] The Zohar agrees [", "7", "].")
 

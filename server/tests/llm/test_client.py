@@ -104,6 +104,32 @@ async def test_truncated_stream_raises(model, finish_reason):
         await collect_text(model.create_client())
 
 
+async def test_error_inside_a_stream_raises(model):
+    content = b'data: {"error": {"code": 502}, "choices": [{"finish_reason": "error"}]}\n\n'
+    model.queue_response(
+        httpx2.Response(200, headers={"content-type": "text/event-stream"}, content=content)
+    )
+
+    with pytest.raises(ModelError, match="reported an error"):
+        await collect_text(model.create_client())
+
+
+async def test_html_response_to_a_stream_raises(model):
+    model.queue_response(httpx2.Response(200, html="<p>Sign in</p>"))
+
+    with pytest.raises(ModelError):
+        await collect_text(model.create_client())
+
+
+async def test_stream_is_requested_under_the_base_url_with_the_key(model):
+    model.queue_stream("Yes")
+
+    await collect_text(model.create_client())
+
+    assert model.requests[0].url == "http://model.invalid/v1/chat/completions"
+    assert model.requests[0].headers["authorization"] == "Bearer test-key"
+
+
 async def test_blank_stream_raises(model):
     model.queue_stream(" ", "\n")
 
