@@ -13,8 +13,7 @@ from shamash.core import health
 from shamash.core.error_handlers import add_error_handlers
 from shamash.core.errors import ErrorBody
 from shamash.core.logging import configure_logging
-from shamash.core.middleware import ResponseMiddleware
-from shamash.core.request_limits import RequestLimitsMiddleware
+from shamash.core.middleware import HttpMiddleware
 from shamash.core.runtime import close_connections
 from shamash.core.settings import get_settings
 from shamash.features import import_feature_modules
@@ -53,8 +52,7 @@ def create_app() -> FastAPI:
         telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
     )
     add_error_handlers(app)
-    app.add_middleware(RequestLimitsMiddleware)
-    app.add_middleware(ResponseMiddleware)
+    app.add_middleware(HttpMiddleware)
 
     import_feature_modules("models")
     for module in [health, *import_feature_modules("router")]:

@@ -29,9 +29,5 @@ def import_feature_modules(
     module_name: Literal["router", "models", "tasks", "commands"],
 ) -> list[ModuleType]:
     """Import `module_name` from every feature package that has it."""
-    packages = [f"shamash.{package}" for package in FEATURE_PACKAGES]
-    return [
-        import_module(f"{package}.{module_name}")
-        for package in packages
-        if find_spec(package) and find_spec(f"{package}.{module_name}")
-    ]
+    names = [f"shamash.{package}.{module_name}" for package in FEATURE_PACKAGES]
+    return [import_module(name) for name in names if find_spec(name)]

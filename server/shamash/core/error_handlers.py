@@ -61,6 +61,6 @@ async def handle_exception(request: Request, exception: Exception) -> JSONRespon
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    """Replace FastAPI's own handlers. ResponseMiddleware handles all other exceptions."""
+    """Replace FastAPI's own handlers. HttpMiddleware handles all other exceptions."""
     app.add_exception_handler(HTTPException, handle_exception)
     app.add_exception_handler(RequestValidationError, handle_exception)

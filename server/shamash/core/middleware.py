@@ -6,10 +6,12 @@ from starlette.requests import ClientDisconnect, Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from shamash.core.error_handlers import handle_exception
+from shamash.core.request_limits import apply_request_limits
 
 logger = structlog.get_logger()
 
 SECURITY_HEADERS = {
+    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; frame-ancestors 'none'",
     "Referrer-Policy": "no-referrer",
     "Strict-Transport-Security": "max-age=31536000; includeSubDomains",
@@ -17,14 +19,8 @@ SECURITY_HEADERS = {
 }
 
 
-def set_response_headers(headers: MutableHeaders) -> None:
-    headers.update(SECURITY_HEADERS)
-    if not headers.get("Cache-Control", "").startswith("public"):
-        headers["Cache-Control"] = "no-store"
-
-
-class ResponseMiddleware:
-    """Sets the security headers, converts unhandled exceptions and logs each request."""
+class HttpMiddleware:
+    """Limits and logs each request, sets the security headers and converts exceptions."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -41,11 +37,11 @@ class ResponseMiddleware:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
-                set_response_headers(MutableHeaders(scope=message))
+                MutableHeaders(scope=message).update(SECURITY_HEADERS)
             await send(message)
 
         try:
-            await self.app(scope, receive, send_with_headers)
+            await self.app(scope, apply_request_limits(scope, receive), send_with_headers)
         except ClientDisconnect:
             logger.info("client_disconnected")
         except Exception as exception:

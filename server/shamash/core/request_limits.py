@@ -4,7 +4,7 @@ from collections.abc import Callable
 from typing import TypeVar
 
 from starlette.datastructures import Headers
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from starlette.types import Message, Receive, Scope
 
 from shamash.core.errors import BodyTooLargeError, InvalidRequestError
 
@@ -25,33 +25,25 @@ def limit_body_size(max_bytes: int) -> Callable[[EndpointT], EndpointT]:
     return register_endpoint
 
 
-class RequestLimitsMiddleware:
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
+def apply_request_limits(scope: Scope, receive: Receive) -> Receive:
+    """Check the URL, and return a `receive` that raises BodyTooLargeError beyond the limit."""
+    if "\x00" in scope["path"] or b"%00" in scope["query_string"]:
+        raise InvalidRequestError
 
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
-            await self.app(scope, receive, send)
-            return
-        if "\x00" in scope["path"] or b"%00" in scope["query_string"]:
-            raise InvalidRequestError
+    # The HTTP server has already rejected a Content-Length that is not a number.
+    declared_bytes = int(Headers(scope=scope).get("content-length", 0))
+    received_bytes = 0
 
-        # The HTTP server has already rejected a Content-Length that is not a number.
-        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
-        received_bytes = 0
+    async def receive_within_limit() -> Message:
+        nonlocal received_bytes
+        # The router has added the endpoint to the scope by the time the body is read.
+        max_bytes = _max_body_bytes_by_endpoint.get(scope.get("endpoint"), DEFAULT_MAX_BODY_BYTES)
+        if declared_bytes > max_bytes:
+            raise BodyTooLargeError
+        message = await receive()
+        received_bytes += len(message.get("body", b""))
+        if received_bytes > max_bytes:
+            raise BodyTooLargeError
+        return message
 
-        async def receive_within_limit() -> Message:
-            nonlocal received_bytes
-            # The router has added the endpoint to the scope by the time the body is read.
-            max_bytes = _max_body_bytes_by_endpoint.get(
-                scope.get("endpoint"), DEFAULT_MAX_BODY_BYTES
-            )
-            if declared_bytes > max_bytes:
-                raise BodyTooLargeError
-            message = await receive()
-            received_bytes += len(message.get("body", b""))
-            if received_bytes > max_bytes:
-                raise BodyTooLargeError
-            return message
-
-        await self.app(scope, receive_within_limit, send)
+    return receive_within_limit
