@@ -14,6 +14,8 @@ from shamash.core.rate_limits import DAY_SECONDS, RateLimit, enforce_rate_limit
 
 # With 5 attempts a code, this bounds guessing to 50 of a million codes a day.
 CODES_PER_ADDRESS = RateLimit("code-per-address", 10, DAY_SECONDS, requires_redis=True)
+# A retry shows whether an address is the caller's, which the holder of a stolen token could probe.
+RETRIES_PER_ACCOUNT = RateLimit("verification-retry", 5, DAY_SECONDS)
 
 
 def normalize_address(address: str) -> str:
@@ -47,11 +49,12 @@ async def complete_verification(
     session: AsyncSession, request: EmailVerifyRequest, caller: User | None, language: Language
 ) -> EmailLinked | EmailSignedIn:
     email_hash = compute_keyed_hash("email", normalize_address(request.email))
-    if caller is not None and caller.email_hash == email_hash:
+    if caller is not None and not caller.is_anonymous:
+        await enforce_rate_limit(RETRIES_PER_ACCOUNT, str(caller.id))
+        if caller.email_hash != email_hash:
+            raise EmailAlreadyLinkedError
         # A retry after a lost response: the code is already consumed.
         return EmailLinked(outcome="linked")
-    if caller is not None and not caller.is_anonymous:
-        raise EmailAlreadyLinkedError
 
     await consume_code(session, email_hash, request.code)
     owner = await session.scalar(select(User).where(User.email_hash == email_hash))

@@ -1,5 +1,7 @@
 import pytest
+import time_machine
 
+from shamash.auth.email_sign_in import RETRIES_PER_ACCOUNT
 from tests.support.records import dump_database
 
 
@@ -69,6 +71,16 @@ async def test_an_account_cannot_change_its_address(
     )
 
     assert (response.status_code, response.json()["code"]) == (409, "email_already_linked")
+
+
+@time_machine.travel("2030-01-01T12:00:00Z")
+async def test_a_token_can_test_only_a_few_addresses(request_code, verify_code, create_client):
+    tokens = (await verify_code(await request_code())).json()["tokens"]
+    client = create_client(tokens["accessToken"])
+    for index in range(RETRIES_PER_ACCOUNT.max_requests):
+        await verify_code("000000", client, f"guess{index}@example.com")
+
+    assert (await verify_code("000000", client)).status_code == 429
 
 
 async def test_an_invalid_access_token_does_not_consume_the_code(
