@@ -1,3 +1,4 @@
+import gc
 from pathlib import Path
 from typing import Annotated
 
@@ -11,6 +12,7 @@ commands = typer.Typer()
 
 @commands.command("import-kosher-list")
 def import_kosher_list(
+    context: typer.Context,
     file: Annotated[Path, typer.Argument(exists=True, dir_okay=False, help="CSV or XLSX file.")],
     authority: Annotated[Authority, typer.Option(case_sensitive=False)],
     dry_run: Annotated[bool, typer.Option("--dry-run", help="Import nothing.")] = False,
@@ -28,6 +30,9 @@ def import_kosher_list(
     if as_json and not dry_run:
         raise typer.BadParameter("--json requires --dry-run.")
 
+    # Listings form no reference cycles, and scanning them would take up to a sixth of the time.
+    gc.disable()
+    context.call_on_close(gc.enable)
     parsed = read_list_file(file, encoding, sheet)
     if parsed.ignored_columns:
         typer.echo(f"Ignored columns: {', '.join(parsed.ignored_columns)}.", err=True)

@@ -18,6 +18,8 @@ def parse_barcode_cell(cell: str) -> list[str]:
     """Return the distinct 14-digit keys in `cell`; the list is empty when it has no barcode."""
     if cell.casefold() in NO_BARCODE_TERMS:
         return []
+    if cell.isascii() and cell.isdigit():
+        return [convert_to_key(cell)]
     if SCIENTIFIC_NOTATION.search(cell):
         raise InvalidBarcodeError(
             f"Barcode {cell} is in scientific notation, which drops digits. "

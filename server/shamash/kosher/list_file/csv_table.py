@@ -7,7 +7,7 @@ import re
 from collections.abc import Iterator
 
 from shamash.kosher.list_file.errors import ListFileError
-from shamash.kosher.list_file.tables import MISSING_HEADER_MESSAGE, Row, clean_cell, skip_to_header
+from shamash.kosher.list_file.tables import MISSING_HEADER_MESSAGE, Row, clean_text, skip_to_header
 
 DELIMITERS = ",;\t|"
 # Windows-1255 letters use the bytes of Windows-1252 accents, but form whole words.
@@ -57,7 +57,7 @@ def read_csv_rows(text: str, delimiter: str, *, strict: bool) -> Iterator[Row]:
     row_number = 0
     try:
         for row_number, values in enumerate(reader, start=1):
-            yield Row(row_number, [clean_cell(value) for value in values])
+            yield Row(row_number, [clean_text(value) for value in values])
     except csv.Error as error:
         raise ListFileError(f"Unbalanced quotation marks ({error}).", row_number + 1) from error
 

@@ -1,17 +1,20 @@
 """Reads a whole list and reports every rejected row."""
 
 from collections import defaultdict
+from collections.abc import Iterator
 from dataclasses import dataclass, field
 from pathlib import Path
 from typing import NamedTuple
 
 from shamash.kosher.list_file.csv_table import read_csv_table
 from shamash.kosher.list_file.errors import InvalidRowError, ListFileError
-from shamash.kosher.list_file.rows import parse_header, parse_row
-from shamash.kosher.list_file.xlsx_table import ZIP_SIGNATURE, read_xlsx_table
+from shamash.kosher.list_file.header import parse_header
+from shamash.kosher.list_file.rows import parse_row
+from shamash.kosher.list_file.tables import Row
 from shamash.kosher.listings import Listing, fold_text
 
 MAX_FILE_BYTES = 100_000_000
+ZIP_SIGNATURE = b"PK\x03\x04"
 
 
 class RowError(NamedTuple):
@@ -31,6 +34,15 @@ class ParsedList:
     ignored_columns: list[str] = field(default_factory=list)
 
 
+def read_table(content: bytes, encoding: str | None, sheet_name: str | None) -> Iterator[Row]:
+    if not content.startswith(ZIP_SIGNATURE):
+        return read_csv_table(content, encoding)
+    # Importing openpyxl takes as long as reading 20,000 rows of CSV.
+    from shamash.kosher.list_file.xlsx_table import read_xlsx_table
+
+    return read_xlsx_table(content, sheet_name)
+
+
 def read_list_file(
     path: Path, encoding: str | None = None, sheet_name: str | None = None
 ) -> ParsedList:
@@ -41,11 +53,7 @@ def read_list_file(
     parsed = ParsedList()
     entries_by_product: defaultdict[str, list[NumberedListing]] = defaultdict(list)
     try:
-        content = path.read_bytes()
-        is_xlsx = content.startswith(ZIP_SIGNATURE)
-        rows = (
-            read_xlsx_table(content, sheet_name) if is_xlsx else read_csv_table(content, encoding)
-        )
+        rows = read_table(path.read_bytes(), encoding, sheet_name)
         header_row = next(rows)
         header = parse_header(header_row)
         parsed.ignored_columns = header.ignored_titles

@@ -1,17 +1,16 @@
 """Converts the cells of one row to listings."""
 
-from dataclasses import dataclass
+import re
 
 from shamash.kosher.barcodes import InvalidBarcodeError
 from shamash.kosher.list_file.barcode_cells import parse_barcode_cell
-from shamash.kosher.list_file.errors import InvalidRowError, ListFileError
+from shamash.kosher.list_file.errors import InvalidRowError
+from shamash.kosher.list_file.header import Header
 from shamash.kosher.list_file.tables import Row
 from shamash.kosher.list_file.vocabulary import (
     CATEGORY_BY_TERM,
-    FALLBACK_COLUMN_BY_TERM,
     STATUS_BY_TERM,
     Column,
-    identify_column,
     normalize_term,
 )
 from shamash.kosher.listings import (
@@ -22,47 +21,30 @@ from shamash.kosher.listings import (
 )
 
 MAX_TEXT_LENGTH = {Column.NAME: 300, Column.BRAND: 200, Column.NOTE: 1000}
-FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#VALEUR!", "#NOM?"}
+FORMULA_ERROR = re.compile(r"#(N/A|(REF|VALUE|VALEUR|DIV/0|NUM|NOMBRE|NULL?|SPILL)!|(NAME|NOM)\?)")
 # Excel writes a question mark for each character that the file's encoding lacks.
 LOST_CHARACTERS = "???"
 
 
-@dataclass(frozen=True)
-class Header:
-    indexes_by_column: dict[Column, list[int]]
-    ignored_titles: list[str]
-    width: int
+def is_row_counter(row: Row, index: int) -> bool:
+    """Exports often number their rows in an untitled first column."""
+    cell = row.cells[index]
+    return index == 0 and cell.isdecimal() and float(cell) <= row.number
 
 
-def identify_columns(titles: list[str]) -> list[Column | None]:
-    columns = [identify_column(title) for title in titles]
-    for index, title in enumerate(titles):
-        fallback = identify_column(title, FALLBACK_COLUMN_BY_TERM)
-        if fallback and fallback not in columns:
-            columns[index] = fallback
-    return columns
-
-
-def parse_header(row: Row) -> Header:
-    indexes_by_column: dict[Column, list[int]] = {column: [] for column in Column}
-    ignored_titles = []
-    width = 0
-    for index, column in enumerate(identify_columns(row.cells)):
-        title = row.cells[index]
-        if not title:
-            continue
-        width = index + 1
-        if column is None:
-            ignored_titles.append(title)
-        elif indexes_by_column[column] and column is not Column.NOTE:
-            first_title = row.cells[indexes_by_column[column][0]]
-            raise ListFileError(
-                f'Columns "{first_title}" and "{title}" both hold the {column}. Keep one.',
-                row.number,
+def check_untitled_cells(row: Row, header: Header) -> None:
+    """Reject a value without a title, which may be a barcode or a condition of certification."""
+    if any(row.cells[len(header.columns) :]):
+        raise InvalidRowError(
+            "The row has more cells than the header. Put quotation marks around text that "
+            "contains the delimiter, or give the extra column a title."
+        )
+    for index in header.untitled_indexes:
+        if index < len(row.cells) and row.cells[index] and not is_row_counter(row, index):
+            raise InvalidRowError(
+                f'Column {index + 1} has the value "{row.cells[index]}" but no title. '
+                "Give the column a title, or delete it."
             )
-        else:
-            indexes_by_column[column].append(index)
-    return Header(indexes_by_column, ignored_titles, width)
 
 
 def parse_row(row: Row, header: Header) -> list[Listing]:
@@ -71,26 +53,20 @@ def parse_row(row: Row, header: Header) -> list[Listing]:
         raise InvalidRowError(
             "The row has strikethrough text. Delete a withdrawn product, or remove the format."
         )
-    if any(row.cells[header.width :]):
-        raise InvalidRowError(
-            "The row has more cells than the header. Put quotation marks around text that "
-            "contains the delimiter, or give the extra column a title."
-        )
-    cells = row.cells + [""] * (header.width - len(row.cells))
-    values = {
-        column: "; ".join([cells[index] for index in indexes if cells[index]])
-        for column, indexes in header.indexes_by_column.items()
-    }
+    check_untitled_cells(row, header)
+    cells = row.cells + [""] * (len(header.columns) - len(row.cells))
+    values = dict(zip(header.columns, cells, strict=False))
+    notes = [cells[index] for index in header.note_indexes if cells[index]]
 
-    name = parse_text(values, Column.NAME)
+    name = parse_text(values[Column.NAME], Column.NAME)
     if not name:
         raise InvalidRowError("The name is missing.")
-    brand = parse_text(values, Column.BRAND)
-    note = parse_text(values, Column.NOTE) or None
+    brand = parse_text(values.get(Column.BRAND, ""), Column.BRAND)
+    note = parse_text("; ".join(notes), Column.NOTE) or None
     status = parse_status(values[Column.STATUS])
-    category = parse_category(values[Column.CATEGORY])
+    category = parse_category(values.get(Column.CATEGORY, ""))
     try:
-        barcodes = parse_barcode_cell(values[Column.BARCODE])
+        barcodes = parse_barcode_cell(values.get(Column.BARCODE, ""))
     except InvalidBarcodeError as error:
         raise InvalidRowError(str(error)) from error
 
@@ -100,10 +76,10 @@ def parse_row(row: Row, header: Header) -> list[Listing]:
     ]
 
 
-def parse_text(values: dict[Column, str], column: Column) -> str:
-    text = " ".join(values[column].split())
-    if text in FORMULA_ERRORS:
-        raise InvalidRowError(f"The {column} is the formula error {text}.")
+def parse_text(cell: str, column: Column) -> str:
+    text = " ".join(cell.split())
+    if "#" in text and (formula_error := FORMULA_ERROR.search(text)):
+        raise InvalidRowError(f"The {column} has the formula error {formula_error[0]}.")
     if LOST_CHARACTERS in text:
         raise InvalidRowError(
             f"The {column} has question marks in place of letters. "

@@ -25,15 +25,10 @@ class Row(NamedTuple):
     has_strikethrough: bool = False
 
 
-def clean_cell(value: object) -> str:
-    if value is None:
-        return ""
-    if isinstance(value, float) and value.is_integer():
-        return str(int(value))
-    text = str(value)
-    if not (text.isascii() and text.isprintable()):
-        text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text))
-    return text.strip()
+def clean_text(text: str) -> str:
+    if not text.isprintable():
+        text = INVISIBLE_CHARACTERS.sub("", text)
+    return unicodedata.normalize("NFC", text).strip()
 
 
 def skip_to_header(rows: Iterator[Row]) -> Iterator[Row] | None:

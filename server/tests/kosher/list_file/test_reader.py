@@ -126,6 +126,7 @@ def test_id_without_a_barcode_ignores_case_and_accents(read_csv):
         (",Tea,,drinks,certified,", 'Unknown category "drinks"'),
         (",Tea,,,certified,??? ?????", "question marks in place of letters"),
         (",Tea,,,certified,#REF!", "formula error"),
+        (",Tea,,,certified,#NUM!", "formula error"),
         (f",{'x' * 301},,,certified,", "exceeds 300 characters"),
         (",Tea,,,certified,Passover, France only", "more cells than the header"),
         (',Tea,,,certified,"Passover\n,Coffee,,,not kosher,', "quotation marks"),
@@ -158,6 +159,29 @@ def test_joins_several_note_columns(read_csv):
     parsed = read_csv("name,status,note,remarks\nTea,certified,Passover,France only")
 
     assert parsed.listings[0].note == "Passover; France only"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "name,,status\nTea,Passover only,certified",
+        ",name,status\n20000004,Tea,certified",
+    ],
+    ids=["note", "barcode"],
+)
+def test_rejects_a_value_in_an_untitled_column(read_csv, text):
+    [error] = read_csv(text).errors
+
+    assert "but no title" in error.message
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["name,,status\nTea,,certified", ",name,status\n1,Tea,certified"],
+    ids=["empty", "row counter"],
+)
+def test_accepts_an_untitled_column_without_product_data(read_csv, text):
+    assert read_csv(text).errors == []
 
 
 def test_names_the_ignored_columns(read_csv):
