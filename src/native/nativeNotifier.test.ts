@@ -85,6 +85,17 @@ test('Android alarms are registered again after a force stop', async () => {
   expect(library.createTriggerNotification.mock.calls).toMatchObject([[{ id: request.id }, {}]]);
 });
 
+test('a failed registration is reported and does not stop the others', async () => {
+  const triggers = [await schedule({ id: 'first' }), await schedule({ id: 'second' })];
+  jest.replaceProperty(Platform, 'OS', 'android');
+  library.getTriggerNotifications.mockResolvedValue(triggers);
+  library.createTriggerNotification.mockClear().mockRejectedValueOnce(new Error('Refused'));
+
+  await expect(createNativeNotifier().restoreAlarms()).rejects.toThrow('Refused');
+
+  expect(library.createTriggerNotification.mock.lastCall![0].id).toBe('second');
+});
+
 test('a tap event that precedes the subscription is reported to it', async () => {
   const { notification } = await schedule();
   const notifier = createNativeNotifier();

@@ -84,6 +84,20 @@ async function listPendingRequests(): Promise<NotificationRequest[]> {
   return triggers.flatMap(({ notification }) => readRequest(notification) ?? []);
 }
 
+/** A force stop on Android removes the app's alarms, while notifee's database still lists them. */
+async function restoreAlarms(): Promise<void> {
+  const requests = Platform.OS === 'android' ? await listPendingRequests() : [];
+  const errors: unknown[] = [];
+  for (const request of requests) {
+    if (request.fireAt > Date.now()) {
+      await scheduleRequest(request).catch(error => errors.push(error));
+    }
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+}
+
 /** Call it once, from the entry point: notifee keeps a single background event handler. */
 export function createNativeNotifier(): Notifier {
   let tapListener: ((request: NotificationRequest) => void) | undefined;
@@ -129,16 +143,7 @@ export function createNativeNotifier(): Notifier {
     cancelAll: () => notifee.cancelAllNotifications(),
     canUseExactAlarms,
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
-
-    // A force stop on Android removes the app's alarms, while notifee's database still lists them.
-    async restoreAlarms() {
-      const requests = Platform.OS === 'android' ? await listPendingRequests() : [];
-      for (const request of requests) {
-        if (request.fireAt > Date.now()) {
-          await scheduleRequest(request);
-        }
-      }
-    },
+    restoreAlarms,
 
     subscribeToTaps(listener) {
       tapListener = listener;

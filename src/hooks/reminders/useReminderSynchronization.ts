@@ -34,10 +34,4 @@ export function useReminderSynchronization(): void {
     () => services.lifecycle.subscribeToForeground(scheduler.synchronize),
     [services, scheduler],
   );
-
-  // This timer follows the first synchronization, which replaces alarms that are no longer allowed.
-  useEffect(() => {
-    const timer = setTimeout(() => scheduler.restoreAlarms(), 2 * SYNC_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [scheduler]);
 }

@@ -76,6 +76,18 @@ test('the test notification fits within the limit', async () => {
   expect(notifier.peakPendingCount).toBe(64);
 });
 
+test('a failed restoration of the alarms is repeated until it succeeds', async () => {
+  const { scheduler, notifier } = await createScheduler();
+  const restoreAlarms = jest.spyOn(notifier, 'restoreAlarms').mockRejectedValueOnce(new Error());
+
+  await scheduler.synchronize();
+  expect(scheduler.state.getValue().hasFailed).toBe(true);
+  await scheduler.synchronize();
+  await scheduler.synchronize();
+
+  expect(restoreAlarms).toHaveBeenCalledTimes(2);
+});
+
 test('a background delivery extends the plan in a process without screens', async () => {
   const { notifier, services } = await createSynchronizedScheduler();
   registerBackgroundSynchronization({ ...services });

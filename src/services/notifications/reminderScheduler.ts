@@ -31,6 +31,7 @@ const INITIAL_STATE: SchedulerState = { pending: null, canUseExactAlarms: true, 
 export class ReminderScheduler {
   readonly state = new Observable(INITIAL_STATE);
   private readonly enqueue = createTaskQueue();
+  private hasRestoredAlarms = false;
 
   constructor(private readonly services: AppServices) {}
 
@@ -45,10 +46,6 @@ export class ReminderScheduler {
     });
   }
 
-  restoreAlarms(): Promise<void> {
-    return this.enqueue(() => this.services.notifier.restoreAlarms().catch(this.reportFailure));
-  }
-
   cancelAll(): Promise<void> {
     return this.enqueue(async () => {
       await this.services.notifier.cancelAll();
@@ -56,9 +53,13 @@ export class ReminderScheduler {
     });
   }
 
-  private readonly reportFailure = (): void => {
-    this.state.setValue({ ...this.state.getValue(), hasFailed: true });
-  };
+  /** A force stop ends the process, so one successful restoration per process is enough. */
+  private async restoreAlarmsOnce(): Promise<void> {
+    if (!this.hasRestoredAlarms) {
+      await this.services.notifier.restoreAlarms();
+      this.hasRestoredAlarms = true;
+    }
+  }
 
   private async run(includesTest: boolean): Promise<void> {
     const { notifier, clock, deviceSettings } = this.services;
@@ -72,10 +73,11 @@ export class ReminderScheduler {
         deviceTimezone,
         getNow: clock.getNow,
       });
+      await this.restoreAlarmsOnce().catch(error => errors.push(error));
       const pending = (await notifier.pending()).sort((a, b) => a.fireAt - b.fireAt);
       this.state.setValue({ pending, canUseExactAlarms, hasFailed: errors.length > 0 });
     } catch {
-      this.reportFailure();
+      this.state.setValue({ ...this.state.getValue(), hasFailed: true });
     }
   }
 
