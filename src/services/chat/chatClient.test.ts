@@ -3,18 +3,26 @@ import { seedAccount } from '../../../test/seedAccount';
 import type { Schemas } from '../api/apiClient';
 import { createQueryClient } from '../query/queryClient';
 import { ChatClient } from './chatClient';
+import { storedUnsentQuestions } from './storedUnsentQuestions';
 
-/** Asks a question whose stream stays open after its sources. */
-async function openStream() {
+async function createClient() {
   const services = createFakeServices();
   const { api, store } = await seedAccount(services);
   const chat = new ChatClient({ api, store, queryClient: createQueryClient() }, services.clock);
+  const readUnsentQuestions = () => store.readValue(storedUnsentQuestions);
+  return { services, chat, readUnsentQuestions };
+}
+
+/** Asks a question whose stream stays open after its sources. */
+async function openStream() {
+  const { services, chat, readUnsentQuestions } = await createClient();
   jest.useFakeTimers();
   const emitEvent = await new Promise<(event: Schemas['ChatEvent']) => void>(resolve => {
     services.http.chat.continueStream = emit => new Promise(() => resolve(emit));
     chat.startConversation('Why?');
   });
-  return { chat, http: services.http, emitEvent, getAttempt: () => chat.attempts.getValue()[0]! };
+  const getAttempt = () => chat.attempts.getValue()[0]!;
+  return { chat, http: services.http, emitEvent, getAttempt, readUnsentQuestions };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -43,4 +51,20 @@ test('a second Retry during an attempt sends no request', async () => {
   await chat.requestAnswer(getAttempt().question);
 
   expect(http.getRequests('POST /chat')).toHaveLength(1);
+});
+
+test('a question is stored while the server has not confirmed it', async () => {
+  const { services, chat, readUnsentQuestions } = await createClient();
+  services.http.delay('POST /chat');
+
+  chat.startConversation('Why?');
+
+  expect(await readUnsentQuestions()).toMatchObject([{ text: 'Why?' }]);
+  chat.dispose();
+});
+
+test('a question that the server has confirmed is no longer stored', async () => {
+  const { readUnsentQuestions } = await openStream();
+
+  expect(await readUnsentQuestions()).toEqual([]);
 });

@@ -62,6 +62,7 @@ export class ChatClient {
     this.attempts.setValue(
       index === -1 ? [...attempts, attempt] : attempts.map((a, i) => (i === index ? attempt : a)),
     );
+    this.saveUnsentQuestions();
 
     try {
       await this.session.api.stream<Schemas['ChatEvent']>('/chat', {
@@ -162,10 +163,8 @@ export class ChatClient {
   private saveUnsentQuestions(): void {
     const { store } = this.session;
     const unsent = this.attempts.getValue().filter(attempt => !attempt.isAccepted);
-    if (unsent.length > 0 || store.getValue(storedUnsentQuestions).length > 0) {
-      const questions = unsent.map(({ question }) => question);
-      // After a failed write, the questions are still on screen until the app closes.
-      store.setValue(storedUnsentQuestions, questions).catch(() => undefined);
-    }
+    const questions = unsent.map(({ question }) => question);
+    // After a failed write, the questions are still on screen until the app closes.
+    store.setValue(storedUnsentQuestions, questions).catch(() => undefined);
   }
 }

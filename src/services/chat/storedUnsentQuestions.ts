@@ -1,7 +1,7 @@
 import { defineValue } from '../storage/definitions';
 import type { Question } from './chatTypes';
 
-/** Questions that did not reach the server. They stay on the phone until retried or deleted. */
+/** Questions that the server has not confirmed. They stay on the phone until retried or deleted. */
 export const storedUnsentQuestions = defineValue<Question[]>({
   name: 'unsentQuestions',
   defaultValue: [],
