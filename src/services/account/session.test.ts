@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '../../../test/createFakeServices';
 import { buildSavedRecipe } from '../../../test/factories/recipes';
-import { PARIS, seedAccount } from '../../../test/seedAccount';
+import { LABELLED_PARIS, seedAccount } from '../../../test/seedAccount';
 import { storedPlace } from '../places/storedPlace';
 import { storedRecipes } from '../recipes/storedRecipes';
 import { RECORD_STORAGE_NAME } from '../storage/recordStore';
@@ -55,6 +55,14 @@ describe('launch', () => {
     expect([...keychain.items.values()].filter(secret => previousSecrets.includes(secret))).toEqual(
       [],
     );
+  });
+
+  it('erases the anonymous account whose tokens survived a reinstall', async () => {
+    const { services, http, storage } = await createSignedInDevice();
+    storage.entries.clear();
+    await launch(services);
+
+    await waitFor(() => expect(http.accounts.profilesById.size).toBe(0));
   });
 
   it('keeps records whose key is lost until the user discards them', async () => {
@@ -115,6 +123,17 @@ describe('sign-out', () => {
     await waitFor(() => expect(http.accounts.profilesById.size).toBe(0));
   });
 
+  it('erases the anonymous account after the app was killed during the cleanup', async () => {
+    const { session, services, http } = await createSignedInDevice();
+    await new Promise<void>(resolve => {
+      cleanupTask.mockImplementationOnce(() => new Promise(() => resolve()));
+      void session.signOut();
+    });
+    await launch(services);
+
+    await waitFor(() => expect(http.accounts.profilesById.size).toBe(0));
+  });
+
   it('keeps the server session when the phone cannot be erased', async () => {
     const { session, http, storage } = await createSignedInDevice();
     storage.isWritable = false;
@@ -150,7 +169,7 @@ it("keeps the phone's records when the server rejects the session", async () => 
 
   const restartedSession = await launch(services);
   expect(getStatus(restartedSession)).toBe('sessionEnded');
-  expect(restartedSession.store.getValue(storedPlace)).toEqual(PARIS);
+  expect(restartedSession.store.getValue(storedPlace)).toEqual(LABELLED_PARIS);
 });
 
 it("removes the previous account's recipes when another account signs in", async () => {
@@ -169,7 +188,7 @@ describe('deletion', () => {
 
     const restartedSession = await launch(services);
     expect(getStatus(restartedSession)).toBe('signedIn');
-    expect(restartedSession.store.getValue(storedPlace)).toEqual(PARIS);
+    expect(restartedSession.store.getValue(storedPlace)).toEqual(LABELLED_PARIS);
   });
 
   it('finishes after a lost response and a restart, with an expired token', async () => {

@@ -89,8 +89,9 @@ export class Session {
       }
       if (storageStatus === 'uninitialized') {
         // Tokens without storage remain from an iOS reinstall or from an interrupted erasure.
-        await this.tokenStore.clear();
+        await this.abandonTokens();
         await this.initializeStorage();
+        void this.revocations.retryAll();
       }
       return this.loadStatus();
     });
@@ -119,13 +120,8 @@ export class Session {
   }
 
   /** Erases the phone's data, online or not, and then revokes the session. */
-  async signOut(): Promise<void> {
-    const tokens = this.tokenStore.getTokens();
-    await this.eraseDevice('signedOut');
-    // An erasure that failed before it reached the tokens leaves the session in use.
-    if (tokens && !this.tokenStore.getTokens()) {
-      await this.revocations.add(tokens.refreshToken);
-    }
+  signOut(): Promise<void> {
+    return this.eraseDevice('signedOut');
   }
 
   /** A refusal keeps everything. Without an answer from the API, the deletion stays pending. */
@@ -186,6 +182,17 @@ export class Session {
     await this.store.getCollection(storedRecipes).clear();
   }
 
+  /** Without its revocation, an anonymous account would stay on the server with no way to erase it. */
+  private async abandonTokens(): Promise<void> {
+    // Unreadable tokens must not prevent the erasure.
+    await this.tokenStore.load().catch(() => undefined);
+    const tokens = this.tokenStore.getTokens();
+    if (tokens) {
+      await this.revocations.save(tokens.refreshToken);
+    }
+    await this.tokenStore.clear();
+  }
+
   private async initializeStorage(): Promise<void> {
     await Promise.all(CLEANUP_TASKS.map(runTask => runTask(this.services)));
     await this.store.initialize();
@@ -201,15 +208,18 @@ export class Session {
   }
 
   /** The storage goes first: if a later step fails, `restore` finds it empty and repeats the rest. */
-  private eraseDevice(nextStatus: SessionStatus): Promise<void> {
-    return this.transition(async () => {
+  private async eraseDevice(nextStatus: SessionStatus): Promise<void> {
+    await this.transition(async () => {
+      this.sender.abortAll();
       await this.store.erase();
-      await this.tokenStore.clear();
+      await this.abandonTokens();
+      // A request may have started while the tokens still existed.
       this.sender.abortAll();
       this.queryClient.clear();
       await this.initializeStorage();
       return nextStatus;
     });
+    await this.revocations.retryAll();
   }
 }
 

@@ -16,21 +16,33 @@ interface RevocationItem {
  */
 export class PendingRevocations {
   private readonly enqueue = createTaskQueue();
+  /** Tokens that the keychain could not store. */
+  private readonly unsavedTokens = new Set<string>();
 
   constructor(
     private readonly keychain: Keychain,
     private readonly api: ApiClient,
   ) {}
 
-  /** Never rejects. The request is sent even when the keychain cannot store `refreshToken`. */
+  /** Keeps `refreshToken` for `retryAll`, and sends nothing. Never rejects. */
+  async save(refreshToken: string): Promise<void> {
+    try {
+      await this.updateTokens(tokens => [...new Set(tokens).add(refreshToken)]);
+    } catch {
+      this.unsavedTokens.add(refreshToken);
+    }
+  }
+
+  /** Saves `refreshToken` and sends its revocation. Never rejects. */
   async add(refreshToken: string): Promise<void> {
-    await this.updateTokens(tokens => [...tokens, refreshToken]).catch(() => undefined);
-    await this.revoke(refreshToken).catch(() => undefined);
+    await this.save(refreshToken);
+    await this.retryAll();
   }
 
   /** Never rejects. What fails remains for the next call. */
   async retryAll(): Promise<void> {
-    const refreshTokens = await this.enqueue(() => this.readTokens()).catch(() => []);
+    const savedTokens = await this.enqueue(() => this.readTokens()).catch(() => []);
+    const refreshTokens = [...savedTokens, ...this.unsavedTokens];
     await Promise.allSettled(refreshTokens.map(refreshToken => this.revoke(refreshToken)));
   }
 
@@ -38,6 +50,7 @@ export class PendingRevocations {
     assertNoContent(
       await this.api.post('/auth/sign-out', { body: { refreshToken }, omitToken: true }),
     );
+    this.unsavedTokens.delete(refreshToken);
     await this.updateTokens(tokens => tokens.filter(token => token !== refreshToken));
   }
 
