@@ -2,13 +2,11 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { runCommand, runReactNative } from './runCommand';
-
-export type Platform = 'ios' | 'android';
+import { API_BASE_URL, buildBundle, readSourcePaths, type Platform } from './buildBundle';
+import { runCommand } from './runCommand';
 
 const MAX_BYTECODE_BYTES = 7_000_000;
 const MIN_LISTED_SOURCE_BYTES = 80_000;
-const API_BASE_URL = 'https://api.example.com';
 const DEVELOPMENT_PATH = /^(dev|test|e2e|scripts|benchmarks)\/|^src\/.*\.test\.tsx?$/;
 /** metro.config.js exempts the cipher from inline requires. */
 const INLINED_CIPHER_IMPORT = /\]\)\.rotl\)/;
@@ -24,22 +22,9 @@ interface BundleModule {
   code: string;
 }
 
-/** Builds the release bundle with the options that Xcode and Gradle use, and checks it. */
+/** Builds the release bundle, and checks its content and its size. */
 export function checkBundle(platform: Platform, outputDirectory: string): void {
-  const bundlePath = path.join(outputDirectory, `${platform}.js`);
-  runReactNative(
-    [
-      'bundle',
-      `--platform=${platform}`,
-      '--entry-file=index.js',
-      '--dev=false',
-      '--minify=false',
-      `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${bundlePath}.map`,
-    ],
-    { API_BASE_URL },
-  );
-
+  const bundlePath = buildBundle(platform, outputDirectory);
   const modules = readModules(bundlePath);
   const developmentPaths = modules
     .map(({ sourcePath }) => sourcePath)
@@ -66,7 +51,7 @@ export function checkBundle(platform: Platform, outputDirectory: string): void {
 /** Metro writes one `__d(...)` call per module, in the order of the source map's last sources. */
 function readModules(bundlePath: string): BundleModule[] {
   const [, ...definitions] = readFileSync(bundlePath, 'utf8').split(/^(?=__d\()/m);
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sources = readSourcePaths(bundlePath);
   const firstModuleIndex = sources.indexOf(path.resolve('index.js'));
   assert.ok(firstModuleIndex >= 0, `index.js is missing from the sources of ${bundlePath}.map.`);
   return definitions.map((code, index) => ({

@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { dependencies } from '../../package.json';
-import type { Platform } from './checkBundle';
+import type { Platform } from './buildBundle';
 import { runCommand, runReactNative } from './runCommand';
 
 interface AutolinkingConfig {

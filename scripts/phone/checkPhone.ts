@@ -3,10 +3,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { PLATFORMS } from './buildBundle';
 import { checkBundle } from './checkBundle';
 import { checkAutolinking, checkCodegen } from './checkNativeModules';
-
-const PLATFORMS = ['ios', 'android'] as const;
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'shamash-phone-'));
 try {
