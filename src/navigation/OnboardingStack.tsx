@@ -1,4 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 import { EmailCodeScreen } from '../screens/email/EmailCodeScreen';
 import { EmailScreen } from '../screens/email/EmailScreen';
@@ -14,12 +17,14 @@ export type EmailParamList = {
   EmailCode: { email: string };
 };
 
-export type OnboardingStackParamList = EmailParamList & {
+type OnboardingStackParamList = EmailParamList & {
   Welcome: undefined;
   MovementStep: undefined;
   LanguageStep: undefined;
   AccountStep: undefined;
 };
+
+export type OnboardingScreenProps = NativeStackScreenProps<OnboardingStackParamList>;
 
 const Stack = createNativeStackNavigator<OnboardingStackParamList>();
 

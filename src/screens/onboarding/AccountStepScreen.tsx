@@ -1,4 +1,3 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -18,7 +17,7 @@ import { StepIntro } from '../../components/StepIntro';
 import { useSessionStatus } from '../../contexts/SessionContext';
 import { useAnonymousSignIn } from '../../hooks/account/useAccountMutations';
 import { useDescribeError } from '../../hooks/useDescribeError';
-import type { OnboardingStackParamList } from '../../navigation/OnboardingStack';
+import type { OnboardingScreenProps } from '../../navigation/OnboardingStack';
 import { EraseDeviceButton } from '../recovery/EraseDeviceButton';
 
 const ASSURANCES = [
@@ -27,9 +26,7 @@ const ASSURANCES = [
   { name: 'email', icon: Mail, tone: 'primary' },
 ] as const;
 
-export function AccountStepScreen({
-  navigation,
-}: NativeStackScreenProps<OnboardingStackParamList>) {
+export function AccountStepScreen({ navigation }: OnboardingScreenProps) {
   const { t } = useTranslation('account');
   const hasSessionEnded = useSessionStatus() === 'sessionEnded';
   const signIn = useAnonymousSignIn();

@@ -1,32 +1,17 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
-
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { StepIntro } from '../../components/StepIntro';
 import { useChosenMovement } from '../../hooks/account/usePreferences';
-import type { OnboardingStackParamList } from '../../navigation/OnboardingStack';
+import type { OnboardingScreenProps } from '../../navigation/OnboardingStack';
 import { MovementList } from '../more/preferenceLists';
+import { PreferenceStep } from './PreferenceStep';
 
-export function MovementStepScreen({
-  navigation,
-}: NativeStackScreenProps<OnboardingStackParamList>) {
-  const { t } = useTranslation(['account', 'common']);
+export function MovementStepScreen({ navigation }: OnboardingScreenProps) {
   const movement = useChosenMovement();
   return (
-    <Screen
-      header={<ScreenHeader />}
-      footer={
-        <Button
-          label={t('common:actions.continue')}
-          isDisabled={movement === undefined}
-          onPress={() => navigation.navigate('LanguageStep')}
-        />
-      }
+    <PreferenceStep
+      preference="movement"
+      canContinue={movement !== undefined}
+      onContinue={() => navigation.navigate('LanguageStep')}
     >
-      <StepIntro title={t('movement.question')} message={t('movement.explanation')} />
       <MovementList selectedMovement={movement} />
-    </Screen>
+    </PreferenceStep>
   );
 }

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import clsx from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,7 @@ import { Button } from '../../components/Button';
 import { HeroBackground } from '../../components/HeroBackground';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { useDirection } from '../../contexts/LanguageContext';
-import type { OnboardingStackParamList } from '../../navigation/OnboardingStack';
+import type { OnboardingScreenProps } from '../../navigation/OnboardingStack';
 import { CandleIllustration, PrivacyIllustration, WeekIllustration } from './illustrations';
 
 const PANELS = [
@@ -27,7 +26,7 @@ const HERO_STYLE = { flexBasis: 480, flexShrink: 1000, minHeight: 180 };
 /** The illustration's share of the hero's height. */
 const ILLUSTRATION_SCALE = 0.72;
 
-export function WelcomeScreen({ navigation }: NativeStackScreenProps<OnboardingStackParamList>) {
+export function WelcomeScreen({ navigation }: OnboardingScreenProps) {
   const { t } = useTranslation(['account', 'common']);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
