@@ -53,7 +53,7 @@ test('e-mail and account switch', async ({ phone, page, t, captureState }) => {
   await captureState('account-sign-out-email');
 });
 
-test('More', async ({ phone, t, captureState }) => {
+test('More', async ({ phone, page, t, captureState }) => {
   await phone.launchSignedIn({ movement: 'conservative' });
   await phone.openTab(t('tabs.more'));
   await captureState('account-more');
@@ -70,8 +70,13 @@ test('More', async ({ phone, t, captureState }) => {
 
   await phone.pressButton(t('account:about.title'));
   await captureState('account-about');
-  await phone.pressButton(t('account:about.licenses'));
+  await phone.pressButton(t('account:licenses.title'));
   await captureState('account-licenses');
+  await page.mouse.wheel(0, 700);
+  await phone.findButton(/@hebcal\/core/).scrollIntoViewIfNeeded();
+  await captureState('account-licenses-libraries');
+  await phone.pressButton(/@hebcal\/core/);
+  await captureState('account-license');
 });
 
 test('Privacy and deletion', async ({ phone, page, t, captureState }) => {

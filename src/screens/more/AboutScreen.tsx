@@ -18,8 +18,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import type { MoreStackParamList } from '../../navigation/MoreStack';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { MoreScreenProps } from '../../navigation/MoreStack';
 
 const CREDITS = [
   { name: 'texts', icon: BookOpen, source: 'Sefaria', url: 'https://www.sefaria.org' },
@@ -39,7 +38,7 @@ const CREDITS = [
   },
 ] as const;
 
-export function AboutScreen({ navigation }: TabScreenProps<MoreStackParamList, 'About'>) {
+export function AboutScreen({ navigation }: MoreScreenProps<'About'>) {
   const { t } = useTranslation(['account', 'common']);
   const openUrl = useOpenUrl();
   return (
@@ -71,7 +70,7 @@ export function AboutScreen({ navigation }: TabScreenProps<MoreStackParamList, '
         ))}
         <ListRow
           icon={Scale}
-          title={t('about.licenses')}
+          title={t('licenses.title')}
           onPress={() => navigation.navigate('Licenses')}
         />
       </ListGroup>

@@ -18,8 +18,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useAccount } from '../../hooks/account/useAccount';
 import { usePreferences } from '../../hooks/account/usePreferences';
 import { usePlace } from '../../hooks/places/usePlace';
-import type { MoreStackParamList } from '../../navigation/MoreStack';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { MoreScreenProps } from '../../navigation/MoreStack';
 import { MemoryLinkRow } from '../memory/MemoryLinkRow';
 import { AccountCard } from '../privacy/AccountCard';
 import { RecipesLinkRow } from '../recipes/RecipesLinkRow';
@@ -27,7 +26,7 @@ import { RecorderLinkRow } from '../recorder/RecorderLinkRow';
 import { RemindersLinkRow } from '../reminders/RemindersLinkRow';
 import { SignOutSheet } from './SignOutSheet';
 
-export function MoreScreen({ navigation }: TabScreenProps<MoreStackParamList, 'More'>) {
+export function MoreScreen({ navigation }: MoreScreenProps<'More'>) {
   const { t } = useTranslation(['account', 'common']);
   const { email, isAnonymous } = useAccount();
   const { movement, appearance } = usePreferences();

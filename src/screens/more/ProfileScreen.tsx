@@ -13,11 +13,10 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useProfile } from '../../hooks/account/useProfile';
 import { formatLongDate } from '../../i18n/dates';
-import type { MoreStackParamList } from '../../navigation/MoreStack';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { MoreScreenProps } from '../../navigation/MoreStack';
 import { AccountCard } from '../privacy/AccountCard';
 
-export function ProfileScreen({ navigation }: TabScreenProps<MoreStackParamList, 'Profile'>) {
+export function ProfileScreen({ navigation }: MoreScreenProps<'Profile'>) {
   const { t } = useTranslation('account');
   const language = useLanguage();
   const { email, isAnonymous } = useAccount();

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp, renderSignedInApp } from '../../../test/renderApp';
-import { openTab, pressButton, selectOption } from '../../../test/userActions';
+import { openTab, pressAsyncButton, pressButton, selectOption } from '../../../test/userActions';
 
 async function selectMovement(name: string) {
   await openTab('More');
@@ -65,6 +65,6 @@ it('returns to onboarding after sign-out', async () => {
   await renderSignedInApp();
   await openTab('More');
   await pressButton('Sign out');
-  await pressButton('Sign out and erase');
+  await pressAsyncButton('Sign out and erase');
   expect(await screen.findByText('Ask anything about Jewish life')).toBeOnTheScreen();
 });

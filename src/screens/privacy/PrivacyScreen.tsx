@@ -21,15 +21,14 @@ import { useToast } from '../../contexts/ToastContext';
 import { useAccount, useRecordCounts } from '../../hooks/account/useAccount';
 import { useExportData } from '../../hooks/account/useAccountMutations';
 import { useDescribeError } from '../../hooks/useDescribeError';
-import type { MoreStackParamList } from '../../navigation/MoreStack';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { MoreScreenProps } from '../../navigation/MoreStack';
 import { MemoryLinkRow } from '../memory/MemoryLinkRow';
 import { AccountCard } from './AccountCard';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 const COUNTED_RECORDS = ['conversations', 'memoryFacts', 'recipes'] as const;
 
-export function PrivacyScreen({ navigation }: TabScreenProps<MoreStackParamList, 'Privacy'>) {
+export function PrivacyScreen({ navigation }: MoreScreenProps<'Privacy'>) {
   const { t } = useTranslation('account');
   const showToast = useToast();
   const describeError = useDescribeError();
