@@ -1,6 +1,8 @@
 """Tables of ingredient names, labelled with the restricted classes that they belong to."""
 
-from shamash.recipes.validation.mentions import find_mentions
+from itertools import chain
+
+from shamash.recipes.validation.mentions import find_noun_phrases, merge_tags
 
 RESTRICTED_CLASSES = {"meat", "dairy", "fish", "chametz", "kitniyot"}
 
@@ -20,6 +22,6 @@ def classify_ingredient(name):
 
     A `name` that ends with a full stop is read as a step.
     """
-    mentions = find_mentions(name, is_ingredient_name=not name.endswith("."))
-    tags = {tag for mention in mentions for tag in mention.term.tags}
+    noun_phrases = find_noun_phrases(name, is_ingredient_name=not name.endswith("."))
+    tags = merge_tags(chain(*noun_phrases))
     return {"nonkosher"} if "nonkosher" in tags else tags & RESTRICTED_CLASSES

@@ -34,6 +34,9 @@ class Mention:
         return not HEBREW_BOUNDARY_PREFIXES.isdisjoint(self.hebrew_prefix)
 
 
+NounPhrase = list[Mention]
+
+
 def merge_tags(mentions: Iterable[Mention]) -> frozenset[str]:
     return frozenset(tag for mention in mentions for tag in mention.term.tags)
 
@@ -102,9 +105,9 @@ def remove_comparisons(mentions: Sequence[Mention]) -> Iterator[Mention]:
         yield mention
 
 
-def split_noun_phrases(mentions: Sequence[Mention]) -> Iterator[list[Mention]]:
+def split_noun_phrases(mentions: Sequence[Mention]) -> Iterator[NounPhrase]:
     """Split at function words and punctuation, except before a lone qualifier: "milk (vegan)"."""
-    noun_phrase: list[Mention] = []
+    noun_phrase: NounPhrase = []
     for index, mention in enumerate(mentions):
         if mention.term.role in (Role.FOOD, Role.QUALIFIER):
             if mention.starts_noun_phrase:
@@ -124,7 +127,7 @@ def is_lone_qualifier(mentions: Sequence[Mention]) -> bool:
     return roles in ([Role.QUALIFIER], [Role.QUALIFIER, Role.BOUNDARY])
 
 
-def apply_qualifiers(noun_phrase: Sequence[Mention]) -> Iterator[Mention]:
+def apply_qualifiers(noun_phrase: NounPhrase) -> Iterator[Mention]:
     removed_tags = merge_tags(item for item in noun_phrase if item.term.role == Role.QUALIFIER)
     for mention in noun_phrase:
         if mention.term.role != Role.FOOD:
@@ -136,10 +139,8 @@ def apply_qualifiers(noun_phrase: Sequence[Mention]) -> Iterator[Mention]:
             yield mention
 
 
-def find_mentions(text: str, *, is_ingredient_name: bool = False) -> list[Mention]:
+def find_noun_phrases(text: str, *, is_ingredient_name: bool = False) -> list[NounPhrase]:
+    """Return the foods in `text`, grouped by noun phrase."""
     mentions = match_terms(split_words(text), is_ingredient_name=is_ingredient_name)
-    return [
-        mention
-        for noun_phrase in split_noun_phrases(remove_negated_foods(remove_comparisons(mentions)))
-        for mention in apply_qualifiers(noun_phrase)
-    ]
+    noun_phrases = split_noun_phrases(remove_negated_foods(remove_comparisons(mentions)))
+    return [foods for phrase in noun_phrases if (foods := list(apply_qualifiers(phrase)))]

@@ -1,10 +1,13 @@
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
+from itertools import chain
 
 from shamash.recipes.schemas import RecipeCategory, RecipeContent, RecipeHoliday, RecipeOptions
-from shamash.recipes.validation.avoided_foods import AvoidedFood, parse_avoided_foods
-from shamash.recipes.validation.mentions import Mention, find_mentions
+from shamash.recipes.validation.avoid_list import parse_avoid_list
+from shamash.recipes.validation.avoided_foods import AvoidedFood
+from shamash.recipes.validation.mentions import Mention, NounPhrase, find_noun_phrases, merge_tags
+from shamash.recipes.validation.vocabulary import load_vocabulary
 
 
 class Rule(Enum):
@@ -43,44 +46,67 @@ def get_rules_by_tag(options: RecipeOptions) -> dict[str, Rule]:
     return rules
 
 
-def check_mentions(
-    mentions: Sequence[Mention], rules_by_tag: dict[str, Rule], avoided_foods: Sequence[AvoidedFood]
+def check_noun_phrases(
+    noun_phrases: Sequence[NounPhrase],
+    rules_by_tag: dict[str, Rule],
+    avoided_foods: Sequence[AvoidedFood],
+    ingredient_tags: frozenset[str] = frozenset(),
 ) -> Iterator[tuple[Rule, str]]:
     """Yield each broken rule with the text of the food that breaks it."""
-    for mention in mentions:
+    for mention in chain(*noun_phrases):
         if rules := [rule for tag, rule in rules_by_tag.items() if tag in mention.term.tags]:
             yield rules[0], mention.text
     for avoided_food in avoided_foods:
-        if text := avoided_food.find_in(mentions):
+        if text := avoided_food.find_in(noun_phrases, ingredient_tags):
             yield Rule.AVOIDED, text
+
+
+def parse_title(title: str) -> list[NounPhrase]:
+    """Omit the cream of "Cream of leek soup", but not that of "Leeks with cream"."""
+    noun_phrases = find_noun_phrases(title)
+    dish_names = load_vocabulary().dish_names
+    return [
+        [mention for mention in noun_phrase if index > 0 or mention.phrase not in dish_names]
+        for index, noun_phrase in enumerate(noun_phrases)
+    ]
 
 
 def collect_substitute_words(mentions: Iterable[Mention]) -> set[str]:
     return {word for mention in mentions if mention.term.is_substitute for word in mention.phrase}
 
 
+def remove_references(noun_phrase: NounPhrase, substitute_words: set[str]) -> NounPhrase:
+    """Remove "the milk" when it refers to the almond milk of the title or the ingredients."""
+    return [
+        mention
+        for mention in noun_phrase
+        if not (mention.is_definite and substitute_words.issuperset(mention.phrase))
+    ]
+
+
 def find_violations(recipe: RecipeContent, avoid: Iterable[str] = ()) -> list[Violation]:
     """Return the violations in the ingredients, then in the steps, then in the title."""
     rules_by_tag = get_rules_by_tag(recipe)
-    avoided_foods = parse_avoided_foods(avoid)
+    avoided_foods = parse_avoid_list(avoid)
     violations: list[Violation] = []
-    substitute_words = collect_substitute_words(find_mentions(recipe.title))
+    ingredient_mentions: list[Mention] = []
 
     for ingredient in recipe.ingredients:
-        mentions = find_mentions(ingredient.name, is_ingredient_name=True)
-        mentions += find_mentions(ingredient.qty)
-        for rule, _ in check_mentions(mentions, rules_by_tag, avoided_foods):
+        noun_phrases = find_noun_phrases(ingredient.name, is_ingredient_name=True)
+        noun_phrases += find_noun_phrases(ingredient.qty)
+        for rule, _ in check_noun_phrases(noun_phrases, rules_by_tag, avoided_foods):
             violations.append(Violation(rule, ingredient.name))
-        substitute_words |= collect_substitute_words(mentions)
+        ingredient_mentions += chain(*noun_phrases)
 
-    for step_number, text in [*enumerate(recipe.steps, start=1), (None, recipe.title)]:
-        # "The milk" refers to the almond milk of the title or the ingredients, checked there.
-        mentions = [
-            mention
-            for mention in find_mentions(text)
-            if not (mention.is_definite and substitute_words.issuperset(mention.phrase))
-        ]
-        for rule, food in check_mentions(mentions, rules_by_tag, avoided_foods):
+    title = parse_title(recipe.title)
+    ingredient_tags = merge_tags(ingredient_mentions)
+    substitute_words = collect_substitute_words(chain(ingredient_mentions, *title))
+    steps = enumerate(map(find_noun_phrases, recipe.steps), start=1)
+    for step_number, noun_phrases in [*steps, (None, title)]:
+        remaining = [remove_references(phrase, substitute_words) for phrase in noun_phrases]
+        for rule, food in check_noun_phrases(
+            remaining, rules_by_tag, avoided_foods, ingredient_tags
+        ):
             violations.append(Violation(rule, food, step_number))
 
     return list(dict.fromkeys(violations))

@@ -57,6 +57,12 @@ class Vocabulary:
     measures: frozenset[str]
     # Normalized words that are ignored in an ingredient to avoid.
     avoid_fillers: frozenset[str]
+    # Normalized words that narrow an ingredient to avoid, such as colours.
+    varieties: frozenset[str]
+    # The tags of the foods that each generic name may stand for.
+    generic_tags: dict[Phrase, frozenset[str]]
+    # Foods that name a kind of dish at the start of a title.
+    dish_names: frozenset[Phrase]
 
 
 def parse_phrase(text: str) -> Phrase:
@@ -102,22 +108,33 @@ def read_foods() -> dict[Phrase, Term]:
     return foods
 
 
-def read_words(file_name: str) -> frozenset[str]:
+def read_phrases(file_name: str) -> dict[Phrase, frozenset[str]]:
+    """Return the labels of each phrase in `file_name`."""
     entries = read_entries(VOCABULARY_DIRECTORY / file_name)
-    return frozenset(word for _, text in entries for word in parse_phrase(text))
+    return {parse_phrase(text): labels for labels, text in entries}
+
+
+def read_words(file_name: str) -> frozenset[str]:
+    return frozenset(word for phrase in read_phrases(file_name) for word in phrase)
 
 
 @cache
 def load_vocabulary() -> Vocabulary:
     vocabulary = Vocabulary(
-        PhraseIndex(), PhraseIndex(), read_words("measures.txt"), read_words("avoid-fillers.txt")
+        terms=PhraseIndex(),
+        groups=PhraseIndex(),
+        measures=read_words("measures.txt"),
+        avoid_fillers=read_words("avoid-fillers.txt"),
+        varieties=read_words("varieties.txt"),
+        generic_tags=read_phrases("generic-names.txt"),
+        dish_names=frozenset(read_phrases("dish-names.txt")),
     )
     for phrase, term in read_foods().items():
         vocabulary.terms.add_phrase(phrase, term)
-    for tags, text in read_entries(VOCABULARY_DIRECTORY / "qualifiers.txt"):
-        vocabulary.terms.add_phrase(parse_phrase(text), Term(Role.QUALIFIER, tags))
-    for (role,), text in read_entries(VOCABULARY_DIRECTORY / "function-words.txt"):
-        vocabulary.terms.add_phrase(parse_phrase(text), Term(Role(role)))
-    for tags, text in read_entries(VOCABULARY_DIRECTORY / "groups.txt"):
-        vocabulary.groups.add_phrase(parse_phrase(text), tags)
+    for phrase, tags in read_phrases("qualifiers.txt").items():
+        vocabulary.terms.add_phrase(phrase, Term(Role.QUALIFIER, tags))
+    for phrase, (role,) in read_phrases("function-words.txt").items():
+        vocabulary.terms.add_phrase(phrase, Term(Role(role)))
+    for phrase, tags in read_phrases("groups.txt").items():
+        vocabulary.groups.add_phrase(phrase, tags)
     return vocabulary

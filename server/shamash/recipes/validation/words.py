@@ -11,8 +11,10 @@ from shamash.library.text.hebrew import FINAL_LETTERS, is_hebrew, strip_prefixes
 from shamash.library.text.normalization import fold_text
 
 # An apostrophe or a geresh belongs to a Hebrew word (צ׳דר) and separates Latin words (d'agneau).
+# "Free of" is one token, so that "milk free of lactose" does not contain "milk free".
 TOKEN = re.compile(
-    rf"""[א-ת](?:[א-ת{HEBREW_MARKS}'’׳]|["״](?=[א-ת]))*
+    rf"""(?<!-)(?i:free\ (?:of|from))\b
+      | [א-ת](?:[א-ת{HEBREW_MARKS}'’׳]|["״](?=[א-ת]))*
       | [^\W\d_א-ת]+
       | [,;.:!?()\[\]/&+\n–—]""",
     re.VERBOSE,

@@ -3,7 +3,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from shamash.core.language import Language
-from shamash.recipes.validation.mentions import find_mentions
+from shamash.recipes.validation.mentions import find_noun_phrases
 from shamash.recipes.validation.messages import describe_violation
 from shamash.recipes.validation.validator import Rule, Violation, find_violations
 from tests.support.recipes import build_recipe
@@ -54,6 +54,24 @@ def test_a_violation_in_a_step_has_the_words_and_the_step_number():
 
 def test_the_title_is_checked():
     assert find_rules(build_recipe(title="Bacon soup")) == [Rule.NON_KOSHER]
+
+
+@pytest.mark.parametrize(
+    "title", ["Cream of mushroom soup", "Crème de potimarron", "Lemon curd tart", "גלידת מנגו"]
+)
+def test_a_title_may_name_a_kind_of_dish(title):
+    assert find_rules(build_recipe(title=title)) == []
+
+
+@pytest.mark.parametrize("title", ["Berries with cream", "Sour cream cake", "Crème de chèvre"])
+def test_a_title_may_not_name_a_dairy_ingredient(title):
+    assert find_rules(build_recipe(title=title)) == [Rule.DAIRY_IN_PAREVE]
+
+
+def test_a_dish_name_does_not_hide_dairy_in_a_step():
+    recipe = build_recipe(title="Crème de potimarron", steps=["Ajouter la crème."])
+
+    assert find_rules(recipe) == [Rule.DAIRY_IN_PAREVE]
 
 
 def test_a_unit_in_the_quantity_is_not_a_food():
@@ -187,6 +205,23 @@ def test_a_similar_ingredient_does_not_hide_dairy_in_a_step(ingredient, step):
         ("ביצים", "מיונז"),
         ("גזר", "מיץ גזרים"),
         ("onion", "בצל סגול"),
+        ("walnuts", "Mixed nuts"),
+        ("walnuts", "אגוזי מלך"),
+        ("peanuts", "Trail mix"),
+        ("salmon", "Fish stock"),
+        ("framboises", "Coulis de fruits rouges"),
+        ("raw onion", "Onion"),
+        ("raw carrots", "Grated carrot"),
+        ("caramelized onions", "Shallots"),
+        ("my son reacts to sesame", "Tahini"),
+        ("nuts (especially walnuts)", "Pecans"),
+        ("sel en flocons", "Sel en flocons"),
+        ("nuts", "Crème de noix de cajou"),
+        ("celiac", "Flour"),
+        ("anchovies", "Worcestershire sauce"),
+        ("sesame eggs", "Eggs"),
+        ("feta cheese", "Crumbled feta"),
+        ("black beans", "Black turtle beans"),
     ],
 )
 def test_an_avoided_food_is_found(avoided, ingredient):
@@ -208,10 +243,26 @@ def test_an_avoided_food_is_found(avoided, ingredient):
         ("noix", "Noix de muscade"),
         ("אגוזים", "אגוז מוסקט"),
         ("?!", "Salt"),
+        ("walnuts", "Cashew nuts"),
+        ("walnuts", "Pine nuts"),
+        ("feta cheese", "Cream cheese"),
+        ("red onion", "White onion"),
+        ("olive oil", "Sunflower oil"),
     ],
 )
 def test_a_similar_name_is_not_an_avoided_food(avoided, ingredient):
-    assert find_rules(build_recipe(ingredient), [avoided]) == []
+    assert find_rules(build_recipe(ingredient, category="dairy"), [avoided]) == []
+
+
+def test_an_avoided_cut_allows_the_rest_of_the_animal():
+    assert find_rules(build_recipe("Chicken thighs", category="meat"), ["chicken liver"]) == []
+
+
+@pytest.mark.parametrize(("ingredient", "expected"), [("Almonds", []), ("Salt", [Rule.AVOIDED])])
+def test_a_generic_name_in_a_step_refers_to_the_ingredients(ingredient, expected):
+    recipe = build_recipe(ingredient, steps=["Toast the nuts."])
+
+    assert find_rules(recipe, ["walnuts"]) == expected
 
 
 @pytest.mark.parametrize("language", Language)
@@ -226,4 +277,4 @@ def test_every_message_names_the_food_and_the_step(rule, language):
 @settings(derandomize=True, database=None, deadline=None)
 @given(st.text())
 def test_no_earlier_sentence_hides_a_food(text):
-    assert "dairy" in find_mentions(f"{text}. Add butter")[-1].term.tags
+    assert "dairy" in find_noun_phrases(f"{text}. Add butter")[-1][-1].term.tags
