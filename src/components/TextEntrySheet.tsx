@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 import { TextField } from './TextField';
 
-interface TextEntryFormProps {
+interface TextEntrySheetProps extends SheetProps {
   label: string;
   initialText: string;
   maxLength: number;
@@ -14,41 +14,46 @@ interface TextEntryFormProps {
   error?: string;
   /** Receives trimmed, non-empty text. The caller closes the sheet when saving has succeeded. */
   onSave: (text: string) => void;
-  onClose: () => void;
 }
 
-/** Edits one text value, such as a title. */
-export function TextEntrySheet({
-  isVisible,
-  title,
-  message,
-  onClosed,
-  ...formProps
-}: SheetProps & TextEntryFormProps) {
-  return (
-    <Sheet
-      isVisible={isVisible}
-      title={title}
-      message={message}
-      onClose={formProps.onClose}
-      onClosed={onClosed}
-    >
-      <TextEntryForm {...formProps} />
-    </Sheet>
-  );
-}
-
-function TextEntryForm(props: TextEntryFormProps) {
+/** Edits one text value. The backdrop and the back button ask before they discard a change. */
+export function TextEntrySheet(props: TextEntrySheetProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState(props.initialText);
+  const [editedText, setEditedText] = useState<string>();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const text = editedText ?? props.initialText;
   const trimmedText = text.trim();
 
-  return (
+  function requestClose() {
+    if (trimmedText === props.initialText.trim()) {
+      props.onClose();
+    } else {
+      setIsConfirmingDiscard(!isConfirmingDiscard);
+    }
+  }
+
+  function resetForm() {
+    setEditedText(undefined);
+    setIsConfirmingDiscard(false);
+    props.onClosed?.();
+  }
+
+  const confirmation = (
+    <>
+      <Button label={t('actions.discard')} variant="danger" onPress={props.onClose} />
+      <Button
+        label={t('actions.keepEditing')}
+        variant="secondary"
+        onPress={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+  const form = (
     <>
       <TextField
         label={props.label}
         value={text}
-        onChangeText={setText}
+        onChangeText={setEditedText}
         maxLength={props.maxLength}
         multiline={props.isMultiline}
         hint={props.isMultiline ? `${text.length}/${props.maxLength}` : undefined}
@@ -63,5 +68,17 @@ function TextEntryForm(props: TextEntryFormProps) {
       />
       <Button label={t('actions.cancel')} variant="secondary" onPress={props.onClose} />
     </>
+  );
+
+  return (
+    <Sheet
+      isVisible={props.isVisible}
+      title={isConfirmingDiscard ? t('discard.title') : props.title}
+      message={isConfirmingDiscard ? t('discard.message') : props.message}
+      onClose={requestClose}
+      onClosed={resetForm}
+    >
+      {isConfirmingDiscard ? confirmation : form}
+    </Sheet>
   );
 }
