@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset, useScrollPaddingBottom } from '../hooks/useBottomInset';
 import { MIN_BOTTOM_INSET, SCREEN_PADDING } from '../theme/layout';
+import { BottomFade } from './BottomFade';
 import { ScreenFooter } from './ScreenFooter';
 
 interface ScreenProps {
@@ -44,6 +45,7 @@ export function Screen({
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset - MIN_BOTTOM_INSET }}>
+          <BottomFade fadeHeight={SCREEN_PADDING} opaqueHeight={footerHeight} />
           <ScreenFooter onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
           </ScreenFooter>

@@ -10,11 +10,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
+import { BottomFade } from '../components/BottomFade';
 import { Icon } from '../components/Icon';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { TAB_BAR_HEIGHT } from '../theme/layout';
 import type { TabParamList } from './routes';
-import { TabBarBackdrop } from './TabBarBackdrop';
 import { TabBarPill } from './TabBarPill';
 
 const TABS = {
@@ -62,7 +62,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <>
-      <TabBarBackdrop height={bottomInset + TAB_BAR_HEIGHT} />
+      <BottomFade fadeHeight={TAB_BAR_HEIGHT} opaqueHeight={bottomInset} />
       <View
         className="absolute inset-x-0 flex-row rounded-sheet border border-border bg-surface p-[5px]"
         style={{
