@@ -14,12 +14,17 @@ interface QueryPlaceholderProps {
 
 /** The loading, offline or error state of a query that has no data. */
 export function QueryPlaceholder({ query, offlineMessage }: QueryPlaceholderProps) {
-  const { t } = useTranslation('ask');
+  const { t } = useTranslation();
   const describeError = useDescribeError();
 
   if (query.fetchStatus === 'paused') {
     return (
-      <EmptyState icon={WifiOff} tone="neutral" title={t('notOnPhone')} message={offlineMessage} />
+      <EmptyState
+        icon={WifiOff}
+        tone="neutral"
+        title={t('states.notOnPhone')}
+        message={offlineMessage}
+      />
     );
   }
   if (query.error && query.fetchStatus === 'idle') {

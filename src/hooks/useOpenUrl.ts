@@ -5,10 +5,10 @@ import { useToast } from '../contexts/ToastContext';
 
 /** Returns a function that opens a link, and shows a message when the phone cannot. */
 export function useOpenUrl(): (url: string) => void {
-  const { t } = useTranslation('ask');
+  const { t } = useTranslation();
   const { links } = useServices();
   const showToast = useToast();
   return url => {
-    links.openUrl(url).catch(() => showToast({ message: t('linkFailed'), isError: true }));
+    links.openUrl(url).catch(() => showToast({ message: t('states.linkFailed'), isError: true }));
   };
 }
