@@ -26,13 +26,7 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheetProps}>
       {error ? <FieldError message={error} /> : null}
-      <Button
-        label={confirmLabel}
-        variant="danger"
-        isLoading={isLoading}
-        onPress={onConfirm}
-        className="mt-2"
-      />
+      <Button label={confirmLabel} variant="danger" isLoading={isLoading} onPress={onConfirm} />
       <Button
         label={cancelLabel ?? t('actions.cancel')}
         variant="secondary"

@@ -2,8 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Footnote } from './Footnote';
 
 export function FieldError({ message }: { message: string }) {
   // Neither phone announces the role `alert` by itself, and iOS has no live regions.
@@ -12,11 +11,10 @@ export function FieldError({ message }: { message: string }) {
   }, [message]);
 
   return (
-    <View accessible role="alert" className="flex-row items-center gap-1.5">
-      <Icon icon={CircleAlert} size={16} color="danger" />
-      <AppText variant="caption" color="danger" className="flex-1">
+    <View accessible role="alert">
+      <Footnote icon={CircleAlert} color="danger">
         {message}
-      </AppText>
+      </Footnote>
     </View>
   );
 }

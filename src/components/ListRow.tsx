@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { useTextScale } from '../hooks/useTextScale';
 import type { Tone } from '../theme/tones';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,6 +23,8 @@ interface ListRowProps {
   control?: ReactNode;
   titleLineCount?: number;
   hasChevron?: boolean;
+  /** The row opens a web page, so an external link icon replaces the chevron. */
+  isExternalLink?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -39,14 +43,15 @@ export function ListRow({
   titleLineCount,
   onPress,
   onLongPress,
+  isExternalLink = false,
   hasChevron = onPress !== undefined && !control && tone !== 'danger',
 }: ListRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+        <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * textScale }}>
           <AppText
             variant="bodyStrong"
             color={tone === 'danger' ? 'danger' : 'text'}
@@ -62,7 +67,14 @@ export function ListRow({
         </View>
         {value}
       </View>
-      {hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" isDirectional />}
+      {hasChevron && (
+        <Icon
+          icon={isExternalLink ? ExternalLink : ChevronRight}
+          size={18}
+          color="textMuted"
+          isDirectional
+        />
+      )}
     </>
   );
 

@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Pressable, View } from 'react-native';
@@ -9,7 +10,7 @@ import { Icon } from './Icon';
 interface RadioListProps<Value> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly { value: Value; label: string; description?: string }[];
+  options: readonly { value: Value; label: string; description?: string; icon?: LucideIcon }[];
   selectedValue: Value | undefined;
   onSelect: (value: Value) => void;
 }
@@ -36,6 +37,9 @@ export function RadioList<Value extends string>({
               isSelected ? 'border-primary bg-primaryMuted' : 'border-border bg-surface',
             )}
           >
+            {option.icon && (
+              <Icon icon={option.icon} color={isSelected ? 'primary' : 'textMuted'} />
+            )}
             <View className="flex-1">
               <AppText variant="bodyStrong">{option.label}</AppText>
               {option.description !== undefined && (

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ interface SearchFieldProps extends AppTextInputProps {
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
+  const isEmpty = inputProps.value === '';
   return (
     <View className="min-h-button flex-row items-center gap-2 rounded-full border border-border bg-surface pe-1 ps-4">
       <Icon icon={Search} size={18} color="textMuted" />
@@ -24,10 +26,10 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         placeholder={label}
         autoCorrect={false}
         returnKeyType="search"
-        className="flex-1 py-3"
+        className={clsx('flex-1 py-3', isEmpty && 'me-4')}
         {...inputProps}
       />
-      {inputProps.value !== '' && (
+      {!isEmpty && (
         <IconButton
           icon={X}
           label={t('actions.clear')}

@@ -70,7 +70,11 @@ export function Sheet({
                       {title}
                     </AppText>
                   )}
-                  {message !== undefined && <AppText color="textMuted">{message}</AppText>}
+                  {message !== undefined && (
+                    <AppText color="textMuted" className="mb-1">
+                      {message}
+                    </AppText>
+                  )}
                   {children}
                 </View>
               </ScrollView>
