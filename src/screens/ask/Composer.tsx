@@ -39,7 +39,7 @@ export function Composer({ placeholder, text, onChangeText, onSend, onStop }: Co
   }
 
   return (
-    <View className="gap-1">
+    <View className="gap-2">
       <View
         className={clsx(
           'flex-row items-end gap-2 rounded-[26px] border border-border p-[3px] ps-4',

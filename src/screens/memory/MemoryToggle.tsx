@@ -1,4 +1,3 @@
-import Brain from 'lucide-react-native/icons/brain';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
@@ -25,8 +24,6 @@ export function MemoryToggle() {
   return (
     <Card>
       <ListRow
-        icon={Brain}
-        tone={isOn ? 'primary' : 'neutral'}
         title={t('toggle.title')}
         subtitle={t(isOn ? 'toggle.on' : 'toggle.off')}
         control={

@@ -59,7 +59,7 @@ function BlockView({ block, ...options }: TextOptions & { block: Block }) {
         <View className="gap-1.5" style={{ direction: isRightToLeft(language) ? 'rtl' : 'ltr' }}>
           {block.items.map((item, index) => (
             <View key={index} className="flex-row gap-2">
-              <AppText variant={variant} language={language} color="textMuted">
+              <AppText variant={variant} language={language} color="textMuted" className="min-w-4">
                 {item.marker}
               </AppText>
               <View className="flex-1">

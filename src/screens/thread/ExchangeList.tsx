@@ -80,7 +80,7 @@ export function ExchangeList({ exchanges, list }: { exchanges: Exchange[]; list:
           <IconButton
             icon={ArrowDown}
             label={t('scrollToLatest')}
-            variant="primary"
+            variant="tinted"
             onPress={scrollToLastExchange}
           />
         </View>

@@ -41,7 +41,9 @@ export const ExchangeRow = memo((props: ExchangeRowProps) => {
         <RetryCard
           isStopped={status === 'stopped'}
           error={attempt?.error}
-          hasEmergencyHelp={isEmergency}
+          hasEmergencyButton={
+            !isEmergency && (status === 'failed' || attempt?.isAccepted === false)
+          }
           onRetry={() => chat.requestAnswer(question)}
         />
       )}

@@ -14,11 +14,11 @@ interface RetryCardProps {
   isStopped: boolean;
   /** Undefined for an attempt that failed before the app was last started. */
   error: unknown;
-  hasEmergencyHelp: boolean;
+  hasEmergencyButton: boolean;
   onRetry: () => void;
 }
 
-export function RetryCard({ isStopped, error, hasEmergencyHelp, onRetry }: RetryCardProps) {
+export function RetryCard({ isStopped, error, hasEmergencyButton, onRetry }: RetryCardProps) {
   const { t } = useTranslation(['ask', 'common']);
   const describeError = useDescribeError();
   const isOnline = useIsOnline();
@@ -30,7 +30,7 @@ export function RetryCard({ isStopped, error, hasEmergencyHelp, onRetry }: Retry
       ) : (
         <FieldError message={error ? describeError(error) : t('answer.failed')} />
       )}
-      <View className="flex-row flex-wrap">
+      <View className="flex-row flex-wrap justify-center">
         <Button
           label={t('common:actions.retry')}
           icon={RotateCw}
@@ -41,7 +41,7 @@ export function RetryCard({ isStopped, error, hasEmergencyHelp, onRetry }: Retry
           onPress={onRetry}
         />
         {/* Offline, the composer shows this button. */}
-        {isOnline && !hasEmergencyHelp && <EmergencyButton />}
+        {isOnline && hasEmergencyButton && <EmergencyButton />}
       </View>
     </Card>
   );
