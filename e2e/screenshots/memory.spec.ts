@@ -31,6 +31,14 @@ test('memory', async ({ phone, page, t, language, captureState }) => {
   await phone.findText(t('memory:add.saved')).waitFor({ state: 'hidden' });
   await captureState('memory-facts');
 
+  await phone.pressButton(FACTS[language][1]!);
+  await captureState('memory-edit');
+  await phone.pressButton(t('actions.cancel'));
+
+  await phone.pressButton(t('memory:deleteFact', { fact: FACTS[language][0] }));
+  await phone.findButton(t('actions.undo')).waitFor();
+  await captureState('memory-deleted');
+
   await phone.pressButton(t('memory:forget.action'));
   await captureState('memory-forget');
   await phone.pressButton(t('actions.cancel'));
