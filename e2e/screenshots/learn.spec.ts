@@ -1,5 +1,4 @@
 import { BUNDLED_DECKS } from '../../src/domain/learning/bundledDecks';
-import { dragCard } from '../support/cards';
 import { expect, test } from '../support/screenshotFixtures';
 
 const GENERATE_ROUTE = '**/decks/generate';
@@ -15,9 +14,6 @@ test('studying', async ({ phone, page, t, language, captureState }) => {
   await captureState('learn-card-front');
   await phone.pressButton(deck.cards[0]!.front[language]);
   await captureState('learn-card-back');
-  await dragCard(page, 70);
-  await captureState('learn-card-swipe');
-  await page.mouse.up();
 
   for (let index = 0; index < 14; index += 1) {
     await expect(page.getByRole('progressbar')).toHaveAccessibleName(new RegExp(`^${index + 1} `));
