@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { buildSearchIndex, searchIndexes } from './searchIndex';
 
 function searchNames(names: string[], query: string, limit = 10) {
@@ -34,4 +36,18 @@ test('ranks the exact name, then its start, then word starts, then other matches
 
 test('keeps the best matches at the limit', () => {
   expect(searchNames(['Oat milk', 'Soy milk', 'Milk'], 'milk', 2)).toEqual(['Milk', 'Oat milk']);
+});
+
+test('finds exactly the names that contain every word', () => {
+  const word = fc.constantFrom('tea', 'chateau', 'oat', 'goat', 'rye');
+  const words = fc.array(word, { minLength: 1, maxLength: 3 });
+
+  fc.assert(
+    fc.property(fc.array(words), words, (nameWords, queryWords) => {
+      const names = nameWords.map(parts => parts.join(' '));
+      const expected = names.filter(name => queryWords.every(part => name.includes(part)));
+
+      expect(searchNames(names, queryWords.join(' '), Infinity).sort()).toEqual(expected.sort());
+    }),
+  );
 });

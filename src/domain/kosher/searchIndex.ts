@@ -3,7 +3,7 @@
  * Searching it with `indexOf` runs in native code and allocates nothing per product.
  */
 
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 
 const IGNORED_CHARACTERS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7'’"׳״]/g;
 const WORD_SEPARATORS = /[ -/:-@[-`{-~\u00a0«»®\u05be\u2000-\u206f]+/g;
@@ -45,18 +45,30 @@ export function buildSearchIndex(products: { name: string; brand: string }[]): s
   return foldText(products.map(({ name, brand }) => `\n ${name} \t ${brand} `).join(''));
 }
 
-/** Yields the offset of each line of `index` that contains `anchor` and all of `terms`. */
-function* findLineOffsets(index: string, anchor: string, terms: string[]): Generator<number> {
-  let offset = index.indexOf(anchor);
-  while (offset !== -1) {
-    const lineStart = index.lastIndexOf('\n', offset);
-    const nextLineStart = index.indexOf('\n', offset + 1);
-    const lineEnd = nextLineStart === -1 ? index.length : nextLineStart;
-    const line = index.slice(lineStart, lineEnd);
-    if (terms.every(term => line.includes(term))) {
-      yield lineStart;
+/** Returns the offset of the first line from `lineOffset` on that contains all `terms`, or -1. */
+function findLine(index: string, terms: string[], lineOffset: number): number {
+  let candidateOffset = lineOffset;
+  let matchCount = 0;
+  // A term that the candidate line lacks skips to the next line that has it.
+  for (let turn = 0; matchCount < terms.length; turn++) {
+    const termOffset = index.indexOf(terms[turn % terms.length]!, candidateOffset);
+    if (termOffset === -1) {
+      return -1;
     }
-    offset = index.indexOf(anchor, lineEnd);
+    const termLineOffset = index.lastIndexOf('\n', termOffset);
+    matchCount = termLineOffset === candidateOffset ? matchCount + 1 : 1;
+    candidateOffset = termLineOffset;
+  }
+  return candidateOffset;
+}
+
+/** Yields the offset of each line of `index` that contains all `terms`. */
+function* findLineOffsets(index: string, terms: string[]): Generator<number> {
+  let offset = findLine(index, terms, 0);
+  while (offset !== -1) {
+    yield offset;
+    const nextOffset = index.indexOf('\n', offset + 1);
+    offset = nextOffset === -1 ? -1 : findLine(index, terms, nextOffset);
   }
 }
 
@@ -66,22 +78,16 @@ function* findLineOffsets(index: string, anchor: string, terms: string[]): Gener
  */
 export function searchIndexes(indexes: string[], query: string, limit: number): IndexMatch[] {
   const phrase = normalizeSearchText(query);
-  const words = phrase.split(' ').sort((first, second) => second.length - first.length);
-  const longestWord = words[0] ?? phrase;
+  const words = phrase.split(' ');
   const candidates = [...indexes.entries()].filter(([, index]) =>
     words.every(word => index.includes(word)),
   );
-  const rankedPatterns = [
-    { anchor: `\n ${phrase} \t`, terms: [] },
-    { anchor: `\n ${phrase}`, terms: [] },
-    { anchor: ` ${longestWord}`, terms: words.map(word => ` ${word}`) },
-    { anchor: longestWord, terms: words },
-  ];
+  const termsByRank = [[`\n ${phrase} \t`], [`\n ${phrase}`], words.map(word => ` ${word}`), words];
 
   const matches = new Map<string, IndexMatch>();
-  for (const { anchor, terms } of rankedPatterns) {
+  for (const terms of termsByRank) {
     for (const [shardIndex, index] of candidates) {
-      for (const offset of findLineOffsets(index, anchor, terms)) {
+      for (const offset of findLineOffsets(index, terms)) {
         const productIndex = index.slice(0, offset).split('\n').length - 1;
         matches.set(`${shardIndex}:${productIndex}`, { shardIndex, productIndex });
         if (matches.size === limit) {

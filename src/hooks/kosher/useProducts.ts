@@ -1,4 +1,5 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { isSearchableQuery } from '../../domain/kosher/searchIndex';
 import type { DatasetReader } from '../../services/kosher/datasetReader';
@@ -15,7 +16,13 @@ export function useProductLookup(reader: DatasetReader | null | undefined, produ
   });
 }
 
+/** Reads the name indexes while the user types the first query. */
 export function useProductSearch(reader: DatasetReader, query: string) {
+  useEffect(() => {
+    // The search repeats a failed read and reports its error.
+    reader.loadIndexes().catch(() => undefined);
+  }, [reader]);
+
   return useQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: queryKeys.kosher.search(reader.summary, query),

@@ -9,7 +9,7 @@ export const MAX_SEARCH_RESULT_COUNT = 50;
 
 /** Reads one version of the dataset. Open a new reader after an update. */
 export class DatasetReader {
-  private indexes: string[] | null = null;
+  private indexes: Promise<string[]> | null = null;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -27,9 +27,17 @@ export class DatasetReader {
     return ids.flatMap(id => productById.get(id) ?? []);
   }
 
+  /** Reads the name indexes once. A failed read is repeated by the next call. */
+  loadIndexes(): Promise<string[]> {
+    this.indexes ??= readValues(this.storage, this.shards.map(getIndexKey)).catch(error => {
+      this.indexes = null;
+      throw error;
+    });
+    return this.indexes;
+  }
+
   async searchProducts(query: string): Promise<KosherProduct[]> {
-    this.indexes ??= await readValues(this.storage, this.shards.map(getIndexKey));
-    const matches = searchIndexes(this.indexes, query, MAX_SEARCH_RESULT_COUNT);
+    const matches = searchIndexes(await this.loadIndexes(), query, MAX_SEARCH_RESULT_COUNT);
     const productsByShardIndex = await this.readShards(matches.map(match => match.shardIndex));
     return matches.flatMap(
       ({ shardIndex, productIndex }) => productsByShardIndex.get(shardIndex)?.[productIndex] ?? [],

@@ -174,6 +174,17 @@ test('the search finds a product that a delta renamed', async () => {
   expect(products).toEqual(buildProducts(['n1300'], 'Jam'));
 });
 
+test('a search repeats a failed read of the name indexes', async () => {
+  const { server, storage, update } = createPhone();
+  server.publish(buildProducts(['n1000']));
+  await update();
+  const reader = (await openDataset(storage))!;
+  jest.spyOn(storage, 'getMany').mockRejectedValueOnce(new Interruption());
+  await expect(reader.loadIndexes()).rejects.toThrow(Interruption);
+
+  expect(await reader.searchProducts('tea')).toEqual(buildProducts(['n1000']));
+});
+
 describe('with a missing shard', () => {
   async function createDamagedPhone() {
     const phone = createPhone();
