@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../domain/calendar/instant';
 
 /** Returns epoch milliseconds, updated at each minute boundary and on foreground. */
 export function useNow(): number {

@@ -1,7 +1,7 @@
 import { DocumentDirectoryPath, exists, getFSInfo, mkdir } from 'react-native-fs';
 
 import type { AudioFiles } from '../services/recorder/audio';
-import { nativeFiles } from './nativeFiles';
+import { deletePath } from './nativeFiles';
 
 const DIRECTORY_PATH = `${DocumentDirectoryPath}/recordings`;
 
@@ -21,7 +21,7 @@ export const nativeAudioFiles: AudioFiles = {
     return `file://${getPath(fileName)}`;
   },
   getFreeBytes: async () => (await getFSInfo()).freeSpace,
-  deleteFile: fileName => nativeFiles.deleteFile(getPath(fileName)),
+  deleteFile: fileName => deletePath(getPath(fileName)),
   // Both platforms delete a directory with its content.
-  deleteAll: () => nativeFiles.deleteFile(DIRECTORY_PATH),
+  deleteAll: () => deletePath(DIRECTORY_PATH),
 };

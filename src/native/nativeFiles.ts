@@ -2,6 +2,13 @@ import { CachesDirectoryPath, exists, unlink, writeFile } from 'react-native-fs'
 
 import type { Files } from '../services/files';
 
+/** Does nothing when `path` does not exist, for which `unlink` rejects. */
+export async function deletePath(path: string): Promise<void> {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
+
 export const nativeFiles: Files = {
   async writeTemporaryFile(fileName, text) {
     const path = `${CachesDirectoryPath}/${fileName}`;
@@ -9,11 +16,5 @@ export const nativeFiles: Files = {
     await writeFile(path, btoa(unescape(encodeURIComponent(text))), 'base64');
     return `file://${path}`;
   },
-  deleteTemporaryFile: fileName => nativeFiles.deleteFile(`${CachesDirectoryPath}/${fileName}`),
-  async deleteFile(uri) {
-    // `unlink` rejects for a missing file. Both functions accept a file:// URI.
-    if (await exists(uri)) {
-      await unlink(uri);
-    }
-  },
+  deleteTemporaryFile: fileName => deletePath(`${CachesDirectoryPath}/${fileName}`),
 };

@@ -3,6 +3,4 @@ export interface Files {
   writeTemporaryFile(fileName: string, text: string): Promise<string>;
   /** Does nothing when the cache directory has no file called `fileName`. */
   deleteTemporaryFile(fileName: string): Promise<void>;
-  /** Does nothing when `uri` does not exist. */
-  deleteFile(uri: string): Promise<void>;
 }

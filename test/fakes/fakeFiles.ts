@@ -16,8 +16,5 @@ export function createFakeFiles(): FakeFiles {
     deleteTemporaryFile: async fileName => {
       textByUri.delete(`file:///cache/${fileName}`);
     },
-    deleteFile: async uri => {
-      textByUri.delete(uri);
-    },
   };
 }

@@ -1,6 +1,6 @@
+import { DAY_MS } from '../calendar/instant';
 import type { Authority, KosherProduct } from './product';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MAX_AGE_DAYS = 30;
 
 export interface ListDate {

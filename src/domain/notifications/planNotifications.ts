@@ -14,7 +14,7 @@ import { listEnabledKinds, type NotificationPreferences, type ReminderKind } fro
 
 /** iOS accepts more pending notifications than this, but delivers only this many. */
 export const MAX_PENDING_COUNT = 64;
-export const PLAN_DAY_COUNT = 90;
+const PLAN_DAY_COUNT = 90;
 
 /** The least time that the renewal reminder leaves before the last alert. */
 const RENEWAL_LEAD_MS = 2 * DAY_MS;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { getWeekday, Weekday } from '../../domain/calendar/civilDate';
 import type en from '../../i18n/locales/en/ask.json';
+import { useCalendar } from '../calendar/useCalendar';
 import { useSeasonalTopics } from '../calendar/useSeasonalTopics';
-import { useNow } from '../useNow';
 
 type SuggestedFestival = keyof typeof en.suggestions.festivals;
 
-const THURSDAY = 4;
 const GENERAL_TOPICS = [
   'mezuzah',
   'blessing',
@@ -21,11 +21,11 @@ const GENERAL_TOPICS = [
 export function useSuggestedQuestions(): string[] {
   const { t } = useTranslation('ask');
   const { festivals } = useSeasonalTopics();
-  const weekday = new Date(useNow()).getDay();
+  const weekday = getWeekday(useCalendar().today);
   const topics = [...GENERAL_TOPICS.slice(weekday), ...GENERAL_TOPICS.slice(0, weekday)];
   return [
     ...festivals.map(({ id }) => t(`suggestions.festivals.${id as SuggestedFestival}`)),
-    ...(weekday >= THURSDAY ? [t('suggestions.shabbat')] : []),
+    ...(weekday >= Weekday.Thursday ? [t('suggestions.shabbat')] : []),
     ...topics.map(topic => t(`suggestions.general.${topic}`)),
   ];
 }

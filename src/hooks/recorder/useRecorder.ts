@@ -1,19 +1,18 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { useSession } from '../../contexts/SessionContext';
-import type { Session } from '../../services/account/session';
+import { getSession } from '../../services/account/session';
+import type { AppServices } from '../../services/appServices';
+import { memoizeByOwner } from '../../services/memoizeByOwner';
 import { Recorder } from '../../services/recorder/recorder';
 
-const recordersBySession = new WeakMap<Session, Recorder>();
+const getRecorder = memoizeByOwner((services: AppServices) => {
+  const { api, store } = getSession(services);
+  return new Recorder(services, api, store);
+});
 
 export function useRecorder(): Recorder {
-  const services = useServices();
-  const session = useSession();
-  const recorder =
-    recordersBySession.get(session) ?? new Recorder(services, session.api, session.store);
-  recordersBySession.set(session, recorder);
-  return recorder;
+  return getRecorder(useServices());
 }
 
 /** Runs the processing queue. Call it once, in a component that is mounted while signed in. */

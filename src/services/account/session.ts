@@ -4,6 +4,7 @@ import { RequestSender } from '../api/requestSender';
 import type { AppServices } from '../appServices';
 import { PendingRevocations } from '../auth/pendingRevocations';
 import { TokenStore, type Tokens } from '../auth/tokenStore';
+import { memoizeByOwner } from '../memoizeByOwner';
 import { Observable } from '../observable';
 import { OfflineCache } from '../query/offlineCache';
 import { createQueryClient } from '../query/queryClient';
@@ -223,14 +224,8 @@ export class Session {
   }
 }
 
-const sessionsByServices = new WeakMap<AppServices, Session>();
-
 /**
  * Android remounts the app in the same process when it recreates the activity. A second session
  * would refresh from its own copy of the tokens, which the server can take for a replay.
  */
-export function getSession(services: AppServices): Session {
-  const session = sessionsByServices.get(services) ?? new Session(services);
-  sessionsByServices.set(services, session);
-  return session;
-}
+export const getSession = memoizeByOwner((services: AppServices) => new Session(services));

@@ -2,7 +2,7 @@ import type { Tokens, TokenStore } from '../auth/tokenStore';
 import type { HttpRequest, HttpResponse, HttpTransport } from '../httpTransport';
 import { ApiError, assertSuccess, isSessionRejection, parseJsonBody } from './apiError';
 
-export const DEFAULT_TIMEOUT_MS = 30_000;
+const DEFAULT_TIMEOUT_MS = 30_000;
 export const JSON_HEADERS = { 'Content-Type': 'application/json' };
 
 export interface RequestOptions {

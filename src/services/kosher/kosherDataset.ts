@@ -3,6 +3,7 @@ import type { ApiClient } from '../api/apiClient';
 import { isApiError } from '../api/apiError';
 import type { AppServices } from '../appServices';
 import type { KeyValueStorage } from '../keyValueStorage';
+import { memoizeByOwner } from '../memoizeByOwner';
 import { Observable } from '../observable';
 import { type DatasetReader, openDataset } from './datasetReader';
 import { ExpiredCursorError, type PageRequest, updateDataset } from './datasetUpdate';
@@ -90,10 +91,6 @@ export class KosherDataset {
   }
 }
 
-const datasetsByServices = new WeakMap<DatasetServices, KosherDataset>();
-
-export function getKosherDataset(services: DatasetServices): KosherDataset {
-  const dataset = datasetsByServices.get(services) ?? new KosherDataset(services);
-  datasetsByServices.set(services, dataset);
-  return dataset;
-}
+export const getKosherDataset = memoizeByOwner(
+  (services: DatasetServices) => new KosherDataset(services),
+);

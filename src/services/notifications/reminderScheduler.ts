@@ -6,6 +6,7 @@ import { createTimeFormatter } from '../../i18n/timeFormatter';
 import { readPreferences } from '../account/preferences';
 import type { AppServices } from '../appServices';
 import { resolveCalendarSettings, storedCustoms } from '../calendar/storedCustoms';
+import { memoizeByOwner } from '../memoizeByOwner';
 import { Observable } from '../observable';
 import { storedPlace } from '../places/storedPlace';
 import { getRecordStore } from '../storage/recordStore';
@@ -113,14 +114,10 @@ export class ReminderScheduler {
   }
 }
 
-const schedulersByServices = new WeakMap<AppServices, ReminderScheduler>();
-
 /** The screens and the background event share one scheduler, and so one queue. */
-export function getReminderScheduler(services: AppServices): ReminderScheduler {
-  const scheduler = schedulersByServices.get(services) ?? new ReminderScheduler(services);
-  schedulersByServices.set(services, scheduler);
-  return scheduler;
-}
+export const getReminderScheduler = memoizeByOwner(
+  (services: AppServices) => new ReminderScheduler(services),
+);
 
 /** The entry point calls this, because Android starts the background event without any screen. */
 export function registerBackgroundSynchronization(services: AppServices): void {

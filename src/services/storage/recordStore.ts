@@ -1,5 +1,6 @@
 import { splitIntoBatches } from '../../domain/batches';
 import type { AppServices } from '../appServices';
+import { memoizeByOwner } from '../memoizeByOwner';
 import { Observable } from '../observable';
 import { createTaskQueue } from '../taskQueue';
 import {
@@ -129,11 +130,7 @@ export class RecordStore {
   }
 }
 
-const storesByServices = new WeakMap<StorageServices, RecordStore>();
-
 /** The screens and the background tasks share one store, so neither reads a stale memory copy. */
-export function getRecordStore(services: StorageServices): RecordStore {
-  const store = storesByServices.get(services) ?? new RecordStore(services);
-  storesByServices.set(services, store);
-  return store;
-}
+export const getRecordStore = memoizeByOwner(
+  (services: StorageServices) => new RecordStore(services),
+);
