@@ -1,11 +1,15 @@
-"""Removes e-mail addresses, phone numbers and account or card numbers from text."""
+"""Removes e-mail addresses, social media profiles, and phone, account or card numbers."""
 
 import re
 
 from pydantic import JsonValue
 
+from shamash.llm.spelled_numbers import replace_spelled_numbers
+
 EMAIL_PLACEHOLDER = "[e-mail]"
 NUMBER_PLACEHOLDER = "[number]"
+PROFILE_PLACEHOLDER = "[profile]"
+PLACEHOLDERS = (EMAIL_PLACEHOLDER, NUMBER_PLACEHOLDER, PROFILE_PLACEHOLDER)
 
 # Phones insert these into Hebrew text and into a number copied from a contact.
 _DIRECTION_MARKS = r"\u200e\u200f\u202a-\u202e\u2066-\u2069"
@@ -30,6 +34,13 @@ _EMAIL = re.compile(
 # Most texts contain none of these, and a substring search is much faster than _EMAIL.
 _EMAIL_HINTS = ("@", "＠", "at)", "at]", "robas", "שטרודל", "כרוכית", *_MAIL_PROVIDERS)
 
+_SOCIAL_SITE = r"(?:(?:facebook|instagram|linkedin|tiktok|twitter|x)\.com|t\.me)"
+_PROFILE = re.compile(
+    rf"(?<![\w.])(?:(?:https?://)?(?:\w{{1,3}}\.)?{_SOCIAL_SITE}/\S*\w|@[a-z_][\w.]*\w)",
+    re.IGNORECASE,
+)
+_PROFILE_HINTS = ("@", ".com/", ".me/")
+
 _DIGIT = re.compile(r"\d")
 _IBAN = re.compile(
     r"(?<![A-Z0-9])[A-Z]{2}\d{2} ?[A-Z0-9]{4}(?: ?(?=[A-Z]{0,3}\d)[A-Z0-9]{1,4}){2,7}",
@@ -46,6 +57,7 @@ _LONG_NUMBER = re.compile(
     rf"""(?=[\d+(])(?:
       # A transcript puts commas between the groups of a dictated number.
       (?<![\d:,.])[0+]\d{{1,3}}(?:,\ \d{{1,4}}){{2,}}(?![\d:])
+    | (?<![\d:,.])\d{{3}},\ \d{{3}},\ \d{{4}}(?![\d:])
       # Seven digits or more. The lookarounds exclude both halves of a reference such as 263:4.
     | (?<!\d)(?<!\d:(?!\d{{4}}|0))\+?\(?\d(?:{_SEPARATOR}{{0,3}}\d){{6,}}(?!:?\d)
     | \d{{7,}}
@@ -77,6 +89,9 @@ def redact_text(text: str) -> str:
     lower_case_text = text.lower()
     if any(hint in lower_case_text for hint in _EMAIL_HINTS):
         text = _EMAIL.sub(EMAIL_PLACEHOLDER, text)
+    if any(hint in lower_case_text for hint in _PROFILE_HINTS):
+        text = _PROFILE.sub(PROFILE_PLACEHOLDER, text)
+    text = replace_spelled_numbers(text, NUMBER_PLACEHOLDER)
     if not _DIGIT.search(text):
         return text
     text = _IBAN.sub(NUMBER_PLACEHOLDER, text)

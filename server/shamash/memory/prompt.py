@@ -9,7 +9,7 @@ from pydantic import Field
 from shamash.core.language import Language
 from shamash.core.schemas import RequestSchema
 from shamash.llm.prompt import Prompt
-from shamash.llm.redaction import EMAIL_PLACEHOLDER, NUMBER_PLACEHOLDER, redact_text
+from shamash.llm.redaction import PLACEHOLDERS, redact_text
 from shamash.memory.schemas import MAX_FACT_LENGTH
 
 INSTRUCTIONS = f"""\
@@ -65,7 +65,6 @@ def is_storable(fact: ExtractedFact) -> bool:
     return (
         fact.category in get_args(StoredCategory)
         and 0 < len(fact.text.strip()) <= MAX_FACT_LENGTH
-        and EMAIL_PLACEHOLDER not in redacted_text
-        and NUMBER_PLACEHOLDER not in redacted_text
+        and not any(placeholder in redacted_text for placeholder in PLACEHOLDERS)
         and not SENSITIVE_TERMS.search(fact.text)
     )

@@ -29,6 +29,12 @@ from shamash.llm.redaction import redact_json, redact_text
         "912 555 000",
         "06, 12, 34, 56, 78",
         "052, 123, 4567",
+        "212, 555, 0134",
+        "Five five five, oh one three four",
+        "two one two, double five five, zero-one-three-four",
+        "zéro six douze quinze trente vingt",
+        "zéro six, vingt et un, quatre-vingt-dix-sept, cinquante-six, soixante-dix-huit",
+        "אפס חמש שתיים, אחת שתיים שלוש, ארבעים וחמש, שישים ושבע",
         "06\u200912\u200934\u200956\u200978",
         "052\u2069-\u2066123\u22124567",
     ],
@@ -57,6 +63,13 @@ def test_redacts_email_addresses(address):
     assert redact_text(f"Write to {address}.") == "Write to [e-mail]."
 
 
+@pytest.mark.parametrize(
+    "profile", ["@dina_levy93", "instagram.com/dina", "https://fr.linkedin.com/in/rene-levy"]
+)
+def test_redacts_social_media_profiles(profile):
+    assert redact_text(f"Find me at {profile}.") == "Find me at [profile]."
+
+
 def test_redacts_a_number_attached_to_a_hebrew_prefix():
     assert redact_text("תתקשרו ל0521234567") == "תתקשרו ל[number]"
 
@@ -82,6 +95,10 @@ def test_redacts_a_number_attached_to_a_hebrew_prefix():
         "an account of 1492",
         "603,550 men",
         "6 000 000 de personnes",
+        "one, three or six hours, and then two, four or five more",
+        "nineteen forty-eight",
+        "en mille neuf cent quatre-vingt-dix-sept",
+        "https://www.netflix.com/title",
     ],
 )
 def test_keeps_references_dates_and_years(text):
