@@ -8,9 +8,9 @@ from shamash.chat.clock_times import filter_clock_times, remove_clock_times
 from shamash.chat.emergencies import is_emergency
 from shamash.chat.intents import detect_action, is_permission_question
 from shamash.chat.prompt import AnswerContext, build_answer_prompt
-from shamash.chat.prose_references import has_unverified_reference
 from shamash.chat.schemas import AnswerAction, AnswerNotice, MessageSource
 from shamash.chat.views import format_missing_views
+from shamash.library.prose_references import has_unverified_reference
 from shamash.llm.client import ModelClient
 from shamash.llm.errors import ModelOutputError
 
@@ -66,7 +66,9 @@ class Answer:
         conditions = {
             AnswerNotice.VIEWS_DIFFER: "differ" in tags or has_views,
             AnswerNotice.NO_SOURCE: not cited and self.text != "",
-            AnswerNotice.UNVERIFIED_REFERENCE: has_unverified_reference(self.text, self.context),
+            AnswerNotice.UNVERIFIED_REFERENCE: has_unverified_reference(
+                self.text, self.context.sources
+            ),
             AnswerNotice.CONSULT_RABBI: (
                 "ruling" in tags or is_ruling or is_permission_question(question)
             ),

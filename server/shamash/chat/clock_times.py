@@ -3,7 +3,7 @@
 import re
 from collections.abc import AsyncGenerator, AsyncIterable
 
-from shamash.chat.prose_references import PROSE_REFERENCE
+from shamash.library.prose_references import compile_work_reference
 
 _CLOCK_TIME = re.compile(
     r"""\b\d{1,2}(?:[:.]\d{2})?\s?[ap]\.?m\b
@@ -12,12 +12,16 @@ _CLOCK_TIME = re.compile(
       | (?<![\d:])(?:[01]?\d|2[0-3]):[0-5]\d\b""",
     re.IGNORECASE | re.VERBOSE,
 )
+_MISHNAH_REFERENCE = re.compile(r"(?:Mishnah|Michna|Mishneh Torah),? [^\d.]{1,40}\d+:\d+")
 _SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?\]])(?<![apAP]\.[mM]\.)(?=\s)|(?=\n)")
 
 
 def has_clock_time(text: str) -> bool:
-    """The chapter and verse of "Genesis 1:14" are not a time."""
-    return _CLOCK_TIME.search(PROSE_REFERENCE.sub("", text)) is not None
+    """The chapter and verse of "Genesis 1:14" are not a time, but "Havdalah 18:45" is one."""
+    if not _CLOCK_TIME.search(text):
+        return False
+    text_without_references = compile_work_reference().sub("", _MISHNAH_REFERENCE.sub("", text))
+    return _CLOCK_TIME.search(text_without_references) is not None
 
 
 def remove_clock_times(text: str) -> str:

@@ -10,6 +10,7 @@ from shamash.core.language import Language
 from shamash.core.schemas import RequestSchema
 from shamash.decks.errors import TopicRefusedError
 from shamash.decks.schemas import GeneratedCard, GeneratedDeck, LongText, ShortText
+from shamash.library.prose_references import has_unverified_reference
 from shamash.library.sources import Source
 from shamash.llm.client import ModelClient
 from shamash.llm.errors import ModelOutputError
@@ -61,14 +62,6 @@ def build_prompt(
     )
 
 
-async def request_draft(model: ModelClient, prompt: Prompt) -> DeckDraft:
-    """Retry once after a malformed reply."""
-    try:
-        return await model.complete_json(prompt, DeckDraft, timeout_seconds=ATTEMPT_TIMEOUT_SECONDS)
-    except ModelOutputError:
-        return await model.complete_json(prompt, DeckDraft, timeout_seconds=ATTEMPT_TIMEOUT_SECONDS)
-
-
 def format_reference(source: Source) -> str:
     """A guide topic or a ruling also names its origin, so that it is not read as a primary text."""
     return source.title if source.kind == "passage" else f"{source.title} · {source.subtitle}"
@@ -81,7 +74,21 @@ async def generate_cards(
     language: Language,
     movement: Movement,
 ) -> GeneratedDeck:
-    draft = await request_draft(model, build_prompt(topic, sources, language, movement))
+    prompt = build_prompt(topic, sources, language, movement)
+
+    async def request_draft() -> DeckDraft:
+        draft = await model.complete_json(
+            prompt, DeckDraft, timeout_seconds=ATTEMPT_TIMEOUT_SECONDS
+        )
+        text = "\n".join(f"{card.front}\n{card.back}" for card in draft.cards)
+        if has_unverified_reference(text, sources, allowed_text=topic):
+            raise ModelOutputError("A card names a reference that was not retrieved.")
+        return draft
+
+    try:
+        draft = await request_draft()
+    except ModelOutputError:
+        draft = await request_draft()
     if not draft.cards:
         raise TopicRefusedError
     references: dict[int | None, str] = dict(enumerate(map(format_reference, sources), start=1))

@@ -1,9 +1,9 @@
 import pytest
 
 
-def build_draft(card_count=10, source_number=None):
+def build_draft(card_count=10, source_number=None, back="Answer"):
     cards = [
-        {"front": f"Question {index}", "back": "Answer", "sourceNumber": source_number}
+        {"front": f"Question {index}", "back": back, "sourceNumber": source_number}
         for index in range(card_count)
     ]
     return {"title": "Title", "cards": cards}
@@ -66,6 +66,21 @@ async def test_an_invalid_draft_is_retried(client, model, invalid_draft):
     response = await generate(client)
 
     assert (len(response.json()["cards"]), len(model.requests)) == (10, 2)
+
+
+async def test_a_draft_that_names_an_unretrieved_reference_is_retried(client, model):
+    model.queue_json(build_draft(back="See Leviticus 99:1."))
+    model.queue_json(build_draft())
+
+    response = await generate(client)
+
+    assert {card["back"] for card in response.json()["cards"]} == {"Answer"}
+
+
+async def test_a_card_may_name_the_reference_in_its_topic(client, model):
+    model.queue_json(build_draft(back="Psalm 23 speaks of a shepherd."))
+
+    assert (await generate(client, "Psalm 23")).status_code == 200
 
 
 async def test_a_second_invalid_draft_fails(client, model):
