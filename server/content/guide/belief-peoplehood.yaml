@@ -81,7 +81,7 @@
   terms:
     en: [chosen people, chosenness, covenant, light unto the nations, are jews superior]
     fr: [peuple élu, élection, alliance, lumière des nations, supériorité]
-    he: [עם סגולה, עם נבחר, אתה בחרתנו, ברית, אור לגויים]
+    he: [עם סגולה, עם נבחר, אתה בחרתנו, ברית, אור לגויים, עליונות]
   summary:
     en: The Torah describes Israel as chosen for a covenant, with added duties. The prophets stress that this brings greater accountability and that God cares for all nations. Anyone may join through conversion.
     fr: La Torah dit Israël élu pour une alliance, avec des devoirs accrus. Les prophètes soulignent que cela implique plus de responsabilité et que Dieu se soucie de toutes les nations. Chacun peut s’y joindre par la conversion.
@@ -136,9 +136,9 @@
     fr: La terre d’Israël et Jérusalem
     he: ארץ ישראל וירושלים
   terms:
-    en: [land of israel, jerusalem, make aliyah, zionism, the temple, western wall]
-    fr: [terre d'israël, jérusalem, faire son alya, sionisme, le temple, mur occidental]
-    he: [ארץ ישראל, ירושלים, עלייה לארץ, ציונות, בית המקדש, הכותל]
+    en: [land of israel, jerusalem, make aliyah, zionism, the temple, western wall, move to israel, live in israel, state of israel]
+    fr: [terre d'israël, jérusalem, faire son alya, sionisme, le temple, mur occidental, partir vivre en israël, état d’israël]
+    he: [ארץ ישראל, ירושלים, עלייה לארץ, ציונות, בית המקדש, הכותל, לעלות לארץ, מדינת ישראל]
   summary:
     en: The land is promised to Abraham, some commandments apply only there, and Jews pray toward Jerusalem, where the Temples stood. The sages praise living in it, and authorities differ on whether that is an obligation. Jews hold a wide range of views on the religious meaning and the politics of the modern state.
     fr: La terre est promise à Abraham, certains commandements ne s’appliquent que là, et l’on prie vers Jérusalem, où s’élevaient les Temples. Les sages louent qui y habite, et l’on discute s’il s’agit d’une obligation. Les Juifs ont des avis très divers sur le sens religieux et la politique de l’État moderne.

@@ -45,9 +45,9 @@
     fr: L’origine de la Torah
     he: תורה מן השמים
   terms:
-    en: [who wrote the torah, revelation, sinai, torah from heaven, biblical criticism]
-    fr: [qui a écrit la torah, révélation, sinaï, origine divine, critique biblique]
-    he: [תורה מן השמים, מעמד הר סיני, מי כתב את התורה, התגלות, ביקורת המקרא]
+    en: [who wrote the torah, revelation, sinai, torah from heaven, biblical criticism, documentary hypothesis, did moses write the torah]
+    fr: [qui a écrit la torah, révélation, sinaï, origine divine, critique biblique, moïse a écrit la torah]
+    he: [תורה מן השמים, מעמד הר סיני, מי כתב את התורה, התגלות, ביקורת המקרא, משה כתב את התורה]
   summary:
     en: Tradition holds that God gave the Torah to Moses at Sinai together with its oral explanation. Modern scholarship sees it as composed from several sources over time. How the movements answer this question shapes how they treat Jewish law.
     fr: Selon la tradition, Dieu a donné la Torah à Moïse au Sinaï avec son explication orale. La recherche moderne y voit un texte composé de plusieurs sources au fil du temps. La réponse de chaque courant détermine son rapport à la loi.
@@ -120,9 +120,9 @@
     fr: Le libre arbitre
     he: בחירה חופשית
   terms:
-    en: [free will, predestination, yetzer hara, evil inclination, original sin, fate]
-    fr: [libre arbitre, prédestination, mauvais penchant, péché originel, destin]
-    he: [בחירה חופשית, ידיעה ובחירה, יצר הרע, הכול צפוי, גורל]
+    en: [free will, predestination, yetzer hara, evil inclination, original sin, fate, destiny]
+    fr: [libre arbitre, prédestination, mauvais penchant, péché originel, destin, destin]
+    he: [בחירה חופשית, ידיעה ובחירה, יצר הרע, הכול צפוי, גורל, גורל]
   summary:
     en: 'Every person is free to choose good or evil and is responsible for the choice. People have both a good and an evil inclination, but are not born guilty. Rabbi Akiva holds both sides of the paradox: all is foreseen, yet freedom is given.'
     fr: 'Chacun est libre de choisir le bien ou le mal et en répond. L’être humain a un bon et un mauvais penchant, mais ne naît pas coupable. Rabbi Akiva tient les deux termes du paradoxe : tout est prévu, et la liberté est donnée.'
@@ -141,9 +141,9 @@
     fr: La souffrance du juste
     he: צדיק ורע לו
   terms:
-    en: [why do bad things happen, suffering, problem of evil, job, reward and punishment, angry at god]
-    fr: [pourquoi la souffrance, problème du mal, job, souffrance du juste, récompense et châtiment]
-    he: [צדיק ורע לו, ייסורים, בעיית הרוע, איוב, שכר ועונש]
+    en: [why do bad things happen, suffering, problem of evil, job, reward and punishment, angry at god, why does god allow, why does god let, believe after the holocaust, tragedy]
+    fr: [pourquoi la souffrance, problème du mal, job, souffrance du juste, récompense et châtiment, pourquoi dieu laisse, pourquoi dieu permet, croire après la shoah, malheur]
+    he: [צדיק ורע לו, ייסורים, בעיית הרוע, איוב, שכר ועונש, דברים רעים לאנשים טובים, אמונה אחרי השואה, אסון]
   summary:
     en: 'Jewish sources give no single answer: they speak of justice in the world to come, of testing, of human freedom and of mystery. Abraham, Jeremiah and Job all argue with God. Telling a sufferer that their sins are the cause is forbidden.'
     fr: 'Les sources juives ne donnent pas de réponse unique : elles parlent de justice dans le monde futur, d’épreuve, de liberté humaine et de mystère. Abraham, Jérémie et Job contestent Dieu. Il est interdit de dire à qui souffre que ses fautes en sont la cause.'

@@ -130,9 +130,9 @@
     fr: Colère, humilité et caractère
     he: כעס, ענווה ותיקון המידות
   terms:
-    en: [anger, humility, middot, mussar, jealousy, judge favorably, middle path]
-    fr: [colère, humilité, midot, moussar, jalousie, juger favorablement]
-    he: [כעס, ענווה, מידות, מוסר, קנאה, כף זכות]
+    en: [anger, humility, middot, mussar, jealousy, judge favorably, middle path, lose my temper, patience]
+    fr: [colère, humilité, midot, moussar, jalousie, juger favorablement, perdre patience]
+    he: [כעס, ענווה, מידות, מוסר, קנאה, כף זכות, סבלנות]
   summary:
     en: Maimonides teaches a middle path in every trait, acquired by repeated practice. Anger and pride are exceptions, from which one should keep far away. Pirkei Avot calls strong the one who masters an impulse and rich the one who is content, and asks us to judge others favorably.
     fr: 'Maïmonide enseigne la voie moyenne en chaque trait, acquise par la répétition. La colère et l’orgueil font exception : il faut s’en tenir très loin. Les Pirké Avot disent fort celui qui se maîtrise et riche celui qui se contente, et demandent de juger autrui favorablement.'
@@ -172,9 +172,9 @@
     fr: Santé et sécurité
     he: שמירת הבריאות והנפש
   terms:
-    en: [health, see a doctor, smoking, vaccination, mental health, avoid danger, drugs]
-    fr: [santé, consulter un médecin, tabac, vaccination, santé mentale]
-    he: [בריאות, ונשמרתם, עישון, חיסונים, בריאות הנפש, מעקה]
+    en: [health, see a doctor, smoking, vaccination, mental health, avoid danger, drugs, vaping, cannabis, marijuana, addiction, therapy]
+    fr: [santé, consulter un médecin, tabac, vaccination, santé mentale, vapoter, cannabis, drogue, addiction]
+    he: [בריאות, ונשמרתם, עישון, חיסונים, בריאות הנפש, מעקה, קנאביס, סמים, התמכרות]
   summary:
     en: Caring for body and mind is a religious duty, and so is removing hazards from one's home. Doctors are commanded to heal, and the sick should seek treatment rather than rely on miracles. Many modern authorities forbid smoking and urge vaccination on these grounds.
     fr: Prendre soin du corps et de l’esprit est un devoir religieux, tout comme écarter les dangers de sa maison. Le médecin a le devoir de soigner, et le malade doit se faire traiter sans compter sur un miracle. Bien des autorités modernes en déduisent l’interdiction de fumer et l’appel à se vacciner.
@@ -214,9 +214,9 @@
     fr: La bienveillance envers les animaux
     he: צער בעלי חיים
   terms:
-    en: [animal cruelty, tzaar baalei chaim, pets, hunting, vegetarian, feed animals first]
-    fr: [souffrance animale, animaux de compagnie, chasse, végétarien, nourrir ses animaux]
-    he: [צער בעלי חיים, חיות מחמד, ציד, צמחונות, שילוח הקן]
+    en: [animal cruelty, tzaar baalei chaim, pets, hunting, vegetarian, feed animals first, vegan]
+    fr: [souffrance animale, animaux de compagnie, chasse, végétarien, nourrir ses animaux, végan]
+    he: [צער בעלי חיים, חיות מחמד, ציד, צמחונות, שילוח הקן, טבעונות]
   summary:
     en: Causing an animal needless pain is forbidden, and one should relieve its suffering. Animals in one's care are fed before one sits down to eat. Eating meat is permitted, and some Jews choose vegetarianism on these grounds.
     fr: Faire souffrir un animal sans nécessité est interdit, et l’on doit soulager sa peine. On nourrit ses animaux avant de passer à table. La viande est permise, et certains Juifs choisissent le végétarisme pour ces raisons.

@@ -26,9 +26,9 @@
     fr: 'Le hamets : recherche, destruction et vente'
     he: בדיקת חמץ, ביעורו ומכירתו
   terms:
-    en: [chametz, hametz, leaven, bedikat chametz, sell chametz, passover cleaning, found chametz]
-    fr: [hamets, levain, recherche du hamets, vente du hamets, ménage de pessah]
-    he: [חמץ, בדיקת חמץ, ביעור חמץ, מכירת חמץ, ביטול חמץ, ניקיון לפסח]
+    en: [chametz, hametz, leaven, bedikat chametz, sell chametz, passover cleaning, found chametz, whiskey on passover]
+    fr: [hamets, levain, recherche du hamets, vente du hamets, ménage de pessah, whisky à pessah]
+    he: [חמץ, בדיקת חמץ, ביעור חמץ, מכירת חמץ, ביטול חמץ, ניקיון לפסח, ויסקי בפסח]
   summary:
     en: Chametz is wheat, barley, spelt, rye or oats that has leavened, and on Passover it is neither eaten nor owned. The home is searched on the night before the seder, and what remains is destroyed and disowned the next morning. Chametz one wishes to keep is sold to a non-Jew, usually through a rabbi.
     fr: 'Le hamets est du blé, de l’orge, de l’épeautre, du seigle ou de l’avoine fermentés : à Pessah, on n’en mange ni n’en possède. On le cherche la nuit précédant celle du seder, puis on détruit et annule le reste le lendemain matin. Celui que l’on veut conserver est vendu à un non-Juif, en général par un rabbin.'

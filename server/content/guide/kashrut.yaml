@@ -5,9 +5,9 @@
     fr: Ce que signifie cacher
     he: מהי כשרות
   terms:
-    en: [what is kosher, keep kosher, kashrut, dietary laws, why kosher, treif, hechsher]
-    fr: [manger cacher, cacherout, casher, lois alimentaires, pourquoi manger cacher]
-    he: [כשרות, מהו כשר, שמירת כשרות, מאכלות אסורות, הכשר]
+    en: [what is kosher, keep kosher, kashrut, dietary laws, why kosher, treif, hechsher, kosher symbol, ou symbol, certification, packaged food, ingredients, kosher crackers, gelatin]
+    fr: [manger cacher, cacherout, casher, lois alimentaires, pourquoi manger cacher, logo cacher, certification, ingrédients, biscuit cacher, gélatine]
+    he: [כשרות, מהו כשר, שמירת כשרות, מאכלות אסורות, הכשר, סמל כשרות, תעודת כשרות, רכיבים, חטיף כשר, ג׳לטין]
   summary:
     en: Kashrut permits only certain animals, properly slaughtered and drained of blood, and separates meat from milk. The Torah links these laws to holiness. Certification means that a supervisor has checked ingredients and equipment, not that the food was blessed.
     fr: La cacherout ne permet que certains animaux, abattus rituellement et vidés de leur sang, et sépare la viande du lait. La Torah rattache ces lois à la sainteté. Une certification atteste le contrôle des ingrédients et du matériel, non une bénédiction.
@@ -53,9 +53,9 @@
     fr: Animaux et oiseaux permis
     he: בהמות ועופות טהורים
   terms:
-    en: [kosher animals, pork, pig, split hooves, chew the cud, kosher birds, rabbit, turkey]
-    fr: [animaux cachers, porc, sabot fendu, ruminant, oiseaux permis, lapin]
-    he: [סימני טהרה, חזיר, מפריס פרסה, מעלה גרה, עופות טהורים]
+    en: [kosher animals, pork, pig, split hooves, chew the cud, kosher birds, rabbit, turkey, animals that may be eaten]
+    fr: [animaux cachers, porc, sabot fendu, ruminant, oiseaux permis, lapin, animaux qu’on peut manger]
+    he: [סימני טהרה, חזיר, מפריס פרסה, מעלה גרה, עופות טהורים, חיות שמותר לאכול]
   summary:
     en: A land animal is kosher if it has split hooves and chews the cud, like cattle, sheep, goats and deer, but not pigs, rabbits or horses. The Torah lists forbidden birds, mostly predators, and in practice only birds with a tradition are eaten. Milk and eggs follow the animal, while bees' honey is permitted.
     fr: Un animal terrestre est cacher s’il a le sabot fendu et rumine, comme le bœuf, le mouton, la chèvre et le cerf, mais non le porc, le lapin ou le cheval. La Torah énumère les oiseaux interdits, surtout des rapaces, et l’on ne mange que ceux qu’atteste une tradition. Lait et œufs suivent l’animal, mais le miel est permis.
@@ -129,8 +129,8 @@
     fr: Abattage, salage et glatt
     he: שחיטה, מליחה ובשר חלק
   terms:
-    en: [shechita, kosher slaughter, glatt, salting meat, liver, blood, kosher meat]
-    fr: [chehita, abattage rituel, glatt, salage de la viande, foie, sang]
+    en: [shechita, kosher slaughter, glatt, salting meat, liver, blood, kosher meat, halal]
+    fr: [chehita, abattage rituel, glatt, salage de la viande, foie, sang, halal]
     he: [שחיטה, מליחה, בשר חלק, גלאט, צליית כבד, איסור דם]
   summary:
     en: A trained slaughterer kills the animal with an uninterrupted cut from a flawless knife, and it is then checked for defects. Forbidden fats and the sciatic nerve are removed, and the blood is drawn out by soaking and salting, or for liver by broiling. Glatt means that the lungs were free of adhesions.

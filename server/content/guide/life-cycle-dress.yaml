@@ -43,9 +43,9 @@
     fr: Les tatouages
     he: קעקועים
   terms:
-    en: [tattoo, tattoos and burial, piercing, permanent makeup, jewish cemetery tattoo]
-    fr: [tatouage, tatoué et enterrement, piercing, maquillage permanent, se faire tatouer]
-    he: [קעקוע, כתובת קעקע, קבורה עם קעקוע, פירסינג, איפור קבוע]
+    en: [tattoo, tattoos and burial, piercing, permanent makeup, jewish cemetery tattoo, nose piercing, pierced ears]
+    fr: [tatouage, tatoué et enterrement, piercing, maquillage permanent, se faire tatouer, percer les oreilles]
+    he: [קעקוע, כתובת קעקע, קבורה עם קעקוע, פירסינג, איפור קבוע, חורים באוזניים]
   summary:
     en: The Torah forbids making a permanent tattoo, and non-Orthodox Jews differ on how to apply this today. A tattoo does not bar anyone from Jewish burial or synagogue life, and need not be removed. Ear piercing is not included in the prohibition.
     fr: La Torah interdit le tatouage permanent, et les Juifs non orthodoxes divergent sur sa portée actuelle. Un tatouage n’exclut ni d’un enterrement juif ni de la synagogue, et il n’est pas obligatoire de l’enlever. Le perçage des oreilles n’est pas visé.
@@ -64,7 +64,7 @@
     fr: Rasage et papillotes
     he: גילוח ופאות
   terms:
-    en: [shaving, beard, razor, payot, peyos, electric shaver]
+    en: [shaving, beard, razor, payot, peyos, electric shaver, side curls, hasidic curls]
     fr: [se raser, barbe, rasoir, péot, papillotes]
     he: [גילוח, זקן, תער, פאות, מכונת גילוח]
   summary:

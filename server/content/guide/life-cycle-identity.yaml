@@ -5,9 +5,9 @@
     fr: Qui est juif
     he: מיהו יהודי
   terms:
-    en: [who is a jew, am i jewish, is my child jewish, jewish father, matrilineal, patrilineal descent, jewish mother]
-    fr: [qui est juif, suis-je juif, père juif, mère juive, filiation patrilinéaire]
-    he: [מיהו יהודי, אב יהודי, אם יהודייה, ייחוס לפי האב, זרע ישראל]
+    en: [who is a jew, am i jewish, is my child jewish, jewish father, matrilineal, patrilineal descent, jewish mother, make me jewish, considered jewish, half jewish, jewish ancestry, dna test, jewish grandmother]
+    fr: [qui est juif, suis-je juif, père juif, mère juive, filiation patrilinéaire, origines juives, test adn, grand-mère juive]
+    he: [מיהו יהודי, אב יהודי, אם יהודייה, ייחוס לפי האב, זרע ישראל, שורשים יהודיים, בדיקת דנ״א, סבתא יהודייה]
   summary:
     en: In rabbinic law a Jew is the child of a Jewish mother or a convert, and remains Jewish whatever their observance. Some movements also recognize descent from the father. Status recognized by one movement may therefore not be recognized by another.
     fr: Selon la loi rabbinique, est juif l’enfant d’une mère juive ou le converti, et il le reste quelle que soit sa pratique. Certains courants reconnaissent aussi la filiation paternelle. Un statut reconnu par l’un peut donc ne pas l’être par un autre.
@@ -52,9 +52,9 @@
     fr: La conversion
     he: גיור
   terms:
-    en: [convert to judaism, conversion, become jewish, giyur, beit din, jew by choice]
-    fr: [conversion au judaïsme, se convertir, devenir juif, guiyour, beth din]
-    he: [גיור, להתגייר, גר צדק, קבלת מצוות, בית דין לגיור]
+    en: [convert to judaism, conversion, become jewish, giyur, beit din, jew by choice, convert accepted, conversion recognized, reform conversion]
+    fr: [conversion au judaïsme, se convertir, devenir juif, guiyour, beth din, conversion reconnue, conversion libérale]
+    he: [גיור, להתגייר, גר צדק, קבלת מצוות, בית דין לגיור, הכרה בגיור, גיור רפורמי]
   summary:
     en: Conversion follows study and life in a community, usually for a year or more, and begins by speaking to a rabbi. The classical rites are acceptance of the commandments before a court of three, circumcision for men, and immersion. A convert is fully Jewish. Orthodox authorities generally do not recognize other movements' conversions.
     fr: La conversion suit une période d’étude et de vie communautaire, d’un an ou plus en général, et commence par un entretien avec un rabbin. Les rites classiques sont l’acceptation des commandements devant trois juges, la circoncision pour un homme et l’immersion. Le converti est pleinement juif. Les autorités orthodoxes ne reconnaissent en général pas les conversions des autres courants.

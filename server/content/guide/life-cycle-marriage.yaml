@@ -26,9 +26,9 @@
     fr: Le mariage mixte
     he: נישואי תערובת
   terms:
-    en: [intermarriage, interfaith wedding, marry a non-jew, mixed marriage, non-jewish partner]
-    fr: [mariage mixte, épouser un non-juif, couple mixte, conjoint non juif, mariage interreligieux]
-    he: [נישואי תערובת, נישואים עם לא יהודי, בן זוג לא יהודי, חתונה מעורבת, התבוללות]
+    en: [intermarriage, interfaith wedding, marry a non-jew, mixed marriage, non-jewish partner, dating a non-jew, engaged to a non-jew, non-jewish boyfriend, non-jewish girlfriend, officiate]
+    fr: [mariage mixte, épouser un non-juif, couple mixte, conjoint non juif, mariage interreligieux, sortir avec un non-juif, petite amie non juive]
+    he: [נישואי תערובת, נישואים עם לא יהודי, בן זוג לא יהודי, חתונה מעורבת, התבוללות, להתחתן עם גויה, חברה לא יהודייה]
   summary:
     en: Classical law forbids marriage between a Jew and a non-Jew and gives it no religious effect. The Jewish partner remains fully Jewish, and marriage to a convert is not intermarriage. Movements differ on officiating, and many congregations welcome interfaith families.
     fr: La loi classique interdit le mariage entre Juif et non-Juif et ne lui donne pas d’effet religieux. Le conjoint juif reste pleinement juif, et épouser un converti n’est pas un mariage mixte. Les courants divergent sur la célébration, et bien des communautés accueillent les familles mixtes.
@@ -63,9 +63,9 @@
     fr: Couples et mariage de même sexe
     he: זוגיות ונישואים חד־מיניים
   terms:
-    en: [gay marriage, same-sex marriage, two men marry, two women marry, homosexuality, lgbt, lesbian, gay rabbi]
-    fr: [mariage homosexuel, homosexualité, lgbt, couple de même sexe, lesbienne]
-    he: [נישואים חד מיניים, להט״ב, הומוסקסואליות, זוגיות גאה, לסביות]
+    en: [gay marriage, same-sex marriage, two men marry, two women marry, homosexuality, lgbt, lesbian, gay rabbi, queer, bisexual, coming out]
+    fr: [mariage homosexuel, homosexualité, lgbt, couple de même sexe, lesbienne, bisexuel, queer]
+    he: [נישואים חד מיניים, להט״ב, הומוסקסואליות, זוגיות גאה, לסביות, הומואים, יציאה מהארון]
   summary:
     en: Leviticus forbids intercourse between men, and the classical codes know only marriage between a man and a woman. The movements differ deeply on how these texts apply today. All teach that every person is made in God's image and is owed dignity.
     fr: Le Lévitique interdit les rapports entre hommes, et les codes classiques ne connaissent que le mariage d’un homme et d’une femme. Les courants divergent profondément sur la portée actuelle de ces textes. Tous enseignent que chaque personne est à l’image de Dieu et a droit à la dignité.

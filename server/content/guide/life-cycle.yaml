@@ -117,9 +117,9 @@
     fr: Enfants, contraception et fertilité
     he: פרייה ורבייה, מניעת היריון ופוריות
   terms:
-    en: [be fruitful and multiply, birth control, contraception, ivf, infertility, adoption]
-    fr: [croissez et multipliez, contraception, fiv, infertilité, adoption]
-    he: [פרו ורבו, מניעת הריון, טיפולי פוריות, הפריה חוץ גופית, אימוץ]
+    en: [be fruitful and multiply, birth control, contraception, ivf, infertility, adoption, birth control pill, surrogacy, egg donation]
+    fr: [croissez et multipliez, contraception, fiv, infertilité, adoption, pilule, pma, gpa]
+    he: [פרו ורבו, מניעת הריון, טיפולי פוריות, הפריה חוץ גופית, אימוץ, גלולות, פונדקאות]
   summary:
     en: Having children is a mitzvah, classically fulfilled with a son and a daughter. All movements allow contraception to protect health, and differ on other reasons and on methods. Fertility treatment is widely permitted, and raising another's child is highly honored.
     fr: Avoir des enfants est une mitsva, classiquement accomplie avec un fils et une fille. Tous les courants permettent la contraception pour protéger la santé, et divergent sur les autres motifs et les méthodes. Les traitements de fertilité sont largement permis, et élever l’enfant d’autrui est très honoré.
@@ -138,9 +138,9 @@
     fr: L’avortement
     he: הפסקת היריון
   terms:
-    en: [abortion, terminate a pregnancy, fetus, mother's life, when does life begin]
-    fr: [avortement, ivg, interruption de grossesse, fœtus, vie de la mère]
-    he: [הפלה, הפסקת הריון, עובר, חיי האם, סכנה לאם]
+    en: [abortion, terminate a pregnancy, fetus, mother's life, when does life begin, end a pregnancy, genetic disease]
+    fr: [avortement, ivg, interruption de grossesse, fœtus, vie de la mère, interrompre une grossesse]
+    he: [הפלה, הפסקת הריון, עובר, חיי האם, סכנה לאם, סיום הריון]
   summary:
     en: Jewish law values the fetus as potential life, but the mother's life comes first until birth. Every movement permits, and even requires, abortion when her life is in danger. Beyond that, views differ and cases are decided individually, with medical advice.
     fr: La loi juive voit dans le fœtus une vie en puissance, mais celle de la mère prime jusqu’à la naissance. Tous les courants permettent, voire exigent, l’avortement si sa vie est en danger. Au-delà, les avis divergent et l’on décide au cas par cas, avec un avis médical.

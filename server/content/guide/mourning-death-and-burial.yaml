@@ -5,9 +5,9 @@
     fr: La fin de vie
     he: סוף החיים
   terms:
-    en: [end of life, dying, deathbed, vidui, euthanasia, life support, hospice]
-    fr: [fin de vie, agonie, vidouï, euthanasie, soins palliatifs]
-    he: [סוף החיים, גוסס, וידוי שכיב מרע, המתת חסד, הארכת חיים]
+    en: [end of life, dying, deathbed, vidui, euthanasia, life support, hospice, assisted suicide, palliative care, terminal illness]
+    fr: [fin de vie, agonie, vidouï, euthanasie, soins palliatifs, suicide assisté, soins palliatifs]
+    he: [סוף החיים, גוסס, וידוי שכיב מרע, המתת חסד, הארכת חיים, טיפול פליאטיבי, חולה סופני]
   summary:
     en: A dying person is alive in every respect, is not left alone, and may be helped to say the confession and the Shema. The codes forbid hastening death but allow removing what merely delays it. Relieving pain is a duty, and decisions about treatment are made case by case with doctors and family.
     fr: 'Le mourant est un vivant à tous égards : on ne le laisse pas seul et on peut l’aider à dire la confession et le Chema. Les codes interdisent de hâter la mort, mais permettent d’ôter ce qui ne fait que la retarder. Soulager la douleur est un devoir, et les décisions de soins se prennent au cas par cas avec médecins et famille.'
@@ -117,9 +117,9 @@
     fr: Don d’organes et autopsie
     he: תרומת איברים ונתיחה
   terms:
-    en: [organ donation, donate a kidney, brain death, autopsy, transplant]
-    fr: [don d'organes, don de rein, mort cérébrale, autopsie, greffe]
-    he: [תרומת איברים, תרומת כליה, מוות מוחי, נתיחה, השתלה]
+    en: [organ donation, donate a kidney, brain death, autopsy, transplant, organ donor, donor card]
+    fr: [don d'organes, don de rein, mort cérébrale, autopsie, greffe, carte de donneur]
+    he: [תרומת איברים, תרומת כליה, מוות מוחי, נתיחה, השתלה, כרטיס אדי]
   summary:
     en: The dead may not be disfigured or used for benefit, but saving a life overrides this. All movements therefore support life-saving donation in principle, though Orthodox authorities disagree on whether brain death is death. Autopsy is traditionally avoided unless the law requires it or it may save others.
     fr: On ne peut ni mutiler un mort ni en tirer profit, mais sauver une vie prime. Tous les courants soutiennent donc en principe le don qui sauve, les autorités orthodoxes divergeant sur la mort cérébrale. L’autopsie est traditionnellement évitée, sauf obligation légale ou si elle peut sauver d’autres vies.

@@ -26,7 +26,7 @@
     fr: Consoler les endeuillés
     he: ניחום אבלים
   terms:
-    en: [shiva call, what to say to a mourner, condolences, nichum aveilim, visit a shiva house]
+    en: [shiva call, what to say to a mourner, condolences, nichum aveilim, visit a shiva house, friend in mourning, sympathy]
     fr: [condoléances, visite de deuil, que dire à un endeuillé, consoler, maison de deuil]
     he: [ניחום אבלים, מה אומרים לאבל, ביקור שבעה, המקום ינחם, מן השמים תנוחמו]
   summary:
@@ -46,9 +46,9 @@
     fr: Les trente jours et l’année
     he: השלושים ושנת האבל
   terms:
-    en: [shloshim, year of mourning, mourner at a wedding, haircut in mourning, music while mourning]
-    fr: [chlochim, trente jours, année de deuil, endeuillé à un mariage, se raser pendant le deuil]
-    he: [שלושים, שנת אבל, אבל בחתונה, תספורת לאבל, שנים עשר חודש]
+    en: [shloshim, year of mourning, mourner at a wedding, haircut in mourning, music while mourning, length of mourning]
+    fr: [chlochim, trente jours, année de deuil, endeuillé à un mariage, se raser pendant le deuil, durée du deuil, combien de temps dure le deuil]
+    he: [שלושים, שנת אבל, אבל בחתונה, תספורת לאבל, שנים עשר חודש, כמה זמן נמשך האבל]
   summary:
     en: After shiva, mourners return to work but avoid haircuts, new clothes and celebrations until thirty days from the burial. For a parent, celebrations are avoided for twelve months. The tradition sets these limits so that grief is neither skipped nor endless.
     fr: Après la chiva, on reprend le travail mais on évite coupe de cheveux, habits neufs et fêtes jusqu’au trentième jour après l’enterrement. Pour un parent, on évite les fêtes douze mois. La tradition fixe ces limites pour que le deuil ne soit ni escamoté ni sans fin.

@@ -112,8 +112,8 @@
     he: נשים ומצוות שהזמן גרמן
   terms:
     en: [women and mitzvot, time-bound, women tefillin, women tallit, are women obligated to pray]
-    fr: [femmes et mitsvot, commandements liés au temps, femme et téfilines, femme et talit, prière des femmes]
-    he: [מצוות עשה שהזמן גרמן, נשים ותפילין, נשים וטלית, תפילת נשים, חיוב נשים]
+    fr: [femmes et mitsvot, commandements liés au temps, femme et téfilines, femme et talit, prière des femmes, fille et tefiline]
+    he: [מצוות עשה שהזמן גרמן, נשים ותפילין, נשים וטלית, תפילת נשים, חיוב נשים, נשים מניחות תפילין]
   summary:
     en: The Mishnah exempts women from most positive commandments tied to a time, such as tefillin, sukkah and shofar. It obligates them in prayer, mezuzah and grace after meals, and the codes add kiddush, matzah, Megillah and Hanukkah lights. Women have long chosen to perform many of the others.
     fr: La Michna dispense les femmes de la plupart des commandements positifs liés au temps, comme les téfilines, la soucca et le chofar. Elle les oblige à la prière, à la mezouza et au birkat hamazon, et les codes ajoutent kiddouch, matsa, Meguila et Hanoucca. Depuis longtemps, des femmes en accomplissent bien d’autres par choix.

@@ -157,9 +157,9 @@
     fr: Argent et affaires le Chabbat
     he: מסחר וכסף בשבת
   terms:
-    en: [shopping on shabbat, business on shabbos, spend money, paid for work on shabbat, preparing for the week]
-    fr: [achats le chabbat, commerce, dépenser de l'argent, salaire du chabbat, parler affaires]
-    he: [קניות בשבת, מקח וממכר, שכר שבת, ממצוא חפצך, הכנה משבת לחול]
+    en: [shopping on shabbat, business on shabbos, spend money, paid for work on shabbat, preparing for the week, job on saturday, saturday shift]
+    fr: [achats le chabbat, commerce, dépenser de l'argent, salaire du chabbat, parler affaires, travailler le samedi]
+    he: [קניות בשבת, מקח וממכר, שכר שבת, ממצוא חפצך, הכנה משבת לחול, משמרת בשבת]
   summary:
     en: Traditional law forbids buying, selling and discussing business on Shabbat. Wages for Shabbat alone may not be taken, though they may be included in weekly or monthly pay. Arranging charity and other mitzvah needs is allowed.
     fr: La loi traditionnelle interdit d’acheter, de vendre et de parler affaires le Chabbat. On ne perçoit pas de salaire pour le seul Chabbat, mais il peut être inclus dans une paie hebdomadaire ou mensuelle. Organiser la charité ou une autre mitsva est permis.
@@ -233,9 +233,9 @@
     fr: Jeux, sport et parapluie le Chabbat
     he: משחקים, ספורט ומטרייה בשבת
   terms:
-    en: [play ball on shabbat, board games, exercise, running, umbrella, bicycle]
-    fr: [jouer au ballon le chabbat, jeux de société, sport, courir, parapluie, vélo]
-    he: [משחק בכדור בשבת, משחקי קופסה, התעמלות, ריצה בשבת, מטרייה, אופניים בשבת]
+    en: [play ball on shabbat, board games, exercise, running, umbrella, bicycle, gym, yoga, sports]
+    fr: [jouer au ballon le chabbat, jeux de société, sport, courir, parapluie, vélo, salle de sport, yoga]
+    he: [משחק בכדור בשבת, משחקי קופסה, התעמלות, ריצה בשבת, מטרייה, אופניים בשבת, חדר כושר, יוגה]
   summary:
     en: Strolling and play that involves no writing or money are generally allowed on Shabbat, while strenuous training is not. The Shulchan Arukh forbids ball games and the Rema is lenient. Orthodox practice avoids opening an umbrella, which resembles making a tent, and mostly avoids cycling.
     fr: La promenade et les jeux sans écriture ni argent sont en général permis le Chabbat, mais non l’entraînement intensif. Le Choulhan Aroukh interdit les jeux de ballon, que le Rema tolère. La pratique orthodoxe évite d’ouvrir un parapluie, assimilé à une tente, et le plus souvent le vélo.

@@ -77,9 +77,9 @@
     fr: Sauver une vie le Chabbat
     he: פיקוח נפש בשבת
   terms:
-    en: [pikuach nefesh, emergency on shabbat, ambulance, hospital, save a life, giving birth on shabbat]
-    fr: [pikouah nefech, urgence, ambulance, hôpital le chabbat, sauver une vie]
-    he: [פיקוח נפש, סכנת חיים, אמבולנס בשבת, בית חולים, יולדת בשבת]
+    en: [pikuach nefesh, emergency on shabbat, ambulance, hospital, save a life, giving birth on shabbat, chest pain, not breathing, heart attack, stroke, unconscious]
+    fr: [pikouah nefech, urgence, ambulance, hôpital le chabbat, sauver une vie, douleur à la poitrine, ne respire plus, crise cardiaque, inconscient]
+    he: [פיקוח נפש, סכנת חיים, אמבולנס בשבת, בית חולים, יולדת בשבת, כאבים בחזה, לא נושם, התקף לב, מחוסר הכרה]
   summary:
     en: Danger to life, even possible danger, overrides Shabbat in every movement. Call emergency services or drive to hospital at once, without stopping to ask a rabbi. A woman in labor is treated as someone in danger.
     fr: Un danger de mort, même incertain, prime sur le Chabbat pour tous les courants. Appelez les secours ou allez à l’hôpital aussitôt, sans attendre l’avis d’un rabbin. Une femme qui accouche est considérée comme en danger.
@@ -98,9 +98,9 @@
     fr: Maladie et médicaments le Chabbat
     he: חולה ותרופות בשבת
   terms:
-    en: [medicine on shabbat, sick on shabbos, pills, headache, painkiller, antibiotics]
-    fr: [médicament le chabbat, malade, comprimé, mal de tête, antibiotiques]
-    he: [תרופות בשבת, חולה בשבת, כדורים, כאב ראש, אנטיביוטיקה]
+    en: [medicine on shabbat, sick on shabbos, pills, headache, painkiller, antibiotics, advil, tylenol, ibuprofen]
+    fr: [médicament le chabbat, malade, comprimé, mal de tête, antibiotiques, doliprane, paracétamol]
+    he: [תרופות בשבת, חולה בשבת, כדורים, כאב ראש, אנטיביוטיקה, אדוויל]
   summary:
     en: The sages restricted remedies for minor discomfort on Shabbat, lest one grind ingredients. Someone who needs to lie down or feels ill all over may take medicine, and any possible danger overrides Shabbat altogether. Do not interrupt prescribed treatment without asking your doctor.
     fr: Les sages ont restreint les remèdes pour une gêne légère le Chabbat, de peur qu’on n’en broie les ingrédients. Qui doit s’aliter ou souffre dans tout le corps peut prendre un médicament, et tout danger possible prime sur le Chabbat. N’interrompez pas un traitement sans avis médical.

@@ -5,9 +5,9 @@
     fr: La Torah et le Tanakh
     he: התורה והתנ״ך
   terms:
-    en: [tanakh, hebrew bible, five books of moses, chumash, prophets and writings, what is the torah]
-    fr: [tanakh, bible hébraïque, pentateuque, houmach, prophètes et hagiographes]
-    he: [תנ״ך, חמישה חומשי תורה, חומש, נביאים וכתובים, מקרא]
+    en: [tanakh, hebrew bible, five books of moses, chumash, prophets and writings, what is the torah, old testament]
+    fr: [tanakh, bible hébraïque, pentateuque, houmach, prophètes et hagiographes, ancien testament]
+    he: [תנ״ך, חמישה חומשי תורה, חומש, נביאים וכתובים, מקרא, הברית הישנה]
   summary:
     en: 'The Torah is the five books of Moses: Genesis, Exodus, Leviticus, Numbers and Deuteronomy. With the Prophets and the Writings it forms the Tanakh, 24 books in all. In a wider sense, Torah means all Jewish teaching.'
     fr: 'La Torah comprend les cinq livres de Moïse : Genèse, Exode, Lévitique, Nombres et Deutéronome. Avec les Prophètes et les Écrits, elle forme le Tanakh, 24 livres en tout. Au sens large, Torah désigne tout l’enseignement juif.'

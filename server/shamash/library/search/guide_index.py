@@ -4,10 +4,12 @@ import math
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from shamash.core.language import Language
 from shamash.library.guide import Topic
-from shamash.library.search.query import Query
+from shamash.library.search import priors
+from shamash.library.search.query import Query, QueryTerm
 from shamash.library.search.term_index import TermIndex, find_best_indexes
 from shamash.library.text.analyzer import Analyzer
 from shamash.library.text.normalization import split_words
@@ -26,8 +28,11 @@ class TopicMatch:
     relative_score: float
     is_named: bool
     has_title_match: bool
-    # The query has every word of a title, or of a search term of several words.
+    # The query has every word of a title or of a search term, in any order.
     has_whole_heading: bool
+    has_whole_specific_heading: bool
+    # The title names an occasion, such as Shabbat, that the query neither names nor implies.
+    is_about_other_occasion: bool
     # The share of the query found in the topic's titles and terms, and anywhere in the topic.
     heading_coverage: float
     coverage: float
@@ -46,16 +51,24 @@ def get_full_text(topic: Topic, language: Language) -> list[str]:
     return get_headings(topic, language) + [text.translate(language) for text in texts]
 
 
-def list_heading_token_sets(topic: Topic, analyzer: Analyzer) -> list[set[str]]:
-    """Leave out the search terms of one word: "car" does not name "Driving on Shabbat"."""
-    token_sets = []
+class Heading(NamedTuple):
+    """A title or a search term."""
+
+    tokens: frozenset[str]
+    # A search term of one word is not specific: "car" does not name "Driving on Shabbat".
+    is_specific: bool
+
+
+def analyze_headings(topic: Topic, analyzer: Analyzer) -> set[Heading]:
+    headings = set()
     for language in Language:
-        for heading in get_headings(topic, language):
-            terms = analyzer.extract_terms(heading, language)
-            tokens = {term.tokens[0] for term in terms if term.tokens}
-            if len(tokens) >= (1 if heading in get_titles(topic, language) else 2):
-                token_sets.append(tokens)
-    return token_sets
+        for text in get_headings(topic, language):
+            terms = analyzer.extract_terms(text, language)
+            if tokens := frozenset(term.tokens[0] for term in terms if term.tokens):
+                headings.add(
+                    Heading(tokens, len(tokens) > 1 or text in get_titles(topic, language))
+                )
+    return headings
 
 
 class GuideIndex:
@@ -72,7 +85,7 @@ class GuideIndex:
         self._title_index = build_index(get_titles, b=1.0)
         self._heading_index = build_index(get_headings, b=0.4)
         self._full_text_index = build_index(get_full_text, b=0.5)
-        self._heading_token_sets = [list_heading_token_sets(topic, analyzer) for topic in topics]
+        self._headings = [analyze_headings(topic, analyzer) for topic in topics]
         self._topic_indexes_by_name: dict[tuple[str, ...], set[int]] = defaultdict(set)
         for index, topic in enumerate(topics):
             for language in Language:
@@ -97,20 +110,24 @@ class GuideIndex:
             for alternatives, term in query.terms.items()
             for token in (*alternatives, *term.substitute_tokens)
         }
-        return [
-            TopicMatch(
-                self._topics[index],
-                relative_score=float(scores[index] / scores.max()),
-                is_named=index in named_indexes,
-                has_title_match=bool(title_scores[index] > 0),
-                has_whole_heading=any(
-                    heading <= query_tokens for heading in self._heading_token_sets[index]
-                ),
-                heading_coverage=heading_coverages[rank],
-                coverage=1 if index in named_indexes else coverages[rank],
+        other_occasions = self._title_index.find_postings(priors.list_other_occasions(query))
+        matches = []
+        for rank, index in enumerate(indexes):
+            headings = [item for item in self._headings[index] if item.tokens <= query_tokens]
+            matches.append(
+                TopicMatch(
+                    self._topics[index],
+                    relative_score=float(scores[index] / scores[indexes[0]]),
+                    is_named=index in named_indexes,
+                    has_title_match=bool(title_scores[index] > 0),
+                    has_whole_heading=bool(headings),
+                    has_whole_specific_heading=any(heading.is_specific for heading in headings),
+                    is_about_other_occasion=index in other_occasions.document_indexes,
+                    heading_coverage=heading_coverages[rank],
+                    coverage=1 if index in named_indexes else coverages[rank],
+                )
             )
-            for rank, index in enumerate(indexes)
-        ]
+        return matches
 
     def _find_named_topics(self, query: Query) -> set[int]:
         """Match whole phrases, since some are made of stop words only: "Who is a Jew?"."""
@@ -121,13 +138,19 @@ class GuideIndex:
             for length in range(min_length, MAX_NAME_WORD_COUNT + 1)
             for start in range(len(words) - length + 1)
         ]
-        # The story before "How do I convert?" matters only if it has a Jewish term.
-        subject_terms = [
-            term for term in query.terms.values() if query.has_jewish_term or not term.is_narrative
-        ]
+        subject_terms = list_subject_terms(query)
         if len(subject_terms) == 1:
             names += map(split_name, [subject_terms[0].text, *subject_terms[0].concept_names])
         return {index for name in names for index in self._topic_indexes_by_name.get(name, ())}
+
+
+def list_subject_terms(query: Query) -> list[QueryTerm]:
+    terms = query.terms.values()
+    if query.has_jewish_term:
+        # "Is pickleball allowed on Shabbat?" is best served by the general topic on Shabbat.
+        return [term for term in terms if term.kind != "unknown"]
+    # The story before "How do I convert?" matters only if it has a Jewish term.
+    return [term for term in terms if not term.is_narrative]
 
 
 def split_name(text: str) -> tuple[str, ...]:

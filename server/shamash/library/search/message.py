@@ -53,17 +53,23 @@ class MessageParser:
         return message_terms
 
     def _classify_term(self, term: Term, language: Language) -> tuple[Term, TermKind]:
-        """Return `term`, or the Jewish term that it misspells, with its kind."""
+        """Return `term`, or the glossary term that it misspells, with its kind."""
         if not term.tokens:
             return term, "marker"
-        if any(concept.kind == "jewish" for concept in term.concepts):
+        if is_jewish(term):
             return term, "ambiguous" if is_homonym(term.text, language) else "jewish"
         if term.concepts:
             return term, "everyday"
         if any(map(self._has_token, term.tokens)):
             return term, "unlisted"
-        corrected_term = self._analyzer.correct_spelling(term)
-        return corrected_term, "ambiguous" if corrected_term.concepts else "unknown"
+        corrected_term = self._analyzer.correct_spelling(term, language)
+        if is_jewish(corrected_term):
+            return corrected_term, "ambiguous"
+        return (corrected_term, "everyday") if corrected_term.concepts else (term, "unknown")
+
+
+def is_jewish(term: Term) -> bool:
+    return any(concept.kind == "jewish" for concept in term.concepts)
 
 
 def get_salience(kind: TermKind, is_concise: bool, is_narrative: bool) -> float:

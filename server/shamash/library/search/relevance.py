@@ -18,6 +18,9 @@ MIN_COVERAGE_WITH_JEWISH_TERM = 0.2
 MIN_COVERAGE_WITH_GLOSSARY_WORDS = 0.45
 MIN_COVERAGE_WITH_MARKER = 0.55
 MIN_COVERAGE = 0.75
+# A topic without a close competitor needs less, if the question has one of its headings.
+MIN_SOLE_COVERAGE_WITH_MARKER = 0.25
+MIN_SOLE_COVERAGE = 0.4
 # A passage is left out when it covers much less of the question than another one does.
 MIN_RELATIVE_COVERAGE = 0.7
 MIN_TERM_COUNT_WITHOUT_TOPIC = 3
@@ -42,17 +45,36 @@ def get_min_coverage(query: Query) -> float:
 
 
 def select_topics(query: Query, matches: list[TopicMatch]) -> list[TopicMatch]:
-    return [match for match in matches if is_topic_relevant(query, match)][:MAX_TOPIC_COUNT]
+    candidates = [
+        match
+        for match in matches
+        if match.relative_score >= MIN_TOPIC_RELATIVE_SCORE and is_occasion_possible(query, match)
+    ]
+    is_sole_candidate = candidates == matches[:1]
+    relevant_matches = [
+        match for match in candidates if is_topic_relevant(query, match, is_sole_candidate)
+    ]
+    # Named topics come first, but "leather shoes on Tisha B'Av" is not about Yom Kippur.
+    relevant_matches.sort(key=lambda match: not match.is_named or match.is_about_other_occasion)
+    return (relevant_matches or [match for match in matches if match.is_named])[:MAX_TOPIC_COUNT]
 
 
-def is_topic_relevant(query: Query, match: TopicMatch) -> bool:
-    if match.relative_score < MIN_TOPIC_RELATIVE_SCORE:
-        return False
-    if match.is_named or (match.has_whole_heading and (query.has_jewish_term or query.has_marker)):
+def is_occasion_possible(query: Query, match: TopicMatch) -> bool:
+    """A question about a computer, with no Jewish term, is not about "Electricity on Shabbat"."""
+    return match.is_named or query.has_jewish_term or not match.is_about_other_occasion
+
+
+def is_topic_relevant(query: Query, match: TopicMatch, is_sole_candidate: bool) -> bool:
+    if match.is_named:
+        return True
+    coverage = (match.heading_coverage + match.coverage) / 2
+    min_sole_coverage = MIN_SOLE_COVERAGE_WITH_MARKER if query.has_marker else MIN_SOLE_COVERAGE
+    if is_sole_candidate and match.has_whole_heading and coverage >= min_sole_coverage:
+        return True
+    if match.has_whole_specific_heading and (query.has_jewish_term or query.has_marker):
         return True
     if not query.is_about_judaism and not (match.has_title_match and len(query.terms) > 1):
         return False
-    coverage = (match.heading_coverage + match.coverage) / 2
     return match.heading_coverage > 0 and coverage >= get_min_coverage(query)
 
 

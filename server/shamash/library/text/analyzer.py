@@ -64,6 +64,13 @@ def create_concept_term(text: str, concepts: list[Concept]) -> Term:
     return Term(text, tuple(map(get_concept_token, names)), unique_concepts)
 
 
+def find_similar_word(word: str, candidates: list[str]) -> str | None:
+    match = process.extractOne(
+        word, candidates, scorer=fuzz.ratio, score_cutoff=MIN_MISSPELLING_SIMILARITY
+    )
+    return match[0] if match else None
+
+
 class Analyzer:
     def __init__(self, glossary_directory: Path) -> None:
         self._stop_word_keys = {
@@ -73,6 +80,8 @@ class Analyzer:
         }
         self._concepts_by_key: dict[str, list[Concept]] = defaultdict(list)
         self._phrases_by_first_key: dict[str, list[Phrase]] = defaultdict(list)
+        # By language and first letter, so that "coworker" is no misspelling of "worker".
+        self._everyday_words: dict[tuple[Language, str], list[str]] = defaultdict(list)
         for concept in load_concepts(glossary_directory):
             for language, forms in concept.forms.items():
                 for form in forms:
@@ -107,17 +116,16 @@ class Analyzer:
             ),
         )
 
-    def correct_spelling(self, term: Term) -> Term:
-        """Return the Jewish term that the unknown word `term` resembles, or `term` itself."""
+    def correct_spelling(self, term: Term, language: Language) -> Term:
+        """Return the glossary term that the unknown word `term` resembles, or `term` itself."""
         if len(term.text) < MIN_MISSPELLING_LENGTH:
             return term
-        match = process.extractOne(
-            f"~{normalize_transliteration(term.text)}",
-            self._transliteration_keys,
-            scorer=fuzz.ratio,
-            score_cutoff=MIN_MISSPELLING_SIMILARITY,
-        )
-        return create_concept_term(term.text, self._concepts_by_key[match[0]]) if match else term
+        transliteration_key = f"~{normalize_transliteration(term.text)}"
+        if key := find_similar_word(transliteration_key, self._transliteration_keys):
+            return create_concept_term(term.text, self._concepts_by_key[key])
+        if word := find_similar_word(term.text, self._everyday_words[language, term.text[0]]):
+            return self._get_word(word, language).term
+        return term
 
     def _add_form(self, form: str, language: Language, concept: Concept) -> None:
         words = split_words(form, language)
@@ -133,6 +141,8 @@ class Analyzer:
             is_transliterated = concept.kind == "jewish" and language == Language.EN
             for key in word_keys.get_form_keys(words[0], language, is_transliterated):
                 self._concepts_by_key[key].append(concept)
+            if concept.kind == "everyday" and len(words[0]) >= MIN_MISSPELLING_LENGTH:
+                self._everyday_words[language, words[0][0]].append(words[0])
 
     def _analyze_word(self, word: str, language: Language) -> Word:
         keys = word_keys.get_phrase_keys(word, language)
