@@ -7,11 +7,11 @@ import { useTheme } from '../contexts/ThemeContext';
 interface BottomFadeProps {
   fadeHeight: number;
   /** The height of the opaque part below the fade. */
-  opaqueHeight: number;
+  opaqueHeight?: number;
 }
 
 /** Fades out the content that scrolls towards its parent's bottom edge. */
-export function BottomFade({ fadeHeight, opaqueHeight }: BottomFadeProps) {
+export function BottomFade({ fadeHeight, opaqueHeight = 0 }: BottomFadeProps) {
   const { colors } = useTheme();
   const id = useId();
   const height = fadeHeight + opaqueHeight;

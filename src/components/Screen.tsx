@@ -1,6 +1,10 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset, useScrollPaddingBottom } from '../hooks/useBottomInset';
@@ -26,11 +30,17 @@ export function Screen({
   const bottomInset = useBottomInset();
   const scrollPaddingBottom = useScrollPaddingBottom({ hasTabBar });
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // Content that overflows behind a footer can look complete.
+  const flashScrollIndicators = () => scrollView.current?.flashScrollIndicators();
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollView}
+        onContentSizeChange={footer ? flashScrollIndicators : undefined}
         bottomOffset={footerHeight + SCREEN_PADDING}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
@@ -45,7 +55,9 @@ export function Screen({
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset - MIN_BOTTOM_INSET }}>
-          <BottomFade fadeHeight={SCREEN_PADDING} opaqueHeight={footerHeight} />
+          <View>
+            <BottomFade fadeHeight={SCREEN_PADDING} />
+          </View>
           <ScreenFooter onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
           </ScreenFooter>
