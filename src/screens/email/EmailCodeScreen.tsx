@@ -11,6 +11,7 @@ import { TextField } from '../../components/TextField';
 import { useToast } from '../../contexts/ToastContext';
 import { useSendEmailCode, useVerifyEmailCode } from '../../hooks/account/useAccountMutations';
 import { useDescribeError } from '../../hooks/useDescribeError';
+import { isolateText } from '../../i18n/isolateText';
 import type { EmailParamList } from '../../navigation/OnboardingStack';
 import { SwitchAccountView } from './SwitchAccountView';
 
@@ -82,7 +83,10 @@ export function EmailCodeScreen({
         />
       }
     >
-      <StepIntro title={t('code.title')} message={t('code.message', { email })} />
+      <StepIntro
+        title={t('code.title')}
+        message={t('code.message', { email: isolateText(email) })}
+      />
       <OfflineBanner />
       <TextField
         label={t('code.label')}

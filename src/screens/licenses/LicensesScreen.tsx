@@ -11,19 +11,17 @@ import { ListRow } from '../../components/ListRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useScrollPaddingBottom } from '../../hooks/useBottomInset';
+import { isolateText } from '../../i18n/isolateText';
 import type { MoreScreenProps } from '../../navigation/MoreStack';
 import { SCREEN_PADDING } from '../../theme/layout';
 import licenses from './licenses.generated.json';
 import type { LicenseNotice } from './LicenseScreen';
 
-/** Keeps the `@` of a scoped package name at its start in a right-to-left row. */
-const LEFT_TO_RIGHT_MARK = '\u200e';
-
 function LicenseRow({ notice }: { notice: LicenseNotice }) {
   const navigation = useNavigation<MoreScreenProps<'Licenses'>['navigation']>();
   return (
     <ListRow
-      title={LEFT_TO_RIGHT_MARK + notice.name}
+      title={isolateText(notice.name)}
       subtitle={notice.license}
       onPress={() => navigation.navigate('License', notice)}
     />

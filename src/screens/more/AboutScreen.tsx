@@ -3,7 +3,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import Scale from 'lucide-react-native/icons/scale';
-import Type from 'lucide-react-native/icons/type';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,12 +29,6 @@ const CREDITS = [
     url: 'https://www.openstreetmap.org/copyright',
   },
   { name: 'calendar', icon: CalendarDays, source: 'Hebcal', url: 'https://www.hebcal.com' },
-  {
-    name: 'fonts',
-    icon: Type,
-    source: 'SIL Open Font License',
-    url: 'https://openfontlicense.org',
-  },
 ] as const;
 
 export function AboutScreen({ navigation }: MoreScreenProps<'About'>) {
@@ -55,6 +48,7 @@ export function AboutScreen({ navigation }: MoreScreenProps<'About'>) {
         </View>
       </HeroCard>
       <AppText color="textMuted">{t('about.name')}</AppText>
+      <Footnote>{t('about.disclaimer')}</Footnote>
 
       <SectionLabel>{t('about.credits')}</SectionLabel>
       <ListGroup>
@@ -65,6 +59,7 @@ export function AboutScreen({ navigation }: MoreScreenProps<'About'>) {
             tone="accent"
             title={source}
             subtitle={t(`about.${name}`)}
+            isExternalLink
             onPress={() => openUrl(url)}
           />
         ))}
@@ -74,7 +69,6 @@ export function AboutScreen({ navigation }: MoreScreenProps<'About'>) {
           onPress={() => navigation.navigate('Licenses')}
         />
       </ListGroup>
-      <Footnote>{t('about.disclaimer')}</Footnote>
     </Screen>
   );
 }

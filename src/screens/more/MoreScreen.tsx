@@ -18,6 +18,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useAccount } from '../../hooks/account/useAccount';
 import { usePreferences } from '../../hooks/account/usePreferences';
 import { usePlace } from '../../hooks/places/usePlace';
+import { isolateText } from '../../i18n/isolateText';
 import type { MoreScreenProps } from '../../navigation/MoreStack';
 import { MemoryLinkRow } from '../memory/MemoryLinkRow';
 import { AccountCard } from '../privacy/AccountCard';
@@ -43,7 +44,9 @@ export function MoreScreen({ navigation }: MoreScreenProps<'More'>) {
         <AccountCard
           icon={CircleUser}
           title={t('profile.title')}
-          subtitle={isAnonymous ? t('profile.anonymous') : (email ?? t('profile.withEmail'))}
+          subtitle={
+            isAnonymous ? t('profile.anonymous') : isolateText(email ?? t('profile.withEmail'))
+          }
           hasChevron
         />
       </Pressable>

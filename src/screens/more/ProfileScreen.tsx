@@ -13,6 +13,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useProfile } from '../../hooks/account/useProfile';
 import { formatLongDate } from '../../i18n/dates';
+import { isolateText } from '../../i18n/isolateText';
 import type { MoreScreenProps } from '../../navigation/MoreStack';
 import { AccountCard } from '../privacy/AccountCard';
 
@@ -39,7 +40,11 @@ export function ProfileScreen({ navigation }: MoreScreenProps<'Profile'>) {
             onPress={() => navigation.navigate('Email')}
           />
         ) : (
-          <ListRow icon={Mail} title={t('email.label')} subtitle={email ?? t('code.linked')} />
+          <ListRow
+            icon={Mail}
+            title={t('email.label')}
+            subtitle={isolateText(email ?? t('code.linked'))}
+          />
         )}
         {profile && (
           <ListRow

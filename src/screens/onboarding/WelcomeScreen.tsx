@@ -7,10 +7,10 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { HeroBackground } from '../../components/HeroBackground';
 import { ScreenFooter } from '../../components/ScreenFooter';
+import { StepIntro } from '../../components/StepIntro';
 import { useDirection } from '../../contexts/LanguageContext';
 import type { OnboardingScreenProps } from '../../navigation/OnboardingStack';
 import { CandleIllustration, PrivacyIllustration, WeekIllustration } from './illustrations';
@@ -68,11 +68,11 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps) {
             </Animated.View>
           </View>
           <ScrollView>
-            <View aria-live="polite" className="min-h-48 gap-3 px-5 pb-3 pt-6">
-              <AppText role="heading" variant="title">
-                {t(`welcome.${name}.title`)}
-              </AppText>
-              <AppText color="textMuted">{t(`welcome.${name}.message`)}</AppText>
+            <View aria-live="polite" className="min-h-48 px-5 pb-2 pt-6">
+              <StepIntro
+                title={t(`welcome.${name}.title`)}
+                message={t(`welcome.${name}.message`)}
+              />
             </View>
           </ScrollView>
         </View>

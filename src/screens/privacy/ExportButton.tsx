@@ -10,11 +10,12 @@ import { useDescribeError } from '../../hooks/useDescribeError';
 export function ExportButton() {
   const { t } = useTranslation('account');
   const exportData = useExportData();
+  const { percent } = exportData;
   const describeError = useDescribeError();
   return (
     <>
       <Button
-        label={t('export.first')}
+        label={percent > 0 ? t('export.progress', { percent }) : t('export.first')}
         icon={Download}
         variant="tinted"
         isLoading={exportData.isPending}

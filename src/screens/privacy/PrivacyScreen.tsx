@@ -5,7 +5,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,6 +44,10 @@ export function PrivacyScreen({ navigation }: MoreScreenProps<'Privacy'>) {
         t(`privacy.counts.${name}`, { count: recordCounts[name] ?? 0 }),
       ).join(', ')
     : t('privacy.server.content');
+  const exportProgress =
+    exportData.percent > 0
+      ? t('export.progress', { percent: exportData.percent })
+      : t('export.preparing');
 
   function startExport() {
     if (!exportData.isPending) {
@@ -84,6 +88,7 @@ export function PrivacyScreen({ navigation }: MoreScreenProps<'Privacy'>) {
           onPress={() => navigation.navigate('AssistantData')}
         />
       </ListGroup>
+      <Footnote icon={Mic}>{t('privacy.recordings')}</Footnote>
 
       <SectionLabel>{t('privacy.choicesSection')}</SectionLabel>
       <ListGroup>
@@ -99,7 +104,7 @@ export function PrivacyScreen({ navigation }: MoreScreenProps<'Privacy'>) {
         <ListRow
           icon={Download}
           title={t('export.title')}
-          subtitle={exportData.isPending ? t('export.preparing') : t('export.format')}
+          subtitle={exportData.isPending ? exportProgress : t('export.format')}
           value={exportData.isPending && <Spinner />}
           hasChevron={!exportData.isPending}
           onPress={startExport}
@@ -113,7 +118,6 @@ export function PrivacyScreen({ navigation }: MoreScreenProps<'Privacy'>) {
           onPress={() => setIsConfirmingDeletion(true)}
         />
       </ListGroup>
-      <Footnote icon={Mic}>{t('privacy.recordings')}</Footnote>
 
       <DeleteAccountSheet
         isVisible={isConfirmingDeletion}

@@ -1,4 +1,4 @@
-const isolateText = (text: string) => `\u2068${text}\u2069`;
+import { isolateText } from '../../i18n/isolateText';
 
 /** Joins the present parts. Each is isolated, so a Latin brand keeps its order in Hebrew. */
 export function formatProductDetails(...parts: (string | null | undefined)[]): string {
