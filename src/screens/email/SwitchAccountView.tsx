@@ -1,5 +1,7 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +13,7 @@ import { StepIntro } from '../../components/StepIntro';
 import { useSession } from '../../contexts/SessionContext';
 import { useSwitchAccount } from '../../hooks/account/useAccountMutations';
 import { useDescribeError } from '../../hooks/useDescribeError';
+import { isolateText } from '../../i18n/isolateText';
 import type { Tokens } from '../../services/auth/tokenStore';
 import { ExportButton } from '../privacy/ExportButton';
 
@@ -23,14 +26,20 @@ interface SwitchAccountViewProps {
 
 export function SwitchAccountView({ email, tokens, onCancel }: SwitchAccountViewProps) {
   const { t } = useTranslation(['account', 'common']);
+  const navigation = useNavigation();
   const session = useSession();
   const switchAccount = useSwitchAccount(email);
   const describeError = useDescribeError();
 
-  function cancel() {
-    void session.revocations.add(tokens.refreshToken);
-    onCancel();
-  }
+  // Cancel, the back button and the back gesture all remove the screen, which declines the switch.
+  usePreventRemove(switchAccount.isPending, () => undefined);
+  useEffect(() => {
+    if (!switchAccount.isPending) {
+      return navigation.addListener('beforeRemove', () => {
+        void session.revocations.add(tokens.refreshToken);
+      });
+    }
+  }, [navigation, session, switchAccount.isPending, tokens]);
 
   return (
     <Screen
@@ -40,6 +49,7 @@ export function SwitchAccountView({ email, tokens, onCancel }: SwitchAccountView
           {switchAccount.isError && <FieldError message={describeError(switchAccount.error)} />}
           <Button
             label={t('switch.confirm')}
+            variant="danger"
             isLoading={switchAccount.isPending}
             onPress={() => switchAccount.mutate(tokens)}
           />
@@ -47,12 +57,15 @@ export function SwitchAccountView({ email, tokens, onCancel }: SwitchAccountView
             label={t('common:actions.cancel')}
             variant="secondary"
             isDisabled={switchAccount.isPending}
-            onPress={cancel}
+            onPress={onCancel}
           />
         </>
       }
     >
-      <StepIntro title={t('switch.title')} message={t('switch.message', { email })} />
+      <StepIntro
+        title={t('switch.title')}
+        message={t('switch.message', { email: isolateText(email) })}
+      />
       <Notice
         icon={Trash}
         tone="danger"

@@ -1,8 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { EMAIL_CODE } from '../../../test/fakes/api/accountHandlers';
 import { renderSignedInApp } from '../../../test/renderApp';
 import { enterText, openTab, pressButton } from '../../../test/userActions';
+import { isolateText } from '../../i18n/isolateText';
 
 const EMAIL = 'miriam@example.com';
 
@@ -64,7 +66,7 @@ it('switches accounts without a second code', async () => {
   await pressButton('Switch account');
   await openTab('More');
 
-  expect(await screen.findByText(EMAIL)).toBeOnTheScreen();
+  expect(await screen.findByText(isolateText(EMAIL))).toBeOnTheScreen();
   expect(await screen.findByText('Reform / Liberal')).toBeOnTheScreen();
   expect([...http.accounts.profilesById.keys()]).toEqual(['user-2']);
   expect(http.getRequests('POST /auth/email/verify')).toHaveLength(1);
@@ -81,6 +83,17 @@ it('stays anonymous and revokes the other session when a switch is cancelled', a
   await pressButton('Cancel');
 
   expect(await screen.findByText(/Only this phone can open it/)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(http.accounts.sessions).toMatchObject([{ isRevoked: false }, { isRevoked: true }]),
+  );
+});
+
+it('revokes the other session when the back button leaves the switch offer', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { http } = await reachSwitchOffer();
+  const [, handleBackPress] = addBackListener.mock.calls.at(-1)!;
+  await act(async () => handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }));
+
   await waitFor(() =>
     expect(http.accounts.sessions).toMatchObject([{ isRevoked: false }, { isRevoked: true }]),
   );
