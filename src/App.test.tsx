@@ -47,3 +47,11 @@ it('returns to sign-in when the server rejects the refresh token', async () => {
   renderApp(services);
   expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
 });
+
+it('starts a new anonymous account after the session has ended', async () => {
+  const services = await createOnboardedDevice();
+  services.http.accounts.revokeSessions();
+  renderApp(services);
+  await pressButton('Start a new account');
+  expect(await findTabBar()).toBeOnTheScreen();
+});

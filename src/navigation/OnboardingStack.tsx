@@ -9,6 +9,7 @@ import { AccountStepScreen } from '../screens/onboarding/AccountStepScreen';
 import { LanguageStepScreen } from '../screens/onboarding/LanguageStepScreen';
 import { MovementStepScreen } from '../screens/onboarding/MovementStepScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { SessionEndedScreen } from '../screens/recovery/SessionEndedScreen';
 import { STACK_SCREEN_OPTIONS } from './screenOptions';
 
 /** These screens sign in during onboarding, and add an address to the account afterwards. */
@@ -22,6 +23,7 @@ type OnboardingStackParamList = EmailParamList & {
   MovementStep: undefined;
   LanguageStep: undefined;
   AccountStep: undefined;
+  SessionEnded: undefined;
 };
 
 export type OnboardingScreenProps = NativeStackScreenProps<OnboardingStackParamList>;
@@ -31,7 +33,7 @@ const Stack = createNativeStackNavigator<OnboardingStackParamList>();
 export function OnboardingStack({
   initialRouteName,
 }: {
-  initialRouteName: 'Welcome' | 'AccountStep';
+  initialRouteName: 'Welcome' | 'SessionEnded';
 }) {
   return (
     <Stack.Navigator initialRouteName={initialRouteName} screenOptions={STACK_SCREEN_OPTIONS}>
@@ -39,6 +41,7 @@ export function OnboardingStack({
       <Stack.Screen name="MovementStep" component={MovementStepScreen} />
       <Stack.Screen name="LanguageStep" component={LanguageStepScreen} />
       <Stack.Screen name="AccountStep" component={AccountStepScreen} />
+      <Stack.Screen name="SessionEnded" component={SessionEndedScreen} />
       <Stack.Screen name="Email" component={EmailScreen} />
       <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
     </Stack.Navigator>

@@ -22,7 +22,7 @@ const CONTENT_BY_STATUS: Record<SessionStatus, ReactElement> = {
   storageUnavailable: <StorageUnavailableScreen />,
   keyLost: <KeyLostScreen />,
   signedOut: <OnboardingStack initialRouteName="Welcome" />,
-  sessionEnded: <OnboardingStack initialRouteName="AccountStep" />,
+  sessionEnded: <OnboardingStack initialRouteName="SessionEnded" />,
   signedIn: <SignedInContent />,
   deletionPending: <DeletionPendingScreen />,
   accountDeleted: <AccountDeletedScreen />,

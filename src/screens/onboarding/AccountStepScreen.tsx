@@ -1,24 +1,19 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StepIntro } from '../../components/StepIntro';
-import { useSessionStatus } from '../../contexts/SessionContext';
 import { useAnonymousSignIn } from '../../hooks/account/useAccountMutations';
 import { useDescribeError } from '../../hooks/useDescribeError';
 import type { OnboardingScreenProps } from '../../navigation/OnboardingStack';
-import { EraseDeviceButton } from '../recovery/EraseDeviceButton';
 
 const ASSURANCES = [
   { name: 'anonymous', icon: ShieldCheck, tone: 'success' },
@@ -28,13 +23,12 @@ const ASSURANCES = [
 
 export function AccountStepScreen({ navigation }: OnboardingScreenProps) {
   const { t } = useTranslation('account');
-  const hasSessionEnded = useSessionStatus() === 'sessionEnded';
   const signIn = useAnonymousSignIn();
   const describeError = useDescribeError();
 
   return (
     <Screen
-      header={hasSessionEnded ? <View className="h-5" /> : <ScreenHeader />}
+      header={<ScreenHeader />}
       footer={
         <>
           {signIn.isError && <FieldError message={describeError(signIn.error)} />}
@@ -54,13 +48,6 @@ export function AccountStepScreen({ navigation }: OnboardingScreenProps) {
     >
       <StepIntro title={t('start.title')} message={t('start.message')} />
       <OfflineBanner message={t('start.offline')} />
-      {hasSessionEnded && (
-        <Notice
-          icon={KeyRound}
-          title={t('sessionEnded.title')}
-          message={t('sessionEnded.message')}
-        />
-      )}
       <ListGroup>
         {ASSURANCES.map(({ name, icon, tone }) => (
           <ListRow
@@ -72,7 +59,6 @@ export function AccountStepScreen({ navigation }: OnboardingScreenProps) {
           />
         ))}
       </ListGroup>
-      {hasSessionEnded && <EraseDeviceButton />}
     </Screen>
   );
 }

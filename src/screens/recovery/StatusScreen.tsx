@@ -13,7 +13,7 @@ export function StatusScreen({
     <Screen>
       <View className="grow justify-center">
         <EmptyState {...content} />
-        {children}
+        <View className="-mt-2 gap-3">{children}</View>
       </View>
     </Screen>
   );
