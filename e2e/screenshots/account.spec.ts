@@ -16,6 +16,10 @@ test('onboarding', async ({ phone, page, t, captureState }) => {
   await pressContinue();
   await captureState('account-start');
 
+  await phone.pressButton(t('account:start.continueWithEmail'));
+  await captureState('account-email-sign-in');
+  await phone.pressButton(t('actions.back'));
+
   await phone.updateDevice({ isOnline: false });
   await phone.pressButton(t('account:start.continueAnonymously'));
   await expect(phone.findText(t('account:errors.offline'))).toBeVisible();
@@ -43,12 +47,25 @@ test('e-mail and account switch', async ({ phone, page, t, captureState }) => {
   await codeField.fill('481');
   await captureState('account-email-code');
 
-  await codeField.fill(await readEmailCode(email));
+  const code = await readEmailCode(email);
+  await codeField.fill(code === '481000' ? '481001' : '481000');
+  await expect(page.getByRole('alert').filter({ visible: true })).toBeVisible();
+  await captureState('account-email-code-wrong');
+
+  await codeField.fill(code);
   await expect(phone.findText(t('account:switch.title'))).toBeVisible();
   await captureState('account-switch');
 
   await phone.pressButton(t('account:switch.confirm'));
   await phone.openTab(t('tabs.more'));
+  await phone.pressButton(t('account:profile.title'));
+  await captureState('account-profile-email');
+  await phone.pressButton(t('actions.back'));
+
+  await phone.pressButton(t('account:privacy.title'));
+  await captureState('account-privacy-email');
+  await phone.pressButton(t('actions.back'));
+
   await phone.pressButton(t('account:signOut.action'));
   await captureState('account-sign-out-email');
 });
@@ -72,8 +89,7 @@ test('More', async ({ phone, page, t, captureState }) => {
   await captureState('account-about');
   await phone.pressButton(t('account:licenses.title'));
   await captureState('account-licenses');
-  await page.mouse.wheel(0, 700);
-  await phone.findButton(/@hebcal\/core/).scrollIntoViewIfNeeded();
+  await phone.findButton(/@babel\/runtime/).evaluate(row => row.scrollIntoView());
   await captureState('account-licenses-libraries');
   await phone.pressButton(/@hebcal\/core/);
   await captureState('account-license');
@@ -93,7 +109,15 @@ test('Privacy and deletion', async ({ phone, page, t, captureState }) => {
   await captureState('account-assistant-data');
   await phone.pressButton(t('actions.back'));
 
+  await phone.updateDevice({ isOnline: false });
+  await phone.pressButton(t('account:export.title'));
+  await expect(phone.findText(t('account:errors.offline'))).toBeVisible();
+  await captureState('account-export-failed');
+
   await phone.pressButton(t('account:deletion.action'));
+  await captureState('account-deletion-offline');
+  await phone.updateDevice({ isOnline: true });
+  await expect(phone.findText(t('account:errors.offline'))).toBeHidden({ timeout: 10_000 });
   await captureState('account-deletion');
 
   await page.route('**/api/account', route => route.abort());
@@ -125,4 +149,19 @@ test('recovery', async ({ phone, page, t, captureState }) => {
   await phone.pressButton(t('account:keyLost.action'));
   await expect(phone.findText(t('account:sessionEnded.title'))).toBeVisible();
   await captureState('account-session-ended');
+
+  await phone.pressButton(t('account:erase.action'));
+  await captureState('account-erase');
+});
+
+test('render error', async ({ phone, page, t, captureState }) => {
+  await phone.launchSignedIn();
+  await page.evaluate(() => {
+    window.preview.services.clock.getNow = () => {
+      throw new Error('The clock is unavailable.');
+    };
+  });
+  await phone.openTab(t('tabs.calendar'));
+  await expect(phone.findText(t('states.crash'))).toBeVisible();
+  await captureState('account-render-error');
 });
