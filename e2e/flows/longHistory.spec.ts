@@ -67,6 +67,19 @@ test('a thread of 2,000 messages opens at its end and scrolls to its start', asy
   expect(await page.getByText(/^Question \d+$/).count()).toBeLessThan(MAX_RENDERED_ROW_COUNT);
 });
 
+test('a button returns from earlier questions to the latest', async ({ phone, page, t }) => {
+  await serveThread(page, 30);
+  await phone.launchSignedIn();
+  await phone.pressButton(/^Study/);
+  await expect(phone.findText('Question 30')).toBeInViewport();
+  await scrollUntilRendered(page, 'Question 1', -3000);
+
+  await phone.pressButton(t('ask:scrollToLatest'));
+
+  await expect(phone.findText('Question 30')).toBeInViewport();
+  await expect(phone.findButton(t('ask:scrollToLatest'))).toBeHidden();
+});
+
 test('a follow-up and its answer scroll into view', async ({ phone, page, t }) => {
   await serveThread(page, 30);
   await phone.launchSignedIn();

@@ -46,6 +46,14 @@ const SOURCE_ROUTE = '**/api/library/sources/*';
 
 const failRequests = (page: Page, url: string) => page.route(url, route => route.abort());
 
+/** Keeps the requests pending, and returns a function that fails them. */
+async function holdRequests(page: Page, url: string): Promise<() => void> {
+  let failRequest = () => {};
+  const failure = new Promise<void>(resolve => (failRequest = resolve));
+  await page.route(url, route => failure.then(() => route.abort()));
+  return failRequest;
+}
+
 test('Ask tab', async ({ phone, page, t, language, captureState }) => {
   const questions = QUESTIONS[language];
   await phone.launchSignedIn({ movement: 'conservative' });
@@ -86,9 +94,7 @@ test('Ask tab', async ({ phone, page, t, language, captureState }) => {
 });
 
 test('Ask tab without its list', async ({ phone, page, t, captureState }) => {
-  let failRequest = () => {};
-  const failure = new Promise<void>(resolve => (failRequest = resolve));
-  await page.route('**/api/conversations?*', route => failure.then(() => route.abort()));
+  const failRequest = await holdRequests(page, '**/api/conversations?*');
   await phone.launchSignedIn();
   await captureState('ask-loading');
 
@@ -106,8 +112,12 @@ test('question that is not sent', async ({ phone, page, t, language, captureStat
   await findComposer(phone, t).fill(`${QUESTIONS[language].driving} `.repeat(200));
   await captureState('ask-too-long');
 
-  await failRequests(page, '**/api/chat');
+  const failRequest = await holdRequests(page, '**/api/chat');
   await sendQuestion(phone, t, QUESTIONS[language].emergency);
+  await phone.findButton(t('ask:emergency.entry')).waitFor();
+  await captureState('ask-no-response');
+
+  failRequest();
   await phone.findButton(t('actions.retry')).waitFor();
   await captureState('ask-unsent');
 

@@ -12,11 +12,12 @@ import { SuggestedQuestions } from './SuggestedQuestions';
 
 interface AskIntroProps {
   isFirstUse: boolean;
+  hasConversations: boolean;
   onAsk: (question: string) => void;
 }
 
 /** The part of the Ask tab above the conversations. */
-export function AskIntro({ isFirstUse, onAsk }: AskIntroProps) {
+export function AskIntro({ isFirstUse, hasConversations, onAsk }: AskIntroProps) {
   const { t } = useTranslation('ask');
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
@@ -24,7 +25,7 @@ export function AskIntro({ isFirstUse, onAsk }: AskIntroProps) {
   return (
     <View className="gap-3 pb-3">
       <NextCandleLightingCard />
-      <OfflineBanner message={t('offline.home')} />
+      <OfflineBanner message={hasConversations ? t('offline.home') : undefined} />
       <Composer
         placeholder={t('composer.placeholder')}
         text={text}

@@ -28,7 +28,8 @@ export function AskScreen({ navigation }: AskScreenProps<'Ask'>) {
   const dateCaption = useDateCaption();
   const greeting = t(`greeting.${getPartOfDay(useNow())}`);
   const { conversations, query, ...list } = useConversations();
-  const isFirstUse = query.data !== undefined && conversations.length === 0;
+  const hasConversations = conversations.length > 0;
+  const isFirstUse = query.data !== undefined && !hasConversations;
 
   function startConversation(question: string) {
     navigation.navigate('Thread', { id: chat.startConversation(question) });
@@ -53,7 +54,13 @@ export function AskScreen({ navigation }: AskScreenProps<'Ask'>) {
       <ConversationList
         conversations={conversations}
         hasTabBar
-        ListHeaderComponent={<AskIntro isFirstUse={isFirstUse} onAsk={startConversation} />}
+        ListHeaderComponent={
+          <AskIntro
+            isFirstUse={isFirstUse}
+            hasConversations={hasConversations}
+            onAsk={startConversation}
+          />
+        }
         ListEmptyComponent={isFirstUse ? null : <ConversationsPlaceholder query={query} />}
         ListFooterComponent={<OlderItemsStatus list={list} />}
         onEndReached={list.loadOlder}

@@ -32,6 +32,16 @@ test('the numbers are reachable when the server is down', async () => {
   expect(links.openedUrls).toEqual(['tel:3114']);
 });
 
+test('the numbers are reachable while the server does not respond', async () => {
+  const { http, links } = await renderSignedInApp();
+  http.delay('POST /chat');
+  await askQuestion(URGENT_QUESTION);
+
+  await callCrisisLine();
+
+  expect(links.openedUrls).toEqual(['tel:3114']);
+});
+
 test('the numbers are reachable when the user is rate-limited', async () => {
   const { http, links } = await renderSignedInApp();
   http.refuse('POST /chat', { status: 429, code: 'rate_limited' });

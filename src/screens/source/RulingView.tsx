@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Footnote } from '../../components/Footnote';
 import { useLanguage } from '../../contexts/LanguageContext';
-import { detectTextLanguage } from '../../domain/chat/textLanguage';
+import { formatTitle } from '../../domain/chat/displayText';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { Schemas } from '../../services/api/apiClient';
 
@@ -24,9 +24,7 @@ export function RulingView({ ruling }: { ruling: Schemas['RulingDetail'] }) {
         <Badge label={t(`common:movements.${ruling.movement}`)} />
       </View>
       <Card className="gap-3 p-4">
-        <AppText variant="bodyStrong" language={detectTextLanguage(ruling.title, language)}>
-          {ruling.title}
-        </AppText>
+        <AppText variant="bodyStrong">{formatTitle(ruling.title, language)}</AppText>
         <AppText selectable>{ruling.text}</AppText>
         <Divider />
         <AppText variant="caption" color="textMuted">

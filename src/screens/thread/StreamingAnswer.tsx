@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Skeleton } from '../../components/Skeleton';
 import type { Attempt } from '../../services/chat/chatTypes';
+import { DelayedEmergencyButton } from '../emergency/DelayedEmergencyButton';
 import { AnswerCard } from './AnswerCard';
 import { AnswerText } from './AnswerText';
 import { SourceList } from './SourceList';
@@ -26,6 +27,7 @@ export function StreamingAnswer({ attempt }: { attempt: Attempt }) {
           <Skeleton className="h-3.5 w-3/5" />
         </View>
       )}
+      {isSending && !attempt.isAccepted && <DelayedEmergencyButton />}
       <SourceList
         sources={isSending ? draft.consultedSources : draft.sources}
         isCited={!isSending}
