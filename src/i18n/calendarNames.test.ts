@@ -39,5 +39,5 @@ test.each([
 });
 
 test('a festival day in Hebrew does not read as a weekday', () => {
-  expect(formatEventName({ type: 'holiday', id: 'pesach', dayNumber: 2 }, 'he')).toBe('פסח ב׳');
+  expect(formatEventName({ type: 'holiday', id: 'pesach', dayNumber: 2 }, 'he')).toBe('ב׳ של פסח');
 });

@@ -91,6 +91,12 @@ describe('the week', () => {
     expect(screen.getByText('Havdalah over wine follows the fast')).toBeOnTheScreen();
   });
 
+  test('says on its card when a fast starts during Shabbat', async () => {
+    await openCalendar({ now: '2029-07-19T09:00+02:00' });
+
+    expect(screen.getByText('The fast starts on Saturday at 21:43')).toBeOnTheScreen();
+  });
+
   test('says on its card that the Chanukah candles come first', async () => {
     await openCalendar({ now: '2027-12-24T09:00+01:00' });
 

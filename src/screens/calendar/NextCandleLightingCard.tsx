@@ -14,6 +14,7 @@ import {
   joinPhrases,
   listObservanceNotes,
 } from '../../i18n/observanceText';
+import { capitalizeFirstLetter } from '../../i18n/timeFormatter';
 import { KIND_ICONS } from './icons';
 
 /** With less room than this at the normal text size, the time moves below the text. */
@@ -28,6 +29,7 @@ export function NextCandleLightingCard() {
   const period = getNextRestPeriod(schedule, now);
   const time = getNextRestPeriodTime(period, now);
   const date = getObservanceDate(time, formatter);
+  const notes = joinPhrases(listObservanceNotes(time.day, language));
 
   return (
     <Pressable
@@ -43,16 +45,17 @@ export function NextCandleLightingCard() {
               {`${formatObservanceName(time.day, language)} ${formatter.formatRelativeDate(date, today)}`}
             </AppText>
             <AppText variant="caption" color="heroMuted">
-              {joinPhrases([
-                place.name,
-                formatRestPeriodName(period, language),
-                ...listObservanceNotes(time.day, language),
-              ])}
+              {joinPhrases([place.name, formatRestPeriodName(period, language)])}
             </AppText>
           </View>
           {time.at !== null && (
             <AppText variant="heading" color="heroHighlight">
               {formatObservanceTime(time, formatter)}
+            </AppText>
+          )}
+          {notes !== '' && (
+            <AppText variant="label" color="heroText" className="w-full pt-1">
+              {capitalizeFirstLetter(notes)}
             </AppText>
           )}
         </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -9,8 +9,12 @@ import { joinPhrases } from '../../i18n/observanceText';
 import { listObservanceRows, type ObservanceRow } from './observanceRows';
 import { describeAdjacentDate } from './timeText';
 
+/** With less room than this at the normal text size, the time moves below the title. */
+const MIN_TITLE_WIDTH = 104;
+
 export function ObservanceList({ day, calendar }: { day: CalendarDay; calendar: Calendar }) {
   const { t } = useTranslation('calendar');
+  const { fontScale } = useWindowDimensions();
   const { formatter } = calendar;
   const rows = listObservanceRows(day, calendar);
   if (rows.length === 0) {
@@ -27,11 +31,15 @@ export function ObservanceList({ day, calendar }: { day: CalendarDay; calendar: 
   return (
     <View className="gap-4 rounded-card bg-accentMuted p-4">
       {rows.map(row => (
-        <View key={row.title} accessible className="flex-row items-center gap-3">
-          <Icon icon={row.icon} color="accent" />
-          <View className="flex-1">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-              <AppText variant="bodyStrong" className="shrink">
+        <View key={row.title} accessible>
+          <View className="flex-row items-center gap-3">
+            <Icon icon={row.icon} color="accent" />
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+              <AppText
+                variant="bodyStrong"
+                className="shrink grow"
+                style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}
+              >
                 {row.title}
               </AppText>
               {typeof row.at === 'number' && (
@@ -40,10 +48,10 @@ export function ObservanceList({ day, calendar }: { day: CalendarDay; calendar: 
                 </AppText>
               )}
             </View>
-            <AppText variant="caption" color="textMuted">
-              {formatSubtitle(row)}
-            </AppText>
           </View>
+          <AppText variant="caption" color="textMuted" className="ps-8">
+            {formatSubtitle(row)}
+          </AppText>
         </View>
       ))}
     </View>

@@ -19,7 +19,6 @@ import {
   listLightingPreparations,
 } from '../../i18n/observanceText';
 import { NO_BREAK_SPACE } from '../../i18n/timeFormatter';
-import { formatFastTimes } from './timeText';
 
 /** The remaining candle lightings and the havdalah of the current or next Shabbat or festival. */
 export function RestPeriodCard({ calendar }: { calendar: Calendar }) {
@@ -32,11 +31,16 @@ export function RestPeriodCard({ calendar }: { calendar: Calendar }) {
   const times = listRestPeriodTimes(period).filter(
     ({ day }) => day.date >= today || day.date >= nextDate,
   );
+  const fastStart = times.find(({ day }) => day.fastTonight)?.day.fastTonight?.start;
   const cautions = [
     ...times.flatMap(({ day }) => listLightingPreparations(day, formatter.language)),
     times.some(({ day }) => day.candleLighting?.isFromExistingFlame) &&
       t('candles.existingFlameOnFestival'),
-    ...times.map(({ day }) => day.fastTonight && formatFastTimes(day, formatter)),
+    fastStart &&
+      t('fast.startsOn', {
+        time: formatter.formatTime(fastStart),
+        weekday: formatter.formatDate(formatter.getDate(fastStart), 'weekday'),
+      }),
     period.lastDay.havdalah?.isPostponedByFast && t('havdalah.postponed'),
   ].filter(caution => typeof caution === 'string');
 

@@ -8,7 +8,7 @@ import { formatObservanceName } from '../../i18n/observanceText';
 import type { TimeFormatter } from '../../i18n/timeFormatter';
 import type { Tone } from '../../theme/tones';
 import { KIND_ICONS } from './icons';
-import { formatFastTimes, formatTimeOnDay } from './timeText';
+import { formatTimeOnDay } from './timeText';
 
 export interface DayBadge {
   label: string;
@@ -42,6 +42,23 @@ function createObservanceBadge(day: CalendarDay, formatter: TimeFormatter): DayB
     tone: 'accent',
     icon: KIND_ICONS[day.candleLighting ? 'candles' : 'havdalah'].icon,
   };
+}
+
+/** The times of a public fast that begins or ends on `day`, or null when it has none. */
+function formatFastTimes(day: CalendarDay, formatter: TimeFormatter): string | null {
+  const t = getI18n(formatter.language).getFixedT(null, 'calendar');
+  const { fast, fastTonight } = day;
+  if (fastTonight?.start) {
+    return t('fast.startsAt', { time: formatTimeOnDay(day, fastTonight.start, formatter) });
+  }
+  // The end of Yom Kippur is already given as its havdalah.
+  if (!fast?.start || !fast.end || fast.isForFirstbornOnly || day.havdalah) {
+    return null;
+  }
+  const end = formatTimeOnDay(day, fast.end, formatter);
+  return fast.startsOnPreviousEvening
+    ? t('fast.endsAt', { time: end })
+    : t('fast.span', { start: formatTimeOnDay(day, fast.start, formatter), end });
 }
 
 /** The events of `day`, then the times of its fast and of its candle lighting or havdalah. */

@@ -46,21 +46,5 @@ export function formatPrayerWindow(
   }
   return end === null
     ? t('time.from', { time: formatTime(start) })
-    : `${formatTime(start)} – ${formatTime(end)}`;
-}
-
-/** The times of a public fast that begins or ends on `day`, or null when it has none. */
-export function formatFastTimes(day: CalendarDay, formatter: TimeFormatter): string | null {
-  const t = getI18n(formatter.language).getFixedT(null, 'calendar');
-  const { fast, fastTonight } = day;
-  if (fastTonight?.start) {
-    return t('fast.startsAt', { time: formatTimeOnDay(day, fastTonight.start, formatter) });
-  }
-  if (!fast?.start || !fast.end || fast.isForFirstbornOnly) {
-    return null;
-  }
-  const end = formatTimeOnDay(day, fast.end, formatter);
-  return fast.startsOnPreviousEvening
-    ? t('fast.endsAt', { time: end })
-    : t('fast.span', { start: formatTimeOnDay(day, fast.start, formatter), end });
+    : t('time.range', { start: formatTime(start), end: formatTime(end) });
 }
