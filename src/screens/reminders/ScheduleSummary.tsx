@@ -44,7 +44,7 @@ export function ScheduleSummary() {
   const { formatTime, formatDate, formatRelativeDate, getDate } = calendar.formatter;
   const coverage = t('summary.count', {
     count: alerts.length,
-    date: formatDate(getDate(last.fireAt), 'short'),
+    date: formatDate(getDate(last.fireAt), 'dayAndMonth'),
   });
   return (
     <View className="rounded-card bg-successMuted">
