@@ -7,6 +7,7 @@ import type { StudyCard } from '../../domain/learning/deck';
 
 /** Hebrew text up to this length is a letter with its final form, and is set larger. */
 const MAX_LETTER_LENGTH = 3;
+const LETTER_STYLE = { fontSize: 104, lineHeight: 120 };
 
 interface CardFaceProps {
   card: StudyCard;
@@ -16,13 +17,15 @@ interface CardFaceProps {
 }
 
 export function CardFace({ card, language, showsAnswer, onPress }: CardFaceProps) {
+  const isLetter = card.hebrew !== null && card.hebrew.length <= MAX_LETTER_LENGTH;
   return (
     <View className="flex-1 overflow-hidden rounded-sheet border border-border bg-surface">
       <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
         <Pressable role="button" onPress={onPress} className="grow justify-center gap-3 p-6">
           {card.hebrew !== null && (
             <AppText
-              variant={card.hebrew.length <= MAX_LETTER_LENGTH ? 'display' : 'title'}
+              variant={isLetter ? 'display' : 'title'}
+              style={isLetter && LETTER_STYLE}
               language="he"
               color="primary"
               align="center"

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useRef } from 'react';
@@ -7,6 +8,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ScreenFooter } from '../../components/ScreenFooter';
+import { useDirection } from '../../contexts/LanguageContext';
 import type { Language } from '../../domain/language';
 import type { StudyCard } from '../../domain/learning/deck';
 import type { Verdict } from '../../domain/learning/progress';
@@ -25,6 +27,7 @@ interface CardStackProps {
 
 export function CardStack({ card, language, swipeIndex, remainingCount, onSwipe }: CardStackProps) {
   const { t } = useTranslation('learn');
+  const isRightToLeft = useDirection() === 'rtl';
   const topCard = useRef<SwipeableCardHandle>(null);
 
   return (
@@ -45,7 +48,7 @@ export function CardStack({ card, language, swipeIndex, remainingCount, onSwipe 
           {t(swipeIndex === 0 ? 'study.firstHint' : 'study.hint')}
         </AppText>
         {/* Each button is on the side of its swipe, in a right-to-left layout too. */}
-        <View className="flex-row gap-3" style={{ direction: 'ltr' }}>
+        <View className={clsx('gap-3', isRightToLeft ? 'flex-row-reverse' : 'flex-row')}>
           <Button
             label={t('study.review')}
             icon={RotateCcw}

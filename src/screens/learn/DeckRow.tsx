@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Apple from 'lucide-react-native/icons/apple';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Flame from 'lucide-react-native/icons/flame';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import MoonStar from 'lucide-react-native/icons/moon-star';
 import PenTool from 'lucide-react-native/icons/pen-tool';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -25,7 +25,7 @@ const DEFAULT_TILE = { icon: ScrollText, tone: 'accent' } as const;
 const TILES: Record<string, { icon: LucideIcon; tone: Tone }> = {
   candles: { icon: Flame, tone: 'accent' },
   family: { icon: HeartHandshake, tone: 'primary' },
-  festival: { icon: MoonStar, tone: 'primary' },
+  festival: { icon: CalendarDays, tone: 'primary' },
   food: { icon: Apple, tone: 'success' },
   generated: { icon: Sparkles, tone: 'primary' },
   kitchen: { icon: Utensils, tone: 'success' },

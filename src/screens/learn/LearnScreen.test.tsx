@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp, renderSignedInApp } from '../../../test/renderApp';
 import { enterText, openTab, pressButton } from '../../../test/userActions';
 import { storedDeckProgress } from '../../services/learning/storedDecks';
+import { RECORD_STORAGE_NAME } from '../../services/storage/recordStore';
 
 const createText = (text: string) => ({ en: text, fr: text, he: text });
 
@@ -129,6 +130,18 @@ test('a generated deck can be deleted', async () => {
   await pressButton('Delete deck');
 
   await waitFor(() => expect(screen.queryByText('Your decks')).toBeNull());
+});
+
+test('one Retry lists the decks after the storage has failed', async () => {
+  const storage = (await renderSignedInApp()).openStorage(RECORD_STORAGE_NAME);
+  const listKeys = jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('Read failed.'));
+  await openTab('Learn');
+  await screen.findByRole('button', { name: 'Retry' });
+  listKeys.mockRestore();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Blessings over food')).toBeOnTheScreen();
 });
 
 test('a deck without progress offers no reset', async () => {

@@ -53,11 +53,15 @@ export function LearnScreen({ navigation }: TabScreenProps<LearnStackParamList, 
     );
   }
 
+  function retryLoading() {
+    generatedDecks.retry();
+    progressRecords.retry();
+  }
+
   function renderContent() {
-    const failedCollection = [generatedDecks, progressRecords].find(({ error }) => error);
-    if (failedCollection) {
-      const { error, retry } = failedCollection;
-      return <ErrorState message={describeError(error)} onRetry={retry} />;
+    const error = generatedDecks.error ?? progressRecords.error;
+    if (error) {
+      return <ErrorState message={describeError(error)} onRetry={retryLoading} />;
     }
     if (generatedDecks.isLoading || progressRecords.isLoading) {
       return <SkeletonList rowCount={6} />;
