@@ -120,9 +120,9 @@
     fr: Le libre arbitre
     he: בחירה חופשית
   terms:
-    en: [free will, predestination, yetzer hara, evil inclination, original sin, fate, destiny]
-    fr: [libre arbitre, prédestination, mauvais penchant, péché originel, destin, destin]
-    he: [בחירה חופשית, ידיעה ובחירה, יצר הרע, הכול צפוי, גורל, גורל]
+    en: [free will, predestination, yetzer hara, evil inclination, original sin, fate, destiny, devil, satan, god knows everything]
+    fr: [libre arbitre, prédestination, mauvais penchant, péché originel, destin, diable, satan, dieu sait tout, avoir le choix]
+    he: [בחירה חופשית, ידיעה ובחירה, יצר הרע, הכול צפוי, גורל, שטן, אלוהים יודע הכול]
   summary:
     en: 'Every person is free to choose good or evil and is responsible for the choice. People have both a good and an evil inclination, but are not born guilty. Rabbi Akiva holds both sides of the paradox: all is foreseen, yet freedom is given.'
     fr: 'Chacun est libre de choisir le bien ou le mal et en répond. L’être humain a un bon et un mauvais penchant, mais ne naît pas coupable. Rabbi Akiva tient les deux termes du paradoxe : tout est prévu, et la liberté est donnée.'
@@ -141,7 +141,7 @@
     fr: La souffrance du juste
     he: צדיק ורע לו
   terms:
-    en: [why do bad things happen, suffering, problem of evil, job, reward and punishment, angry at god, why does god allow, why does god let, believe after the holocaust, tragedy]
+    en: [why do bad things happen, suffering, problem of evil, job, reward and punishment, angry at god, why does god allow, believe after the holocaust, tragedy]
     fr: [pourquoi la souffrance, problème du mal, job, souffrance du juste, récompense et châtiment, pourquoi dieu laisse, pourquoi dieu permet, croire après la shoah, malheur]
     he: [צדיק ורע לו, ייסורים, בעיית הרוע, איוב, שכר ועונש, דברים רעים לאנשים טובים, אמונה אחרי השואה, אסון]
   summary:

@@ -236,9 +236,9 @@
     fr: La prière du voyageur et le Gomel
     he: תפילת הדרך וברכת הגומל
   terms:
-    en: [tefilat haderech, traveler's prayer, hagomel, bentch gomel, after surgery, after a flight, survived an accident, after a car accident]
-    fr: [prière du voyageur, tefilat hadérekh, gomel, après une opération, après un vol, après un accident]
-    he: [תפילת הדרך, ברכת הגומל, הגומל אחרי טיסה, הגומל ליולדת, ארבעה צריכים להודות, ניצל מתאונה]
+    en: [tefilat haderech, traveler's prayer, hagomel, bentch gomel, after surgery, after a flight, survived an accident, after a car accident, prayer before a flight]
+    fr: [prière du voyageur, tefilat hadérekh, gomel, après une opération, après un vol, après un accident, prière avant l’avion]
+    he: [תפילת הדרך, ברכת הגומל, הגומל אחרי טיסה, הגומל ליולדת, ארבעה צריכים להודות, ניצל מתאונה, תפילה לפני טיסה]
   summary:
     en: The traveler's prayer is said after leaving town on a journey of about four kilometers or more. HaGomel gives thanks after crossing a sea or desert, recovering from serious illness or leaving prison, and commonly after childbirth or other danger. It is said before a minyan, usually at the Torah reading.
     fr: La prière du voyageur se dit une fois sorti de la ville, pour un trajet d’environ quatre kilomètres ou plus. Le Gomel remercie après une traversée de mer ou de désert, une maladie grave ou la prison, et couramment après un accouchement ou un autre danger. On le dit devant un minyan, en général à la lecture de la Torah.

@@ -5,9 +5,9 @@
     fr: La tsedaka
     he: צדקה
   terms:
-    en: [tzedakah, charity, maaser, give ten percent, tithe income, eight levels of charity]
-    fr: [tsedaka, charité, maasser, dîme, dix pour cent, don aux pauvres]
-    he: [צדקה, מעשר כספים, חומש, שמונה מעלות בצדקה, עניי עירך]
+    en: [tzedakah, charity, maaser, give ten percent, tithe income, eight levels of charity, homeless, give money]
+    fr: [tsedaka, charité, maasser, dîme, dix pour cent, don aux pauvres, sdf, donner de l’argent]
+    he: [צדקה, מעשר כספים, חומש, שמונה מעלות בצדקה, עניי עירך, לתת כסף]
   summary:
     en: Giving to those in need is an obligation, even for the poor. A tenth of income is the usual measure and a fifth is generous, with one's relatives and town coming first. It is given kindly and discreetly, and the highest form helps someone to become self-supporting.
     fr: Donner à qui est dans le besoin est une obligation, même pour un pauvre. Le dixième du revenu est la mesure ordinaire et le cinquième la mesure généreuse, les proches et sa ville passant d’abord. On donne avec bonté et discrétion, et le plus haut degré est d’aider quelqu’un à devenir autonome.
@@ -28,7 +28,7 @@
   terms:
     en: [business ethics, overcharging, fraud, deceive a customer, geneivat daat, fair weights, tell the buyer, hide a defect, inflate an invoice, misleading advertising]
     fr: [éthique des affaires, fraude, tromper un client, prix abusif, poids justes, cacher un défaut, gonfler une facture, acheteur]
-    he: [אונאה, גניבת דעת, משא ומתן באמונה, מידות ומשקלות, הונאה במסחר, להסתיר פגם, לרמות לקוח, חשבונית]
+    he: [אונאה, גניבת דעת, משא ומתן באמונה, מידות ומשקלות, הונאה במסחר, להסתיר פגם, לרמות לקוח, חשבונית, עודף]
   summary:
     en: It is forbidden to deceive anyone, Jew or non-Jew, in trade. Defects must be disclosed, measures must be exact, and another's ignorance of the market price may not be exploited. One should keep one's word even without a contract.
     fr: Il est interdit de tromper quiconque, juif ou non, dans le commerce. On signale les défauts, on mesure avec exactitude et l’on n’exploite pas l’ignorance du prix du marché. On tient parole même sans contrat.
@@ -47,9 +47,9 @@
     fr: Vol et dommages
     he: גניבה, גזל ונזיקין
   terms:
-    en: [stealing, theft, borrow without permission, stolen goods, damage property, broke a borrowed item, pirating, copyright, shoplifting]
-    fr: [vol, voler, emprunter sans permission, recel, dommage, objet emprunté cassé, piratage, téléchargement illégal]
-    he: [גניבה, גזל, שואל שלא מדעת, השבת גזלה, נזק, דיני שומרים, זכויות יוצרים, הורדה פיראטית]
+    en: [stealing, theft, borrow without permission, stolen goods, damage property, broke a borrowed item, pirating, copyright, shoplifting, damage a neighbor's property]
+    fr: [vol, voler, emprunter sans permission, recel, dommage, objet emprunté cassé, piratage, téléchargement illégal, rembourser un dégât]
+    he: [גניבה, גזל, שואל שלא מדעת, השבת גזלה, נזק, דיני שומרים, זכויות יוצרים, הורדה פיראטית, נזק לשכן]
   summary:
     en: Taking even a trivial amount from anyone is forbidden, as is buying stolen goods or borrowing without permission. What was taken must be returned. A person pays for damage that they cause, even by accident, and a borrower is liable for almost any loss.
     fr: Prendre quoi que ce soit à quiconque est interdit, tout comme acheter un objet volé ou emprunter sans permission. Ce qui a été pris doit être rendu. On paie le dommage causé, même par accident, et l’emprunteur répond de presque toute perte.
@@ -111,7 +111,7 @@
   terms:
     en: [pay workers on time, wages, employee rights, employer, wasting time at work, pay late, cleaning lady, housekeeper, nanny]
     fr: [payer le salaire à temps, salaire, droits des salariés, employeur, travailleur, payer en retard, femme de ménage, nounou]
-    he: [שכר שכיר, הלנת שכר, בל תלין, זכויות עובדים, מעסיק, איחור בתשלום, עוזרת בית, מטפלת]
+    he: [שכר שכיר, הלנת שכר, בל תלין, זכויות עובדים, מעסיק, איחור בתשלום, עוזרת בית]
   summary:
     en: Wages must be paid on time, and local custom sets the terms that were left unsaid. A worker in turn owes honest effort and may not waste the employer's time.
     fr: Le salaire doit être payé à temps, et l’usage local règle ce qui n’a pas été convenu. Le salarié doit en retour un travail honnête, sans gaspiller le temps de l’employeur.
@@ -130,9 +130,9 @@
     fr: Gaspillage et environnement
     he: בל תשחית ושמירת הסביבה
   terms:
-    en: [bal tashchit, waste food, environment, cut down a fruit tree, ecology, climate change, recycling, pollution]
+    en: [bal tashchit, waste food, environment, cut down a fruit tree, ecology, climate change, pollution]
     fr: [bal tachhit, gaspillage, environnement, abattre un arbre fruitier, écologie, changement climatique, recyclage, pollution]
-    he: [בל תשחית, בזבוז מזון, איכות הסביבה, כריתת עץ פרי, קיימות, משבר האקלים, מיחזור, זיהום]
+    he: [בל תשחית, בזבוז מזון, איכות הסביבה, כריתת עץ פרי, קיימות, משבר האקלים, זיהום]
   summary:
     en: The Torah forbids cutting down fruit trees even in war, and the sages extended this to all needless destruction, including of food and clothing. A tree that causes damage may be removed. Modern environmental teaching also draws on humanity's charge to work and guard the garden.
     fr: La Torah interdit d’abattre les arbres fruitiers même en guerre, et les sages l’ont étendu à toute destruction inutile, nourriture et vêtements compris. Un arbre nuisible peut être enlevé. La pensée écologique s’appuie aussi sur la mission de cultiver et de garder le jardin.

@@ -5,9 +5,9 @@
     fr: La médisance
     he: לשון הרע ורכילות
   terms:
-    en: [lashon hara, loshon hora, gossip, slander, speak badly, warn someone]
-    fr: [lachon hara, médisance, calomnie, commérage, dire du mal]
-    he: [לשון הרע, רכילות, הוצאת שם רע, שמירת הלשון, לשון הרע לתועלת]
+    en: [lashon hara, loshon hora, gossip, slander, speak badly, warn someone, talk behind someone's back, rumor]
+    fr: [lachon hara, médisance, calomnie, commérage, dire du mal, critiquer les autres, rumeur]
+    he: [לשון הרע, רכילות, הוצאת שם רע, שמירת הלשון, לשון הרע לתועלת, מאחורי הגב]
   summary:
     en: It is forbidden to speak damagingly of another even when it is true, to carry tales, or to accept such talk. Speaking up to protect someone from harm is allowed and can be required. These laws are never a reason to keep silent about abuse.
     fr: Il est interdit de dire du mal d’autrui même si c’est vrai, de colporter ou d’accepter de tels propos. Parler pour protéger quelqu’un est permis, parfois obligatoire. Ces lois ne justifient jamais de taire des violences.
@@ -109,9 +109,9 @@
     fr: Paroles blessantes, reproche et rancune
     he: אונאת דברים, תוכחה ונטירה
   terms:
-    en: [embarrass someone, public shaming, rebuke, revenge, hold a grudge, onaat devarim]
-    fr: [humilier, faire honte, réprimander, vengeance, rancune]
-    he: [הלבנת פנים, אונאת דברים, תוכחה, נקימה ונטירה, שיימינג]
+    en: [embarrass someone, public shaming, rebuke, revenge, hold a grudge, onaat devarim, bullying]
+    fr: [humilier, faire honte, réprimander, vengeance, rancune, harcèlement]
+    he: [הלבנת פנים, אונאת דברים, תוכחה, נקימה ונטירה, שיימינג, השפלה, בריונות]
   summary:
     en: Hurting someone with words is considered worse than cheating them, and public shaming is especially grave. Someone who has been wronged should say so privately and gently rather than nurse hatred. The Torah forbids both revenge and bearing a grudge.
     fr: Blesser par la parole est jugé pire que frauder, et humilier en public est particulièrement grave. Qui a subi un tort le dit en privé et avec douceur, plutôt que de nourrir la haine. La Torah interdit la vengeance comme la rancune.
@@ -214,9 +214,9 @@
     fr: La bienveillance envers les animaux
     he: צער בעלי חיים
   terms:
-    en: [animal cruelty, tzaar baalei chaim, pets, hunting, vegetarian, feed animals first, vegan]
-    fr: [souffrance animale, animaux de compagnie, chasse, végétarien, nourrir ses animaux, végan]
-    he: [צער בעלי חיים, חיות מחמד, ציד, צמחונות, שילוח הקן, טבעונות]
+    en: [animal cruelty, tzaar baalei chaim, pets, hunting, vegetarian, feed animals first, vegan, neuter a pet]
+    fr: [souffrance animale, animaux de compagnie, chasse, végétarien, nourrir ses animaux, végan, stériliser un animal]
+    he: [צער בעלי חיים, חיות מחמד, ציד, צמחונות, שילוח הקן, טבעונות, לסרס חיית מחמד]
   summary:
     en: Causing an animal needless pain is forbidden, and one should relieve its suffering. Animals in one's care are fed before one sits down to eat. Eating meat is permitted, and some Jews choose vegetarianism on these grounds.
     fr: Faire souffrir un animal sans nécessité est interdit, et l’on doit soulager sa peine. On nourrit ses animaux avant de passer à table. La viande est permise, et certains Juifs choisissent le végétarisme pour ces raisons.

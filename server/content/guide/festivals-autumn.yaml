@@ -35,7 +35,7 @@
     fr: Roch Hachana
     he: ראש השנה
   terms:
-    en: [rosh hashanah, jewish new year, apple and honey, simanim, tashlich, day of judgment]
+    en: [rosh hashanah, jewish new year, apple and honey, simanim, tashlich, day of judgment, throw bread in the river]
     fr: [roch hachana, nouvel an juif, pomme et miel, simanim, tachlikh]
     he: [ראש השנה, תפוח בדבש, סימנים, תשליך, יום הדין]
   summary:
@@ -98,9 +98,9 @@
     fr: La veille de Kippour
     he: ערב יום הכיפורים
   terms:
-    en: [erev yom kippur, kapparot, kaparos, meal before the fast, seudah mafseket]
-    fr: [veille de kippour, kapparot, repas avant le jeûne, séouda mafseket, confession]
-    he: [ערב יום כיפור, כפרות, סעודה מפסקת, וידוי במנחה, טבילה בערב כיפור]
+    en: [erev yom kippur, kapparot, kaparos, meal before the fast, seudah mafseket, swing a chicken]
+    fr: [veille de kippour, kapparot, repas avant le jeûne, séouda mafseket, confession, faire tourner un poulet]
+    he: [ערב יום כיפור, כפרות, סעודה מפסקת, וידוי במנחה, טבילה בערב כיפור, לסובב תרנגול]
   summary:
     en: It is a mitzvah to eat well on the day before Yom Kippur, to ask others' forgiveness, and to confess at the afternoon service. Some perform kapparot with a chicken or with money for charity. The Shulchan Arukh opposed that custom and the Rema defended it.
     fr: La veille de Kippour, c’est une mitsva de bien manger, de demander pardon à autrui et de se confesser à l’office de l’après-midi. Certains font les kapparot avec un poulet ou de l’argent donné aux pauvres. Le Choulhan Aroukh s’oppose à cet usage, que le Rema défend.

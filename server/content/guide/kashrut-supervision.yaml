@@ -81,7 +81,7 @@
     he: אכילה בחוץ, פת ובישולי נוכרים
   terms:
     en: [non-kosher restaurant, vegan restaurant, bishul akum, pat yisrael, bakery bread, eating out, coffee shop, cafe, takeout, eat at a friend's house]
-    fr: [restaurant non cacher, restaurant végétalien, bichoul goy, pain du boulanger, manger dehors, café, cantine, manger chez des amis]
+    fr: [restaurant non cacher, restaurant végétalien, bichoul goy, pain du boulanger, manger dehors, cantine, manger chez des amis]
     he: [מסעדה לא כשרה, מסעדה טבעונית, בישולי גויים, פת ישראל, פת פלטר, בית קפה, מסעדה בלי תעודה]
   summary:
     en: 'Away from a kosher kitchen, the concerns are ingredients, utensils and who cooked. The sages restricted non-Jews'' bread, though many allow a baker''s, and their cooking of important foods that are not eaten raw. A Jew''s part in the cooking lifts that restriction: lighting the fire for Ashkenazim, placing the food for Sephardim.'

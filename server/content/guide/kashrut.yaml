@@ -91,9 +91,9 @@
     fr: Poissons et fruits de mer
     he: דגים ופירות ים
   terms:
-    en: [kosher fish, fins and scales, shellfish, shrimp, lobster, fish and meat, fish with cheese]
-    fr: [poisson cacher, nageoires et écailles, fruits de mer, crevettes, poisson et viande]
-    he: [דגים כשרים, סנפיר וקשקשת, פירות ים, שרימפס, דג ובשר]
+    en: [kosher fish, fins and scales, shellfish, shrimp, lobster, fish and meat, fish with cheese, lox]
+    fr: [poisson cacher, nageoires et écailles, fruits de mer, crevettes, poisson et viande, moules, calamar]
+    he: [דגים כשרים, סנפיר וקשקשת, פירות ים, שרימפס, דג ובשר, סושי, קלמרי]
   summary:
     en: Fish are kosher if they have fins and scales, so shellfish, eel, catfish and shark are not. They need no ritual slaughter and are pareve. The codes forbid eating fish together with meat as a health precaution, and many Sephardim also avoid fish with milk.
     fr: Un poisson est cacher s’il a nageoires et écailles, ce qui exclut fruits de mer, anguille, silure et requin. Il ne demande pas d’abattage rituel et il est parvé. Les codes interdisent de le manger avec de la viande par précaution sanitaire, et bien des Séfarades l’évitent aussi avec le lait.
@@ -150,9 +150,9 @@
     fr: Taches de sang et insectes
     he: דם בביצים ותולעים
   terms:
-    en: [blood spot in egg, check eggs, bugs in lettuce, insects, check vegetables, worms in fruit]
-    fr: [sang dans l'œuf, vérifier les œufs, insectes dans la salade, vérifier les légumes, vers dans les fruits]
-    he: [דם בביצה, בדיקת ביצים, תולעים, חרקים בירקות, בדיקת עלים]
+    en: [blood spot in egg, check eggs, bugs in lettuce, insects, check vegetables, worms in fruit, red spot in an egg]
+    fr: [sang dans l'œuf, vérifier les œufs, insectes dans la salade, vérifier les légumes, vers dans les fruits, tache rouge dans un œuf]
+    he: [דם בביצה, בדיקת ביצים, תולעים, חרקים בירקות, בדיקת עלים, נקודה אדומה בביצה]
   summary:
     en: An egg with a blood spot is customarily discarded, so eggs are cracked into a glass first. Insects are forbidden, so produce that commonly harbors them, such as leafy greens and berries, is washed and inspected. What the naked eye cannot see is not forbidden.
     fr: On jette d’ordinaire un œuf taché de sang, d’où l’usage de le casser d’abord dans un verre. Les insectes étant interdits, on lave et examine les végétaux souvent infestés, comme les salades et les baies. Ce qui est invisible à l’œil nu n’est pas interdit.

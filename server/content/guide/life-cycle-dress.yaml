@@ -5,9 +5,9 @@
     fr: Pudeur, cheveux couverts et isolement
     he: צניעות, כיסוי ראש וייחוד
   terms:
-    en: [tzniut, modest dress, cover hair, sheitel, yichud, shomer negiah]
-    fr: [tsniout, pudeur, se couvrir les cheveux, perruque, yihoud]
-    he: [צניעות, כיסוי ראש לאישה, פאה נוכרית, ייחוד, שמירת נגיעה]
+    en: [tzniut, modest dress, cover hair, sheitel, yichud, shomer negiah, shake a woman's hand, women wearing pants]
+    fr: [tsniout, pudeur, se couvrir les cheveux, perruque, yihoud, serrer la main, femme en pantalon]
+    he: [צניעות, כיסוי ראש לאישה, פאה נוכרית, ייחוד, שמירת נגיעה, ללחוץ יד לאישה, מכנסיים לנשים, חצאית]
   summary:
     en: Modesty in dress and conduct is asked of men and women alike. The codes have married women cover their hair in public, and restrict seclusion and affectionate touch between men and women who are not spouses or close family. Standards vary widely among communities.
     fr: La pudeur dans la tenue et la conduite est demandée aux hommes comme aux femmes. Les codes prescrivent aux femmes mariées de se couvrir les cheveux en public, et limitent isolement et contact affectueux entre hommes et femmes, hors époux et proches. Les normes varient beaucoup selon les communautés.

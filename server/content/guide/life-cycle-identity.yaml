@@ -5,9 +5,9 @@
     fr: Qui est juif
     he: מיהו יהודי
   terms:
-    en: [who is a jew, am i jewish, is my child jewish, jewish father, matrilineal, patrilineal descent, jewish mother, make me jewish, considered jewish, half jewish, jewish ancestry, dna test, jewish grandmother]
-    fr: [qui est juif, suis-je juif, père juif, mère juive, filiation patrilinéaire, origines juives, test adn, grand-mère juive]
-    he: [מיהו יהודי, אב יהודי, אם יהודייה, ייחוס לפי האב, זרע ישראל, שורשים יהודיים, בדיקת דנ״א, סבתא יהודייה]
+    en: [who is a jew, am i jewish, is my child jewish, jewish father, matrilineal, patrilineal descent, jewish mother, half jewish, jewish ancestry, dna test]
+    fr: [qui est juif, suis-je juif, père juif, mère juive, filiation patrilinéaire, test adn]
+    he: [מיהו יהודי, אב יהודי, אם יהודייה, ייחוס לפי האב, זרע ישראל, שורשים יהודיים, בדיקת דנ״א]
   summary:
     en: In rabbinic law a Jew is the child of a Jewish mother or a convert, and remains Jewish whatever their observance. Some movements also recognize descent from the father. Status recognized by one movement may therefore not be recognized by another.
     fr: Selon la loi rabbinique, est juif l’enfant d’une mère juive ou le converti, et il le reste quelle que soit sa pratique. Certains courants reconnaissent aussi la filiation paternelle. Un statut reconnu par l’un peut donc ne pas l’être par un autre.

@@ -63,7 +63,7 @@
     fr: Couples et mariage de même sexe
     he: זוגיות ונישואים חד־מיניים
   terms:
-    en: [gay marriage, same-sex marriage, two men marry, two women marry, homosexuality, lgbt, lesbian, gay rabbi, queer, bisexual, coming out]
+    en: [gay marriage, same-sex marriage, two men marry, two women marry, homosexuality, lgbt, lesbian, gay rabbi, queer, bisexual]
     fr: [mariage homosexuel, homosexualité, lgbt, couple de même sexe, lesbienne, bisexuel, queer]
     he: [נישואים חד מיניים, להט״ב, הומוסקסואליות, זוגיות גאה, לסביות, הומואים, יציאה מהארון]
   summary:

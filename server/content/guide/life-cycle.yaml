@@ -118,8 +118,8 @@
     he: פרייה ורבייה, מניעת היריון ופוריות
   terms:
     en: [be fruitful and multiply, birth control, contraception, ivf, infertility, adoption, birth control pill, surrogacy, egg donation]
-    fr: [croissez et multipliez, contraception, fiv, infertilité, adoption, pilule, pma, gpa]
-    he: [פרו ורבו, מניעת הריון, טיפולי פוריות, הפריה חוץ גופית, אימוץ, גלולות, פונדקאות]
+    fr: [croissez et multipliez, contraception, fiv, infertilité, adoption, pilule, pma, gpa, don d’ovocytes]
+    he: [פרו ורבו, מניעת הריון, טיפולי פוריות, הפריה חוץ גופית, אימוץ, גלולות, פונדקאות, תרומת ביצית]
   summary:
     en: Having children is a mitzvah, classically fulfilled with a son and a daughter. All movements allow contraception to protect health, and differ on other reasons and on methods. Fertility treatment is widely permitted, and raising another's child is highly honored.
     fr: Avoir des enfants est une mitsva, classiquement accomplie avec un fils et une fille. Tous les courants permettent la contraception pour protéger la santé, et divergent sur les autres motifs et les méthodes. Les traitements de fertilité sont largement permis, et élever l’enfant d’autrui est très honoré.

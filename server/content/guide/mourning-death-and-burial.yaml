@@ -5,9 +5,9 @@
     fr: La fin de vie
     he: סוף החיים
   terms:
-    en: [end of life, dying, deathbed, vidui, euthanasia, life support, hospice, assisted suicide, palliative care, terminal illness]
-    fr: [fin de vie, agonie, vidouï, euthanasie, soins palliatifs, suicide assisté, soins palliatifs]
-    he: [סוף החיים, גוסס, וידוי שכיב מרע, המתת חסד, הארכת חיים, טיפול פליאטיבי, חולה סופני]
+    en: [end of life, dying, deathbed, vidui, euthanasia, life support, hospice, assisted suicide, palliative care, terminal illness, intensive care, sedation, feeding tube]
+    fr: [fin de vie, agonie, vidouï, euthanasie, soins palliatifs, suicide assisté, soins intensifs, sédation, débrancher]
+    he: [סוף החיים, גוסס, וידוי שכיב מרע, המתת חסד, הארכת חיים, טיפול פליאטיבי, חולה סופני, טיפול נמרץ, לנתק ממכונות]
   summary:
     en: A dying person is alive in every respect, is not left alone, and may be helped to say the confession and the Shema. The codes forbid hastening death but allow removing what merely delays it. Relieving pain is a duty, and decisions about treatment are made case by case with doctors and family.
     fr: 'Le mourant est un vivant à tous égards : on ne le laisse pas seul et on peut l’aider à dire la confession et le Chema. Les codes interdisent de hâter la mort, mais permettent d’ôter ce qui ne fait que la retarder. Soulager la douleur est un devoir, et les décisions de soins se prennent au cas par cas avec médecins et famille.'
@@ -47,9 +47,9 @@
     fr: Les obsèques et l’inhumation
     he: הלוויה וקבורה
   terms:
-    en: [jewish funeral, burial, taharah, chevra kadisha, shrouds, eulogy, how soon to bury]
-    fr: [enterrement juif, inhumation, toilette mortuaire, hevra kadicha, linceul]
-    he: [הלוויה, קבורה, טהרה, חברה קדישא, תכריכים, הספד]
+    en: [jewish funeral, burial, taharah, chevra kadisha, shrouds, eulogy, how soon to bury, delay a funeral]
+    fr: [enterrement juif, inhumation, toilette mortuaire, hevra kadicha, linceul, retarder l’enterrement]
+    he: [הלוויה, קבורה, טהרה, חברה קדישא, תכריכים, הספד, לדחות הלוויה]
   summary:
     en: The body is watched over, washed and dressed in plain white shrouds, the same for rich and poor. Burial is in the earth and as soon as possible, though it may wait for the honor of the dead, as for relatives to arrive. Escorting the dead and giving a truthful eulogy are acts of kindness.
     fr: Le corps est veillé, lavé et vêtu d’un simple linceul blanc, le même pour riches et pauvres. On inhume en terre et au plus vite, sauf délai en l’honneur du défunt, par exemple pour attendre des proches. Accompagner le mort et en faire un éloge sincère sont des actes de bonté.

@@ -5,9 +5,9 @@
     fr: Les sept jours de deuil
     he: השבעה
   terms:
-    en: [shiva, sitting shiva, seven days of mourning, cover mirrors, low chair, what can a mourner do]
-    fr: [chiva, sept jours de deuil, couvrir les miroirs, s'asseoir par terre, interdits de l'endeuillé]
-    he: [שבעה, יושבים שבעה, דיני אבלות, כיסוי מראות, סעודת הבראה]
+    en: [shiva, sitting shiva, seven days of mourning, cover mirrors, low chair, what can a mourner do, work after a funeral]
+    fr: [chiva, sept jours de deuil, couvrir les miroirs, s'asseoir par terre, interdits de l'endeuillé, travailler après l’enterrement]
+    he: [שבעה, יושבים שבעה, דיני אבלות, כיסוי מראות, סעודת הבראה, לחזור לעבודה אחרי הלוויה]
   summary:
     en: Shiva begins at the burial and ends on the morning of the seventh day. Mourners stay home, sit low, and refrain from work, bathing for pleasure, leather shoes, haircuts and marital relations. Others bring their first meal. Some Reform families observe three days.
     fr: La chiva commence à l’enterrement et s’achève le matin du septième jour. Les endeuillés restent chez eux, s’assoient bas et renoncent au travail, au bain d’agrément, aux chaussures en cuir, à la coupe de cheveux et aux relations conjugales. D’autres leur apportent le premier repas. Certaines familles réformées observent trois jours.

@@ -35,8 +35,8 @@
     fr: Les téfilines
     he: תפילין
   terms:
-    en: [tefillin, phylacteries, put on tefillin, which arm, left-handed, tefillin on shabbat]
-    fr: [téfilines, tefilin, phylactères, mettre les téfilines, gaucher]
+    en: [tefillin, phylacteries, put on tefillin, which arm, left-handed, tefillin on shabbat, boxes on the head, leather straps]
+    fr: [téfilines, tefilin, phylactères, mettre les téfilines, gaucher, boîtiers]
     he: [תפילין, הנחת תפילין, תפילין של יד, תפילין של ראש, איטר]
   summary:
     en: Tefillin are leather boxes holding four Torah passages, worn for weekday morning prayer from bar mitzvah age. The first goes on the upper part of the weaker arm and the second above the hairline, with no talking in between. They are not worn on Shabbat or festivals, and may be put on until sunset.
@@ -65,7 +65,7 @@
     fr: Les tsitsit et le talit
     he: ציצית וטלית
   terms:
-    en: [tzitzit, tzitzis, tallit, tallis, prayer shawl, fringes, torn string, techelet]
+    en: [tzitzit, tzitzis, tallit, tallis, prayer shawl, fringes, torn string, techelet, strings on a shirt]
     fr: [tsitsit, talit, talith, châle de prière, franges]
     he: [ציצית, טלית, טלית קטן, פתיל תכלת, חוט שנקרע]
   summary:

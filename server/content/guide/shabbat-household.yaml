@@ -43,9 +43,9 @@
     fr: Douche et toilette le Chabbat
     he: רחצה וטיפוח בשבת
   terms:
-    en: [shower on shabbat, bathing, hot water, swimming on shabbat, comb hair]
-    fr: [douche le chabbat, se laver, eau chaude, nager, se coiffer]
-    he: [מקלחת בשבת, רחיצה בשבת, מים חמים, שחייה בשבת, סירוק בשבת]
+    en: [shower on shabbat, bathing, hot water, swimming on shabbat, comb hair, makeup on shabbat, brush teeth]
+    fr: [douche le chabbat, se laver, eau chaude, nager, se coiffer, maquillage le chabbat, se brosser les dents]
+    he: [מקלחת בשבת, רחיצה בשבת, מים חמים, שחייה בשבת, סירוק בשבת, איפור בשבת, צחצוח שיניים]
   summary:
     en: Traditional law forbids washing the whole body in hot water on Shabbat, but allows the face, hands and feet with water heated beforehand. One avoids wringing out hair or towels, combing that pulls out hair, and swimming in open water.
     fr: La loi traditionnelle interdit de laver tout le corps à l’eau chaude le Chabbat, mais permet le visage, les mains et les pieds avec de l’eau chauffée d’avance. On évite d’essorer cheveux ou serviette, de se peigner en arrachant des cheveux et de nager en eau libre.

@@ -119,9 +119,9 @@
     fr: Demander un travail à un non-Juif le Chabbat
     he: אמירה לנוכרי בשבת
   terms:
-    en: [shabbos goy, amira leakum, ask a non-jew, gentile work on shabbat, contractor on shabbat]
-    fr: [goy de chabbat, demander à un non-juif, employé le chabbat, amira legoy, travaux pendant chabbat]
-    he: [אמירה לגוי, גוי של שבת, אמירה לנכרי, קבלן בשבת, רמיזה לגוי]
+    en: [shabbos goy, amira leakum, ask a non-jew, gentile work on shabbat, contractor on shabbat, non-jewish neighbor on shabbat]
+    fr: [goy de chabbat, demander à un non-juif, employé le chabbat, amira legoy, travaux pendant chabbat, voisin non juif le chabbat]
+    he: [אמירה לגוי, גוי של שבת, אמירה לנכרי, קבלן בשבת, רמיזה לגוי, שכן גוי בשבת]
   summary:
     en: The sages forbade asking a non-Jew to do on Shabbat what one may not do oneself, or benefiting from such work. Exceptions include the needs of the sick and severe cold. Work handed over earlier for a fixed price, done off one's premises when the worker chooses, is generally allowed.
     fr: Les sages ont interdit de demander à un non-Juif ce qu’on ne peut faire soi-même le Chabbat, ou d’en profiter. Il y a des exceptions, notamment pour un malade et par grand froid. Un travail confié d’avance au forfait, fait hors de chez soi au moment choisi par l’artisan, est en général permis.
@@ -233,9 +233,9 @@
     fr: Jeux, sport et parapluie le Chabbat
     he: משחקים, ספורט ומטרייה בשבת
   terms:
-    en: [play ball on shabbat, board games, exercise, running, umbrella, bicycle, gym, yoga, sports]
-    fr: [jouer au ballon le chabbat, jeux de société, sport, courir, parapluie, vélo, salle de sport, yoga]
-    he: [משחק בכדור בשבת, משחקי קופסה, התעמלות, ריצה בשבת, מטרייה, אופניים בשבת, חדר כושר, יוגה]
+    en: [play ball on shabbat, board games, exercise, running, umbrella, bicycle, gym, yoga, sports, scooter]
+    fr: [jouer au ballon le chabbat, jeux de société, sport, courir, parapluie, vélo, salle de sport, yoga, trottinette]
+    he: [משחק בכדור בשבת, משחקי קופסה, התעמלות, ריצה בשבת, מטרייה, אופניים בשבת, חדר כושר, יוגה, קורקינט]
   summary:
     en: Strolling and play that involves no writing or money are generally allowed on Shabbat, while strenuous training is not. The Shulchan Arukh forbids ball games and the Rema is lenient. Orthodox practice avoids opening an umbrella, which resembles making a tent, and mostly avoids cycling.
     fr: La promenade et les jeux sans écriture ni argent sont en général permis le Chabbat, mais non l’entraînement intensif. Le Choulhan Aroukh interdit les jeux de ballon, que le Rema tolère. La pratique orthodoxe évite d’ouvrir un parapluie, assimilé à une tente, et le plus souvent le vélo.

@@ -53,9 +53,9 @@
     fr: Électricité et téléphone le Chabbat
     he: חשמל וטלפון בשבת
   terms:
-    en: [electricity on shabbat, turn on lights, phone, television, elevator, timer, computer, keypad, doorbell, key card, fridge light]
-    fr: [électricité, allumer la lumière, téléphone le chabbat, ascenseur, minuterie, digicode, interphone, badge]
-    he: [חשמל בשבת, הדלקת אור, טלפון בשבת, מעלית שבת, שעון שבת, אינטרקום, קודן]
+    en: [electricity on shabbat, turn on lights, phone, television, elevator, timer, computer, keypad, doorbell, key card, fridge light, smartwatch, hearing aid, thermostat]
+    fr: [électricité, allumer la lumière, téléphone le chabbat, ascenseur, minuterie, digicode, interphone, badge, montre connectée, appareil auditif, thermostat]
+    he: [חשמל בשבת, הדלקת אור, טלפון בשבת, מעלית שבת, שעון שבת, אינטרקום, קודן, שעון חכם, מכשיר שמיעה]
   summary:
     en: The classical codes predate electricity, so modern authorities reason from labors such as kindling, building and writing. Lights left on or run by a timer set before Shabbat are widely accepted. In an emergency, everyone uses the phone.
     fr: 'Les codes classiques précèdent l’électricité : les décisionnaires raisonnent à partir de travaux comme allumer, construire et écrire. Une lumière laissée allumée ou une minuterie réglée avant Chabbat sont largement admises. En cas d’urgence, tout le monde téléphone.'

@@ -45,6 +45,12 @@ def test_topic_without_a_competitor_needs_no_jewish_term(find_topic_ids):
     assert find_topic_ids("Why does the groom stomp on a glass?") == ["wedding"]
 
 
+def test_statement_in_the_words_of_a_topic_is_not_small_talk(find_topic_ids):
+    statement = "I accidentally ran a meat fork through the dairy dishwasher load"
+
+    assert find_topic_ids(statement)[0] == "kitchen-mistakes"
+
+
 def test_unknown_activity_gets_the_general_topic_of_its_occasion(find_topic_ids):
     assert find_topic_ids("Is pickleball allowed on Shabbat?")[0] == "thirty-nine-labors"
 

@@ -30,7 +30,9 @@ class TopicMatch:
     has_title_match: bool
     # The query has every word of a title or of a search term, in any order.
     has_whole_heading: bool
-    has_whole_specific_heading: bool
+    has_whole_title: bool
+    # That heading has several words: "car" alone does not name "Driving on Shabbat".
+    has_whole_phrase: bool
     # The title names an occasion, such as Shabbat, that the query neither names nor implies.
     is_about_other_occasion: bool
     # The share of the query found in the topic's titles and terms, and anywhere in the topic.
@@ -55,8 +57,7 @@ class Heading(NamedTuple):
     """A title or a search term."""
 
     tokens: frozenset[str]
-    # A search term of one word is not specific: "car" does not name "Driving on Shabbat".
-    is_specific: bool
+    is_title: bool
 
 
 def analyze_headings(topic: Topic, analyzer: Analyzer) -> set[Heading]:
@@ -65,9 +66,7 @@ def analyze_headings(topic: Topic, analyzer: Analyzer) -> set[Heading]:
         for text in get_headings(topic, language):
             terms = analyzer.extract_terms(text, language)
             if tokens := frozenset(term.tokens[0] for term in terms if term.tokens):
-                headings.add(
-                    Heading(tokens, len(tokens) > 1 or text in get_titles(topic, language))
-                )
+                headings.add(Heading(tokens, text in get_titles(topic, language)))
     return headings
 
 
@@ -121,7 +120,8 @@ class GuideIndex:
                     is_named=index in named_indexes,
                     has_title_match=bool(title_scores[index] > 0),
                     has_whole_heading=bool(headings),
-                    has_whole_specific_heading=any(heading.is_specific for heading in headings),
+                    has_whole_title=any(heading.is_title for heading in headings),
+                    has_whole_phrase=any(len(heading.tokens) > 1 for heading in headings),
                     is_about_other_occasion=index in other_occasions.document_indexes,
                     heading_coverage=heading_coverages[rank],
                     coverage=1 if index in named_indexes else coverages[rank],

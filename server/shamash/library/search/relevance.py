@@ -21,6 +21,7 @@ MIN_COVERAGE = 0.75
 # A topic without a close competitor needs less, if the question has one of its headings.
 MIN_SOLE_COVERAGE_WITH_MARKER = 0.25
 MIN_SOLE_COVERAGE = 0.4
+MIN_CLOSE_HEADING_COVERAGE = 0.7
 # A passage is left out when it covers much less of the question than another one does.
 MIN_RELATIVE_COVERAGE = 0.7
 MIN_TERM_COUNT_WITHOUT_TOPIC = 3
@@ -30,8 +31,13 @@ MIN_GLOSSARY_SHARE = 0.65
 def is_small_talk(query: Query, matches: list[TopicMatch]) -> bool:
     """Whether the message is a greeting or a fact about the user, unlike "My father died"."""
     names_situation = len(query.terms) > 1 and any(match.is_named for match in matches)
-    is_on_topic = query.is_about_judaism or names_situation
+    is_on_topic = query.is_about_judaism or names_situation or any(map(is_close_match, matches))
     return is_greeting(query.text) or (is_personal_statement(query.text) and not is_on_topic)
+
+
+def is_close_match(match: TopicMatch) -> bool:
+    """Whether the topic's headings are the message's own words: "meat fork in a dairy pot"."""
+    return match.has_whole_phrase and match.heading_coverage >= MIN_CLOSE_HEADING_COVERAGE
 
 
 def get_min_coverage(query: Query) -> float:
@@ -65,13 +71,14 @@ def is_occasion_possible(query: Query, match: TopicMatch) -> bool:
 
 
 def is_topic_relevant(query: Query, match: TopicMatch, is_sole_candidate: bool) -> bool:
-    if match.is_named:
+    if match.is_named or is_close_match(match):
         return True
     coverage = (match.heading_coverage + match.coverage) / 2
     min_sole_coverage = MIN_SOLE_COVERAGE_WITH_MARKER if query.has_marker else MIN_SOLE_COVERAGE
     if is_sole_candidate and match.has_whole_heading and coverage >= min_sole_coverage:
         return True
-    if match.has_whole_specific_heading and (query.has_jewish_term or query.has_marker):
+    is_specific = match.has_whole_title or match.has_whole_phrase
+    if is_specific and (query.has_jewish_term or query.has_marker):
         return True
     if not query.is_about_judaism and not (match.has_title_match and len(query.terms) > 1):
         return False
