@@ -45,9 +45,9 @@
     fr: L’origine de la Torah
     he: תורה מן השמים
   terms:
-    en: [who wrote the torah, revelation, sinai, torah from heaven, biblical criticism, documentary hypothesis, did moses write the torah]
-    fr: [qui a écrit la torah, révélation, sinaï, origine divine, critique biblique, moïse a écrit la torah]
-    he: [תורה מן השמים, מעמד הר סיני, מי כתב את התורה, התגלות, ביקורת המקרא, משה כתב את התורה]
+    en: [who wrote the torah, revelation, sinai, torah from heaven, biblical criticism, documentary hypothesis]
+    fr: [qui a écrit la torah, révélation, sinaï, origine divine, critique biblique]
+    he: [תורה מן השמים, מעמד הר סיני, מי כתב את התורה, התגלות, ביקורת המקרא]
   summary:
     en: Tradition holds that God gave the Torah to Moses at Sinai together with its oral explanation. Modern scholarship sees it as composed from several sources over time. How the movements answer this question shapes how they treat Jewish law.
     fr: Selon la tradition, Dieu a donné la Torah à Moïse au Sinaï avec son explication orale. La recherche moderne y voit un texte composé de plusieurs sources au fil du temps. La réponse de chaque courant détermine son rapport à la loi.
@@ -141,9 +141,9 @@
     fr: La souffrance du juste
     he: צדיק ורע לו
   terms:
-    en: [why do bad things happen, suffering, problem of evil, job, reward and punishment, angry at god, why does god allow, believe after the holocaust, tragedy]
-    fr: [pourquoi la souffrance, problème du mal, job, souffrance du juste, récompense et châtiment, pourquoi dieu laisse, pourquoi dieu permet, croire après la shoah, malheur]
-    he: [צדיק ורע לו, ייסורים, בעיית הרוע, איוב, שכר ועונש, דברים רעים לאנשים טובים, אמונה אחרי השואה, אסון]
+    en: [why do bad things happen, suffering, problem of evil, job, reward and punishment, angry at god, why does god allow, tragedy, faith and the holocaust]
+    fr: [pourquoi la souffrance, problème du mal, job, souffrance du juste, récompense et châtiment, pourquoi dieu laisse, pourquoi dieu permet, malheur, la foi et la shoah]
+    he: [צדיק ורע לו, ייסורים, בעיית הרוע, איוב, שכר ועונש, דברים רעים לאנשים טובים, אסון, האמונה והשואה]
   summary:
     en: 'Jewish sources give no single answer: they speak of justice in the world to come, of testing, of human freedom and of mystery. Abraham, Jeremiah and Job all argue with God. Telling a sufferer that their sins are the cause is forbidden.'
     fr: 'Les sources juives ne donnent pas de réponse unique : elles parlent de justice dans le monde futur, d’épreuve, de liberté humaine et de mystère. Abraham, Jérémie et Job contestent Dieu. Il est interdit de dire à qui souffre que ses fautes en sont la cause.'
