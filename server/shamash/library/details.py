@@ -7,7 +7,7 @@ from urllib.parse import quote
 from shamash.core.language import Language, LocalizedText
 from shamash.library.guide import Ruling, Topic
 from shamash.library.guide_sources import create_ruling_source, create_topic_source
-from shamash.library.passage_sources import create_passage_id, create_passage_source
+from shamash.library.passage_sources import create_passage_source, translate_reference
 from shamash.library.passages import Passage
 from shamash.library.schemas import (
     CommunityCustom,
@@ -70,16 +70,21 @@ def create_topic_detail(
             MovementPosition(movement=key, text=text) for key, text in source.positions.items()
         ],
         customs=[CommunityCustom(community=key, text=text) for key, text in source.customs.items()],
-        references=[link_reference(reference, store) for reference in topic.references],
+        references=[link_reference(reference, language, store) for reference in topic.references],
     )
 
 
-def link_reference(reference: str, store: PassageStore | None) -> TopicReference:
+def link_reference(
+    reference: str, language: Language, store: PassageStore | None
+) -> TopicReference:
     """Link `reference` to its passage; a range or a chapter opens at its first one."""
-    source_id = None
-    if store and (indexes := store.resolve_reference(reference)):
-        source_id = create_passage_id(store.get_reference(indexes[0]))
-    return TopicReference(reference=reference, source_id=source_id)
+    title = translate_reference(reference, language)
+    if not store or not (indexes := store.resolve_reference(reference)):
+        return TopicReference(reference=title, source_id=None)
+    source = create_passage_source(store.get_passage(indexes[0]), language)
+    return TopicReference(
+        reference=source.title if len(indexes) == 1 else title, source_id=source.id
+    )
 
 
 def create_ruling_detail(ruling: Ruling, language: Language) -> RulingDetail:

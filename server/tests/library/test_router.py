@@ -71,6 +71,16 @@ async def test_topic_links_only_its_imported_references(client):
     ]
 
 
+@pytest.mark.parametrize(
+    ("language", "expected_references"),
+    [("fr", ["Exode 1:2", "Lévitique 1:1"]), ("he", ["שמות א, ב", "ויקרא א, א"])],
+)
+async def test_topic_references_are_translated(client, language, expected_references):
+    source = await get_source(client, "guide:driving", language)
+
+    assert [item["reference"] for item in source["references"]] == expected_references
+
+
 async def test_ruling_has_the_summary_and_link(client):
     source = await get_source(client, "ruling:test-responsum")
 
