@@ -79,13 +79,18 @@ function* findLineOffsets(index: string, terms: string[]): Generator<number> {
 export function searchIndexes(indexes: string[], query: string, limit: number): IndexMatch[] {
   const phrase = normalizeSearchText(query);
   const words = phrase.split(' ');
-  const candidates = [...indexes.entries()].filter(([, index]) =>
-    words.every(word => index.includes(word)),
-  );
   const termsByRank = [[`\n ${phrase} \t`], [`\n ${phrase}`], words.map(word => ` ${word}`), words];
 
+  // From the worst rank up: an index without a match of one rank has none of a better rank.
+  const ranks = [];
+  let remaining = [...indexes.entries()];
+  for (const terms of termsByRank.reverse()) {
+    remaining = remaining.filter(([, index]) => findLine(index, terms, 0) !== -1);
+    ranks.unshift({ terms, candidates: remaining });
+  }
+
   const matches = new Map<string, IndexMatch>();
-  for (const terms of termsByRank) {
+  for (const { terms, candidates } of ranks) {
     for (const [shardIndex, index] of candidates) {
       for (const offset of findLineOffsets(index, terms)) {
         const productIndex = index.slice(0, offset).split('\n').length - 1;
