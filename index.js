@@ -1,6 +1,7 @@
 // Polyfills for APIs that Hermes lacks. They must load before any other module.
 import 'react-native-get-random-values';
 import 'intl-pluralrules';
+import '@bacons/text-decoder/install';
 
 import './src/theme/global.css';
 

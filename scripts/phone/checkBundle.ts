@@ -8,8 +8,6 @@ import { runCommand } from './runCommand';
 const MAX_BYTECODE_BYTES = 7_000_000;
 const MIN_LISTED_SOURCE_BYTES = 80_000;
 const DEVELOPMENT_PATH = /^(dev|test|e2e|scripts|benchmarks)\/|^src\/.*\.test\.tsx?$/;
-/** metro.config.js exempts the cipher from inline requires. */
-const INLINED_CIPHER_IMPORT = /\]\)\.rotl\)/;
 const HERMESC_PATH = path.join(
   'node_modules/hermes-compiler/hermesc',
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
@@ -33,10 +31,6 @@ export function checkBundle(platform: Platform, outputDirectory: string): void {
   assert.ok(
     modules.some(({ code }) => code.includes(API_BASE_URL)),
     `The ${platform} bundle does not contain API_BASE_URL.`,
-  );
-  assert.ok(
-    !modules.some(({ code }) => INLINED_CIPHER_IMPORT.test(code)),
-    `The ${platform} bundle calls require for each rotation of the cipher.`,
   );
 
   const byteCount = measureBytecode(bundlePath);

@@ -14,8 +14,7 @@ beforeEach(() => jest.clearAllMocks());
 test('writeTemporaryFile writes UTF-8 to the cache directory and returns the URI', async () => {
   const uri = await nativeFiles.writeTemporaryFile('export.json', 'שלום');
 
-  const base64 = Buffer.from('שלום', 'utf8').toString('base64');
-  expect(writeFile).toHaveBeenCalledWith('/cache/export.json', base64, 'base64');
+  expect(writeFile).toHaveBeenCalledWith('/cache/export.json', 'שלום', 'utf8');
   expect(uri).toBe('file:///cache/export.json');
 });
 

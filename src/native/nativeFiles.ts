@@ -12,8 +12,7 @@ export async function deletePath(path: string): Promise<void> {
 export const nativeFiles: Files = {
   async writeTemporaryFile(fileName, text) {
     const path = `${CachesDirectoryPath}/${fileName}`;
-    // The library's own conversion to Base64 is JavaScript, which takes a second for 2 MB.
-    await writeFile(path, btoa(unescape(encodeURIComponent(text))), 'base64');
+    await writeFile(path, text, 'utf8');
     return `file://${path}`;
   },
   deleteTemporaryFile: fileName => deletePath(`${CachesDirectoryPath}/${fileName}`),

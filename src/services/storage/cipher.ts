@@ -1,6 +1,7 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import {
   bytesToHex,
+  bytesToUtf8,
   hexToBytes,
   managedNonce,
   randomBytes,
@@ -12,19 +13,8 @@ const FORMAT_PREFIX = 'v1:';
 const KEY_BYTE_COUNT = 32;
 /** Hex doubles the size, and Android cannot read back a row of 2 MB. */
 export const MAX_PLAINTEXT_BYTE_COUNT = 900_000;
-const MAX_ARGUMENT_COUNT = 8192;
 
 const createCipher = managedNonce(xchacha20poly1305);
-
-/** React Native has no `TextDecoder`, and on Hermes a polyfill is 30 times slower than this. */
-function decodeUtf8(bytes: Uint8Array): string {
-  let byteString = '';
-  for (let offset = 0; offset < bytes.length; offset += MAX_ARGUMENT_COUNT) {
-    const chunk = bytes.subarray(offset, offset + MAX_ARGUMENT_COUNT);
-    byteString += Reflect.apply(String.fromCharCode, undefined, chunk);
-  }
-  return decodeURIComponent(escape(byteString));
-}
 
 export function generateDataKey(): Uint8Array {
   return randomBytes(KEY_BYTE_COUNT);
@@ -51,7 +41,7 @@ export function decryptText(
 ): string | null {
   try {
     const ciphertext = hexToBytes(encrypted.slice(FORMAT_PREFIX.length));
-    return decodeUtf8(createCipher(dataKey, utf8ToBytes(storageKey)).decrypt(ciphertext));
+    return bytesToUtf8(createCipher(dataKey, utf8ToBytes(storageKey)).decrypt(ciphertext));
   } catch {
     return null;
   }
