@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { DatasetPage } from '../../src/domain/kosher/dataset';
+import { buildCertification, buildProduct } from '../../test/factories/kosher';
+import type { Translate } from '../support/fixtures';
+import type { Phone } from '../support/phone';
 import { scanBarcode } from '../support/scanner';
 import { expect, test } from '../support/screenshotFixtures';
 
@@ -25,6 +28,17 @@ async function editDatasetPages(page: Page, fields: Partial<DatasetPage>): Promi
   });
 }
 
+async function openScanner(phone: Phone, t: Translate): Promise<void> {
+  await phone.launchSignedIn({ camera: 'granted' });
+  await phone.openTab(t('common:tabs.scan'));
+}
+
+async function saveScan(phone: Phone, t: Translate, code: string): Promise<void> {
+  await scanBarcode(phone.page, code);
+  await phone.pressButton(t('common:actions.save'));
+  await expect(phone.findButton(t('scan:result.saved'))).toBeVisible();
+}
+
 test('without the camera', async ({ phone, page, t, captureState }) => {
   await phone.launchSignedIn();
   await phone.openTab(t('common:tabs.scan'));
@@ -42,8 +56,7 @@ test('without the camera', async ({ phone, page, t, captureState }) => {
 });
 
 test('viewfinder and results', async ({ phone, page, t, captureState }) => {
-  await phone.launchSignedIn({ camera: 'granted' });
-  await phone.openTab(t('common:tabs.scan'));
+  await openScanner(phone, t);
   await expect(phone.findButton(t('scan:dataset.refresh'))).toBeVisible();
   await captureState('scan-viewfinder');
 
@@ -59,8 +72,7 @@ test('viewfinder and results', async ({ phone, page, t, captureState }) => {
 });
 
 test('manual entry, search and symbols', async ({ phone, page, t, captureState }) => {
-  await phone.launchSignedIn({ camera: 'granted' });
-  await phone.openTab(t('common:tabs.scan'));
+  await openScanner(phone, t);
   await phone.pressButton(t('scan:entry.title'));
   await captureState('scan-entry');
 
@@ -87,16 +99,13 @@ test('manual entry, search and symbols', async ({ phone, page, t, captureState }
 });
 
 test('history', async ({ phone, page, t, captureState }) => {
-  await phone.launchSignedIn({ camera: 'granted' });
-  await phone.openTab(t('common:tabs.scan'));
+  await openScanner(phone, t);
   await phone.pressButton(t('scan:history.title'));
   await captureState('scan-history-empty');
 
   await phone.pressButton(t('common:actions.back'));
   for (const code of Object.values(SAMPLE_SCANS)) {
-    await scanBarcode(page, code);
-    await phone.pressButton(t('common:actions.save'));
-    await expect(phone.findButton(t('scan:result.saved'))).toBeVisible();
+    await saveScan(phone, t, code);
     await phone.pressButton(t('scan:result.scanAgain'));
   }
   await editDatasetPages(page, { removedIds: [`0${SAMPLE_SCANS.categories}`] });
@@ -109,14 +118,17 @@ test('history', async ({ phone, page, t, captureState }) => {
   await captureState('scan-history-changed');
 
   await phone.pressButton(t('common:actions.back'));
+  await phone.pressButton(/^Oat & honey/);
+  await captureState('scan-history-unchanged');
+
+  await phone.pressButton(t('common:actions.back'));
   await phone.pressButton(t('scan:history.clear'));
   await captureState('scan-history-clear');
 });
 
 test('first download', async ({ phone, page, t, captureState }) => {
   await page.route(DATASET_ROUTE, route => route.fulfill({ status: 503 }));
-  await phone.launchSignedIn({ camera: 'granted' });
-  await phone.openTab(t('common:tabs.scan'));
+  await openScanner(phone, t);
   await expect(phone.findText(t('scan:dataset.downloadFailed'))).toBeVisible();
   await captureState('scan-dataset-error');
 
@@ -133,22 +145,66 @@ test('first download', async ({ phone, page, t, captureState }) => {
 
 test('unpublished lists', async ({ phone, page, t, captureState }) => {
   await editDatasetPages(page, { version: 0, lists: [], products: [] });
-  await phone.launchSignedIn({ camera: 'granted' });
-  await phone.openTab(t('common:tabs.scan'));
+  await openScanner(phone, t);
   await expect(phone.findText(t('scan:dataset.unpublished'))).toBeVisible();
   await captureState('scan-dataset-unpublished');
 });
 
+test('updates', async ({ phone, page, t, captureState }) => {
+  await openScanner(phone, t);
+  await expect(phone.findButton(t('scan:dataset.refresh'))).toBeVisible();
+  await page.route(DATASET_ROUTE, route => route.fulfill({ status: 503 }));
+  await phone.pressButton(t('scan:dataset.refresh'));
+  await expect(phone.findText(t('scan:dataset.updateFailed'))).toBeVisible();
+  await captureState('scan-dataset-update-failed');
+});
+
+test('one list, with two products for the same digits', async ({
+  phone,
+  page,
+  t,
+  captureState,
+}) => {
+  const certifications = [buildCertification({ note: 'כשר לפסח (לאוכלי קטניות).' })];
+  await editDatasetPages(page, {
+    lists: [{ authority: 'ou', importedOn: '2027-02-01' }],
+    products: [
+      buildProduct({ id: '00000001234565', name: '3 cheese crackers' }),
+      buildProduct({ id: '00012345000065', name: 'עוגיות שקדים', certifications }),
+    ],
+  });
+  await openScanner(phone, t);
+  await phone.pressButton(t('scan:entry.title'));
+  await page.getByRole('textbox', { name: t('scan:entry.label') }).fill('01234565');
+  await phone.pressButton(t('scan:entry.submit'));
+  await expect(phone.findText(t('scan:result.ambiguous.title'))).toBeVisible();
+  await captureState('scan-result-ambiguous');
+});
+
 test('outdated and damaged lists', async ({ phone, page, t, captureState }) => {
-  await phone.launchSignedIn({ camera: 'granted' });
-  await phone.openTab(t('common:tabs.scan'));
+  await openScanner(phone, t);
   await expect(phone.findButton(t('scan:dataset.refresh'))).toBeVisible();
   await phone.updateDevice({ isOnline: false });
   await phone.setClock('2027-04-01T09:00:00Z');
   await captureState('scan-dataset-outdated');
 
+  await saveScan(phone, t, SAMPLE_SCANS.certified);
+  await captureState('scan-result-outdated');
+
+  await phone.pressButton(t('scan:result.scanAgain'));
+  await phone.pressButton(t('scan:history.title'));
+  await expect(phone.findText(t('scan:statuses.certifiedOutdated'))).toBeVisible();
+  await captureState('scan-history-outdated');
+
+  await phone.pressButton(t('common:actions.back'));
   await page.evaluate(() => window.preview.services.openStorage('kosher').clear());
-  await scanBarcode(page, SAMPLE_SCANS.certified);
+  await scanBarcode(page, SAMPLE_SCANS.notes);
   await expect(phone.findText(t('scan:dataset.damaged'))).toBeVisible();
   await captureState('scan-dataset-damaged');
+
+  await phone.restartApp();
+  await phone.openTab(t('common:tabs.scan'));
+  await phone.pressButton(t('scan:history.title'));
+  await expect(phone.findText(t('scan:statuses.unchecked'))).toBeVisible();
+  await captureState('scan-history-no-lists');
 });

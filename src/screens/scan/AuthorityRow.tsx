@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CategoryBadge } from '../../components/CategoryBadge';
 import { Footnote } from '../../components/Footnote';
+import { useLanguage } from '../../contexts/LanguageContext';
+import { detectTextLanguage } from '../../domain/chat/textLanguage';
 import type { Authority, Certification } from '../../domain/kosher/product';
 import { StatusBadge } from './StatusBadge';
 
@@ -22,6 +24,7 @@ export function AuthorityRow({
   hasList,
 }: AuthorityRowProps) {
   const { t } = useTranslation('scan');
+  const appLanguage = useLanguage();
   const category = showsCategory ? certification?.category : null;
 
   return (
@@ -37,7 +40,12 @@ export function AuthorityRow({
       </View>
       {certification?.note && (
         <View className="rounded-tile bg-accentMuted px-3 py-2">
-          <AppText variant="captionStrong">{certification.note}</AppText>
+          <AppText
+            variant="captionStrong"
+            language={detectTextLanguage(certification.note, appLanguage)}
+          >
+            {certification.note}
+          </AppText>
         </View>
       )}
       {!hasList && <Footnote>{t('result.listMissing')}</Footnote>}

@@ -1,20 +1,36 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '../../components/ErrorState';
+import { FieldError } from '../../components/FieldError';
+import { Notice } from '../../components/Notice';
 import { useDatasetStatus, useRefreshDataset } from '../../hooks/kosher/useKosherDataset';
+import { useDescribeError } from '../../hooks/useDescribeError';
 import { DamagedDatasetError } from '../../services/kosher/shards';
 import { DownloadProgress } from './DownloadProgress';
 
 export function DatasetReadError({ error, onRetry }: { error: Error; onRetry: () => void }) {
-  const { t } = useTranslation('scan');
-  const { progress } = useDatasetStatus();
+  const { t } = useTranslation(['scan', 'common']);
+  const { progress, error: downloadError } = useDatasetStatus();
   const refreshDataset = useRefreshDataset();
+  const describeError = useDescribeError();
+  const isDamaged = error instanceof DamagedDatasetError;
 
   if (progress !== null) {
     return <DownloadProgress title={t('dataset.downloading')} fraction={progress} />;
   }
-  if (error instanceof DamagedDatasetError) {
-    return <ErrorState message={t('dataset.damaged')} onRetry={() => refreshDataset('repair')} />;
-  }
-  return <ErrorState message={t('dataset.unreadable')} onRetry={onRetry} />;
+  return (
+    <>
+      <Notice
+        icon={CircleAlert}
+        tone="danger"
+        title={t('dataset.unreadable')}
+        message={isDamaged ? t('dataset.damaged') : undefined}
+        action={{
+          label: t('common:actions.retry'),
+          onPress: isDamaged ? () => refreshDataset('repair') : onRetry,
+        }}
+      />
+      {isDamaged && downloadError !== null && <FieldError message={describeError(downloadError)} />}
+    </>
+  );
 }

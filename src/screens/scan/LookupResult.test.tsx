@@ -14,6 +14,15 @@ async function scanProductWith(...certifications: Certification[]) {
   await scanBarcode(services, BISCUITS_BARCODE);
 }
 
+async function scanWithDamagedDataset() {
+  const services = await openScanner();
+  await screen.findByText('1 product, available offline');
+  services.openStorage('kosher').entries.delete('kosher/shard/0/products');
+  await scanBarcode(services, BISCUITS_BARCODE);
+  await screen.findByText(/Part of the lists is missing/);
+  return services;
+}
+
 test('shows a note with the status of its authority', async () => {
   await scanProductWith(buildCertification({ note: 'Dairy equipment' }));
 
@@ -102,16 +111,21 @@ test('without a dataset the result waits for the download', async () => {
 });
 
 test('Retry downloads a damaged dataset again', async () => {
-  const services = await openScanner();
-  await screen.findByText('1 product, available offline');
-  services.openStorage('kosher').entries.delete('kosher/shard/0/products');
-  await scanBarcode(services, BISCUITS_BARCODE);
-  await screen.findByText(/Part of the lists is missing/);
+  const services = await scanWithDamagedDataset();
   services.clock.setNow('2027-02-04T08:42:00Z');
 
   await pressButton('Retry');
 
   expect(await screen.findByText('Oat & honey biscuits')).toBeOnTheScreen();
+});
+
+test('says why a damaged dataset could not be downloaded again', async () => {
+  const { http } = await scanWithDamagedDataset();
+  http.refuse('GET /kosher/dataset', { status: 429, message: 'Too many requests.' });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Too many requests.')).toBeOnTheScreen();
 });
 
 test('a failed save keeps the Save button and says why', async () => {

@@ -6,16 +6,21 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { SkeletonList } from '../../components/SkeletonList';
+import { hasStatusChanged } from '../../domain/kosher/product';
 import type { ProductQuery, ScanRecord } from '../../domain/kosher/scan';
 import { useDatasetStatus } from '../../hooks/kosher/useKosherDataset';
 import { useProductLookup } from '../../hooks/kosher/useProducts';
 import { useSaveScan } from '../../hooks/kosher/useScanMutations';
 import { useDescribeError } from '../../hooks/useDescribeError';
+import { useTextScale } from '../../hooks/useTextScale';
 import { DatasetReadError } from './DatasetReadError';
+import { EarlierStatus } from './EarlierStatus';
 import { MissingDataset } from './MissingDataset';
 import { ResultDetails } from './ResultDetails';
 import { SavedScanNotice } from './SavedScanNotice';
 import { useScanNavigation } from './useScanNavigation';
+
+const MAX_SIDE_BY_SIDE_TEXT_SCALE = 1.15;
 
 interface LookupResultProps {
   query: ProductQuery;
@@ -32,6 +37,7 @@ export function LookupResult({ query, savedScan, onScanAgain }: LookupResultProp
   const saveScan = useSaveScan(query);
   const describeError = useDescribeError();
   const navigation = useScanNavigation();
+  const buttonClass = useTextScale() > MAX_SIDE_BY_SIDE_TEXT_SCALE ? 'w-full' : 'grow basis-32';
 
   function renderOutcome() {
     if (!reader) {
@@ -50,15 +56,18 @@ export function LookupResult({ query, savedScan, onScanAgain }: LookupResultProp
     if (!products) {
       return <SkeletonList rowCount={3} />;
     }
+    const hasChanged = savedScan !== undefined && hasStatusChanged(savedScan.products, products);
+    const wasListed = savedScan !== undefined && savedScan.products.length > 0;
     return (
       <>
-        {savedScan && <SavedScanNotice scan={savedScan} currentProducts={products} />}
+        {savedScan && <SavedScanNotice scan={savedScan} hasChanged={hasChanged} />}
         <ResultDetails
           barcode={query.barcode}
           products={products}
           summary={reader.summary}
-          wasListed={Boolean(savedScan?.products.length)}
+          wasListed={wasListed}
         />
+        {wasListed && hasChanged && <EarlierStatus scan={savedScan} />}
       </>
     );
   }
@@ -72,7 +81,7 @@ export function LookupResult({ query, savedScan, onScanAgain }: LookupResultProp
           <Button
             label={t('result.scanAgain')}
             variant="secondary"
-            className="grow basis-32"
+            className={buttonClass}
             onPress={onScanAgain}
           />
         )}
@@ -82,7 +91,7 @@ export function LookupResult({ query, savedScan, onScanAgain }: LookupResultProp
             icon={saveScan.isSuccess ? Check : undefined}
             variant={saveScan.isSuccess ? 'success' : 'primary'}
             isLoading={saveScan.isPending}
-            className="grow basis-32"
+            className={buttonClass}
             onPress={() =>
               saveScan.isSuccess ? navigation.navigate('ScanHistory') : saveScan.mutate(products)
             }

@@ -17,6 +17,7 @@ import {
 } from '../../domain/kosher/product';
 import { AuthorityRow } from './AuthorityRow';
 import { formatProductDetails } from './formatProductDetails';
+import { ProductName } from './ProductName';
 
 interface ProductCardProps {
   product: KosherProduct;
@@ -34,9 +35,12 @@ export function ProductCard({ product, barcode, lists }: ProductCardProps) {
     <View className="gap-3">
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-          <AppText role="heading" variant="heading" className="grow basis-44">
-            {product.name}
-          </AppText>
+          <ProductName
+            name={product.name}
+            role="heading"
+            variant="heading"
+            className="grow basis-44"
+          />
           {/* "Pareve" beside a product that an authority rejects would read as an approval. */}
           {category && status === 'certified' && <CategoryBadge category={category} />}
           {hasOwnCategories && (

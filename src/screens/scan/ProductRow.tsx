@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ProductName } from './ProductName';
 
 interface ProductRowProps {
   name: string;
@@ -26,9 +27,7 @@ export function ProductRow({
         className="flex-1 py-3 pe-2 ps-4 active:opacity-60"
         onPress={() => onPress()}
       >
-        <AppText variant="bodyStrong" numberOfLines={3}>
-          {name}
-        </AppText>
+        <ProductName name={name} variant="bodyStrong" numberOfLines={3} />
         {details !== '' && (
           <AppText variant="caption" color="textMuted">
             {details}

@@ -13,6 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListGroupItem } from '../../components/ListGroupItem';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonList } from '../../components/SkeletonList';
+import { isOutdated } from '../../domain/kosher/dataset';
 import { useDatasetStatus } from '../../hooks/kosher/useKosherDataset';
 import { useClearScans } from '../../hooks/kosher/useScanMutations';
 import { useStoredRecords } from '../../hooks/storage/useStoredCollection';
@@ -65,6 +66,7 @@ export function ScanHistoryScreen() {
     );
   }
 
+  const isDatasetUnreliable = reader ? isOutdated(reader.summary, now) : reader === null;
   const datasetNotice = (
     <View className="pb-3">
       {reader ? <OutdatedNotice summary={reader.summary} /> : <MissingDataset />}
@@ -82,7 +84,7 @@ export function ScanHistoryScreen() {
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
-        ListHeaderComponent={scans.length > 0 ? datasetNotice : null}
+        ListHeaderComponent={scans.length > 0 && isDatasetUnreliable ? datasetNotice : null}
         ListEmptyComponent={renderEmptyList()}
         renderItem={({ item, index }) => (
           <ListGroupItem index={index} itemCount={scans.length}>

@@ -6,9 +6,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useTextScale } from '../../hooks/useTextScale';
 
 const MIN_FRAME_AREA_HEIGHT = 140;
-const MIN_SCANNING_AREA_HEIGHT = 180;
+const HINT_HEIGHT = 40;
 
 interface ViewfinderFrameProps {
   /** The digits that were read, while their result is shown. */
@@ -20,12 +21,13 @@ interface ViewfinderFrameProps {
 export function ViewfinderFrame({ barcode, hasFailed }: ViewfinderFrameProps) {
   const { t } = useTranslation('scan');
   const [areaHeight, setAreaHeight] = useState(MIN_FRAME_AREA_HEIGHT);
+  const textScale = useTextScale();
   const isScanning = !barcode && !hasFailed;
 
   return (
     <View
       className="flex-1"
-      style={{ minHeight: isScanning ? MIN_SCANNING_AREA_HEIGHT : 0 }}
+      style={{ minHeight: isScanning ? MIN_FRAME_AREA_HEIGHT + HINT_HEIGHT * textScale : 0 }}
       onLayout={event => setAreaHeight(event.nativeEvent.layout.height)}
     >
       {areaHeight >= MIN_FRAME_AREA_HEIGHT && (
