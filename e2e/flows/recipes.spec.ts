@@ -47,6 +47,15 @@ test('a dairy recipe that keeps its meat is never shown', async ({ phone, page }
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 });
 
+test('a missing dish is scrolled into view on a small phone', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await findField(phone, 'Ingredients to avoid').fill('nuts');
+
+  await phone.pressButton('Create recipe');
+
+  await expect(phone.findText('Type a dish, or pick one below.')).toBeInViewport();
+});
+
 test('an edit that adds meat is refused with the ingredient', async ({ phone, t }) => {
   await generateRecipe(phone, t, 'Kugel');
   await phone.pressButton('Edit');

@@ -66,6 +66,9 @@ test('recipe and editor', async ({ phone, page, t, language, captureState }) => 
   await expect(page.getByRole('alert').filter({ hasText: SALAMI[language] })).toBeVisible();
   await phone.findButton(t('recipes:editor.addStep')).scrollIntoViewIfNeeded();
   await captureState('recipes-editor-refused');
+
+  await phone.pressButton(t('common:actions.back'));
+  await captureState('recipes-editor-discard');
 });
 
 test('list without recipes', async ({ phone, page, t, captureState }) => {
@@ -118,4 +121,10 @@ test('list with recipes', async ({ phone, page, t, language, captureState }) => 
   await phone.restartApp();
   await openRecipeList(phone, t);
   await captureState('recipes-list-offline');
+
+  await phone.findText(t('recipes:holidays.passover')).click();
+  await captureState('recipes-passover');
+
+  await phone.pressButton(t('common:actions.edit'));
+  await captureState('recipes-editor-offline');
 });

@@ -1,30 +1,41 @@
 import Brain from 'lucide-react-native/icons/brain';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { TextInput } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/ChipGroup';
 import { Footnote } from '../../components/Footnote';
 import { TextField } from '../../components/TextField';
 import { useProfile } from '../../hooks/account/useProfile';
 import { RECIPE_LIMITS } from '../../services/recipes/recipe';
-import type { BuilderForm, findRequestErrors } from './builderForm';
+import type { BuilderForm, RequestErrors } from './builderForm';
 import { RecipeOptionFields } from './RecipeOptionFields';
 
 const SUGGESTED_DISHES = ['main', 'soup', 'salad', 'dessert'] as const;
 
 interface BuilderFieldsProps {
   form: BuilderForm;
-  errors: ReturnType<typeof findRequestErrors> | undefined;
+  errors: RequestErrors | undefined;
+  dishInputRef: Ref<TextInput>;
+  avoidInputRef: Ref<TextInput>;
   onChange: (update: Partial<BuilderForm>) => void;
 }
 
-export function BuilderFields({ form, errors, onChange }: BuilderFieldsProps) {
+export function BuilderFields({
+  form,
+  errors,
+  dishInputRef,
+  avoidInputRef,
+  onChange,
+}: BuilderFieldsProps) {
   const { t } = useTranslation('recipes');
   const profile = useProfile();
+  const suggestions = SUGGESTED_DISHES.map(dish => t(`builder.dishes.${dish}`));
 
   return (
     <>
       <TextField
+        ref={dishInputRef}
         label={t('builder.dish')}
         placeholder={t('builder.dishPlaceholder')}
         value={form.dishType}
@@ -33,21 +44,18 @@ export function BuilderFields({ form, errors, onChange }: BuilderFieldsProps) {
         error={errors?.isDishMissing ? t('builder.dishMissing') : undefined}
         onChangeText={dishType => onChange({ dishType })}
       />
-      <View className="flex-row flex-wrap gap-1.5">
-        {SUGGESTED_DISHES.map(dish => (
-          <Button
-            key={dish}
-            label={t(`builder.dishes.${dish}`)}
-            variant="tinted"
-            isCompact
-            onPress={() => onChange({ dishType: t(`builder.dishes.${dish}`) })}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label={t('builder.suggestions')}
+        isJustified
+        options={suggestions.map(label => ({ value: label, label }))}
+        selectedValue={form.dishType}
+        onSelect={dishType => onChange({ dishType })}
+      />
 
       <RecipeOptionFields options={form} onChange={onChange} />
 
       <TextField
+        ref={avoidInputRef}
         label={t('builder.avoid')}
         placeholder={t('builder.avoidPlaceholder')}
         hint={t('builder.avoidHint')}

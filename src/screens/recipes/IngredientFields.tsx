@@ -11,6 +11,13 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { RECIPE_LIMITS, type Ingredient } from '../../services/recipes/recipe';
 import { removeItem, replaceItem } from './editorForm';
 
+/** Long text wraps, and Return ends the editing instead of adding a line. */
+const WRAPPING_INPUT_PROPS = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  returnKeyType: 'done',
+} as const;
+
 interface IngredientFieldsProps {
   ingredients: Ingredient[];
   onChange: (ingredients: Ingredient[]) => void;
@@ -30,22 +37,25 @@ export function IngredientFields({ ingredients, onChange }: IngredientFieldsProp
                 aria-label={t('editor.ingredientName', { number: index + 1 })}
                 placeholder={t('editor.namePlaceholder')}
                 value={name}
+                autoFocus={name === ''}
+                {...WRAPPING_INPUT_PROPS}
                 maxLength={RECIPE_LIMITS.nameLength}
                 onChangeText={text =>
                   onChange(replaceItem(ingredients, index, { name: text, qty }))
                 }
-                className="min-h-touch flex-[2]"
+                className="min-h-touch flex-[3] py-2.5"
               />
               <AppTextInput
                 aria-label={t('editor.ingredientQuantity', { number: index + 1 })}
                 placeholder={t('editor.quantityPlaceholder')}
                 value={qty}
+                {...WRAPPING_INPUT_PROPS}
                 maxLength={RECIPE_LIMITS.quantityLength}
                 autoCapitalize="none"
                 onChangeText={text =>
                   onChange(replaceItem(ingredients, index, { name, qty: text }))
                 }
-                className="min-h-touch flex-1 rounded-tile bg-surfaceMuted px-3"
+                className="min-h-touch flex-[2] rounded-tile bg-surfaceMuted px-3 py-2.5"
               />
               <IconButton
                 icon={X}

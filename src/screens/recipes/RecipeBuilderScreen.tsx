@@ -1,12 +1,13 @@
 import BookMarked from 'lucide-react-native/icons/book-marked';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import uuid from 'react-native-uuid';
 
 import { Button } from '../../components/Button';
-import { ErrorState } from '../../components/ErrorState';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
@@ -26,37 +27,55 @@ export function RecipeBuilderScreen({ navigation }: RootScreenProps<'RecipeBuild
   const generation = useGenerateRecipe();
   const [form, setForm] = useState(INITIAL_BUILDER_FORM);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const dishInput = useRef<TextInput>(null);
+  const avoidInput = useRef<TextInput>(null);
   const request = buildRequest(form);
   const errors = findRequestErrors(request);
 
   function submitForm() {
-    Keyboard.dismiss();
     setHasSubmitted(true);
-    if (!errors.isDishMissing && !errors.isAvoidTooLong) {
+    // Focusing an invalid field scrolls it into view.
+    if (errors.isDishMissing) {
+      dishInput.current?.focus();
+    } else if (errors.isAvoidTooLong) {
+      avoidInput.current?.focus();
+    } else {
+      Keyboard.dismiss();
       generation.mutate(request, {
         onSuccess: draft => navigation.navigate('Recipe', { recipeId: uuid.v4(), draft }),
       });
     }
   }
 
-  if (generation.isPending || generation.isError) {
+  if (generation.isPending) {
+    const cancelButton = (
+      <Button label={t('common:actions.cancel')} variant="secondary" onPress={generation.cancel} />
+    );
     return (
       <Screen
-        key="generation"
+        key="pending"
         header={<ScreenHeader title={t('builder.title')} />}
-        footer={
-          <Button
-            label={generation.isError ? t('builder.changeRequest') : t('common:actions.cancel')}
-            variant={generation.isError ? 'primary' : 'secondary'}
-            onPress={generation.cancel}
-          />
-        }
+        footer={cancelButton}
       >
-        {generation.isError ? (
-          <ErrorState message={describeError(generation.error)} onRetry={submitForm} />
-        ) : (
-          <GeneratingState form={form} />
-        )}
+        <GeneratingState form={form} />
+      </Screen>
+    );
+  }
+  if (generation.isError) {
+    const buttons = (
+      <>
+        <Button label={t('builder.changeRequest')} onPress={generation.reset} />
+        <Button label={t('common:actions.retry')} variant="secondary" onPress={submitForm} />
+      </>
+    );
+    return (
+      <Screen key="error" header={<ScreenHeader title={t('builder.title')} />} footer={buttons}>
+        <EmptyState
+          icon={ChefHat}
+          tone="danger"
+          title={t('builder.failed')}
+          message={describeError(generation.error)}
+        />
       </Screen>
     );
   }
@@ -85,6 +104,8 @@ export function RecipeBuilderScreen({ navigation }: RootScreenProps<'RecipeBuild
       <BuilderFields
         form={form}
         errors={hasSubmitted ? errors : undefined}
+        dishInputRef={dishInput}
+        avoidInputRef={avoidInput}
         onChange={update => setForm({ ...form, ...update })}
       />
     </Screen>

@@ -8,17 +8,18 @@ import { Badge } from '../../components/Badge';
 import { CategoryBadge } from '../../components/CategoryBadge';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
-import { NumberBadge } from '../../components/NumberBadge';
+import { NumberedText } from '../../components/NumberedText';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { detectTextLanguage } from '../../domain/chat/textLanguage';
 import type { RecipeContent } from '../../services/recipes/recipe';
 import { IngredientRow } from './IngredientRow';
+import { getDisclaimer } from './recipeText';
 
 export function RecipeDetails({ recipe }: { recipe: RecipeContent }) {
-  const { t } = useTranslation('recipes');
+  const { t } = useTranslation(['recipes', 'common']);
   const appLanguage = useLanguage();
-  const isPassover = recipe.holiday === 'passover';
+  const stepsLanguage = detectTextLanguage(recipe.steps.join(' '), appLanguage);
 
   return (
     <>
@@ -33,7 +34,7 @@ export function RecipeDetails({ recipe }: { recipe: RecipeContent }) {
         <CategoryBadge category={recipe.category} />
         <Badge label={t('servings', { count: recipe.servings })} icon={Users} tone="neutral" />
         {recipe.holiday && <Badge label={t(`holidays.${recipe.holiday}`)} tone="accent" />}
-        {isPassover && (
+        {recipe.holiday === 'passover' && (
           <Badge
             label={recipe.allowsKitniyot ? t('recipe.kitniyot') : t('recipe.noKitniyot')}
             tone="accent"
@@ -54,18 +55,13 @@ export function RecipeDetails({ recipe }: { recipe: RecipeContent }) {
 
       <SectionLabel>{t('recipe.steps')}</SectionLabel>
       {recipe.steps.map((step, index) => (
-        <View key={index} accessible className="flex-row items-start gap-3">
-          <NumberBadge value={index + 1} />
-          <AppText language={detectTextLanguage(step, appLanguage)} className="flex-1">
-            {step}
-          </AppText>
-        </View>
+        <NumberedText key={index} number={index + 1} language={stepsLanguage}>
+          {step}
+        </NumberedText>
       ))}
 
       <View className="pt-3">
-        <Footnote icon={ShieldCheck}>
-          {isPassover ? t('recipe.passoverDisclaimer') : t('recipe.disclaimer')}
-        </Footnote>
+        <Footnote icon={ShieldCheck}>{getDisclaimer(recipe, t)}</Footnote>
       </View>
     </>
   );

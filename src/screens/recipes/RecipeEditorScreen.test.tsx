@@ -42,6 +42,15 @@ test('saves added and removed ingredients, without blank rows', async () => {
   ]);
 });
 
+test('saves a pasted ingredient on one line', async () => {
+  const { http } = await openEditor();
+  await enterText('Ingredient 1', 'Wide\negg noodles');
+
+  await saveRecipe();
+
+  expect(http.recipes.saved[0]?.ingredients[0]?.name).toBe('Wide egg noodles');
+});
+
 test('saves a moved step', async () => {
   const { http } = await openEditor();
   await pressButton('Move step 2 up');

@@ -7,6 +7,7 @@ import { FieldError } from '../../components/FieldError';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionLabel } from '../../components/SectionLabel';
 import { TextField } from '../../components/TextField';
 import { useToast } from '../../contexts/ToastContext';
 import { useSaveRecipe } from '../../hooks/recipes/useRecipeMutations';
@@ -72,7 +73,12 @@ export function RecipeEditorScreen({ navigation, route }: RootScreenProps<'Recip
         onChange={ingredients => updateForm({ ingredients })}
       />
       <StepFields steps={form.steps} onChange={steps => updateForm({ steps })} />
-      <RecipeOptionFields options={form} onChange={updateForm} />
+      <SectionLabel>{t('editor.details')}</SectionLabel>
+      <RecipeOptionFields
+        servingsHint={t('editor.servingsHint')}
+        options={form}
+        onChange={updateForm}
+      />
       <DiscardGuard hasUnsavedChanges={isChanged && !saveRecipe.isSuccess} />
     </Screen>
   );

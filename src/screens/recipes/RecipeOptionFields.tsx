@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CATEGORY_ICONS } from '../../components/CategoryBadge';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -16,11 +17,12 @@ import {
 
 interface RecipeOptionFieldsProps {
   options: RecipeOptions;
+  servingsHint?: string;
   onChange: (update: Partial<RecipeOptions>) => void;
 }
 
 /** The fields that the builder and the editor share. */
-export function RecipeOptionFields({ options, onChange }: RecipeOptionFieldsProps) {
+export function RecipeOptionFields({ options, servingsHint, onChange }: RecipeOptionFieldsProps) {
   const { t } = useTranslation(['recipes', 'common']);
 
   return (
@@ -28,14 +30,17 @@ export function RecipeOptionFields({ options, onChange }: RecipeOptionFieldsProp
       <ListGroup>
         <ListRow
           title={t('options.servings')}
+          subtitle={servingsHint}
           control={
-            <Stepper
-              label={t('options.servings')}
-              value={options.servings}
-              min={1}
-              max={RECIPE_LIMITS.servings}
-              onChange={servings => onChange({ servings })}
-            />
+            <View className="py-2">
+              <Stepper
+                label={t('options.servings')}
+                value={options.servings}
+                min={1}
+                max={RECIPE_LIMITS.servings}
+                onChange={servings => onChange({ servings })}
+              />
+            </View>
           }
         />
       </ListGroup>

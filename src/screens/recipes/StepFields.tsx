@@ -33,6 +33,7 @@ export function StepFields({ steps, onChange }: StepFieldsProps) {
             aria-label={t('editor.step', { number: index + 1 })}
             placeholder={t('editor.stepPlaceholder')}
             value={step}
+            autoFocus={step === ''}
             multiline
             textAlignVertical="top"
             maxLength={RECIPE_LIMITS.stepLength}

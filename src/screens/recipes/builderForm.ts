@@ -9,6 +9,11 @@ export interface BuilderForm extends RecipeOptions {
   avoidText: string;
 }
 
+export interface RequestErrors {
+  isDishMissing: boolean;
+  isAvoidTooLong: boolean;
+}
+
 export const INITIAL_BUILDER_FORM: BuilderForm = {
   dishType: '',
   servings: 4,
@@ -26,7 +31,7 @@ export function buildRequest({ dishType, avoidText, ...options }: BuilderForm): 
   return { ...options, dishType: dishType.trim(), avoid };
 }
 
-export function findRequestErrors({ dishType, avoid }: RecipeRequest) {
+export function findRequestErrors({ dishType, avoid }: RecipeRequest): RequestErrors {
   return {
     isDishMissing: dishType === '',
     isAvoidTooLong:

@@ -1,5 +1,7 @@
 import type { RecipeContent } from '../../services/recipes/recipe';
 
+const collapseWhitespace = (text: string) => text.trim().replace(/[ \n]+/g, ' ');
+
 /** Trims the text and drops the rows that are blank. */
 export function cleanRecipe(recipe: RecipeContent): RecipeContent {
   const { servings, category, holiday, allowsKitniyot } = recipe;
@@ -10,7 +12,7 @@ export function cleanRecipe(recipe: RecipeContent): RecipeContent {
     allowsKitniyot,
     title: recipe.title.trim(),
     ingredients: recipe.ingredients
-      .map(({ name, qty }) => ({ name: name.trim(), qty: qty.trim() }))
+      .map(({ name, qty }) => ({ name: collapseWhitespace(name), qty: collapseWhitespace(qty) }))
       .filter(({ name, qty }) => name !== '' || qty !== ''),
     steps: recipe.steps.map(step => step.trim()).filter(Boolean),
   };

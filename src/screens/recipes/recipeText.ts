@@ -2,10 +2,12 @@ import type { TFunction } from 'i18next';
 
 import type { RecipeContent } from '../../services/recipes/recipe';
 
+type Translate = TFunction<['recipes', 'common']>;
+
 /** "Dairy · 4 servings · Shavuot" */
 export function formatSummary(
   { category, servings, holiday }: Pick<RecipeContent, 'category' | 'servings' | 'holiday'>,
-  t: TFunction<['recipes', 'common']>,
+  t: Translate,
 ): string {
   return [
     t(`common:kosherCategories.${category}`),
@@ -16,10 +18,11 @@ export function formatSummary(
     .join(' · ');
 }
 
-export function formatSharedText(
-  recipe: RecipeContent,
-  t: TFunction<['recipes', 'common']>,
-): string {
+export function getDisclaimer({ holiday }: RecipeContent, t: Translate): string {
+  return t(holiday === 'passover' ? 'recipe.passoverDisclaimer' : 'recipe.disclaimer');
+}
+
+export function formatSharedText(recipe: RecipeContent, t: Translate): string {
   const hasKitniyot = recipe.holiday === 'passover' && recipe.allowsKitniyot;
   return [
     recipe.title,
@@ -30,5 +33,7 @@ export function formatSharedText(
     '',
     t('recipe.steps'),
     ...recipe.steps.map((step, index) => `${index + 1}. ${step}`),
+    '',
+    getDisclaimer(recipe, t),
   ].join('\n');
 }
