@@ -62,6 +62,11 @@ test('recording', async ({ phone, t, language, captureState }) => {
   await phone.pressButton(t('recorder:capture.pause'));
   await captureState('recorder-paused');
 
+  await phone.findText(TITLES[language][1]).click();
+  await phone.findText(t('recorder:player.unavailable')).waitFor();
+  await captureState('recorder-detail-while-recording');
+  await goBack(phone, t);
+
   await phone.page.evaluate(() => window.preview.services.audio.recorder.simulatePhoneCall());
   await phone.findText(t('recorder:stopReasons.interruption')).waitFor();
   await captureState('recorder-detail-interrupted');

@@ -3,13 +3,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { FakeServices } from '../../../test/createFakeServices';
 import { SAMPLE_TRANSCRIPT } from '../../../test/fakes/api/recordingHandlers';
 import { renderSignedInApp } from '../../../test/renderApp';
-import { enterText, pressButton } from '../../../test/userActions';
+import { enterText, pressAsyncButton } from '../../../test/userActions';
 import { getI18n } from '../../i18n/i18n';
 
 const DICTATE = 'POST /recordings/dictate';
 
 async function startDictation({ audio }: FakeServices) {
-  await pressButton('Dictate a question');
+  await pressAsyncButton('Dictate a question');
   await screen.findByText('Recording');
   await act(async () => audio.recorder.advance(3000));
 }
@@ -19,7 +19,7 @@ it('appends the transcript to the draft without sending it', async () => {
   await enterText(getI18n('en').t('ask:composer.label'), 'In Paris:');
   await startDictation(services);
 
-  await pressButton('Done');
+  await pressAsyncButton('Done');
 
   expect(await screen.findByDisplayValue(`In Paris: ${SAMPLE_TRANSCRIPT}`)).toBeOnTheScreen();
   expect(services.http.getRequests('POST /chat')).toEqual([]);
@@ -29,7 +29,7 @@ it('deletes the audio', async () => {
   const services = await renderSignedInApp();
   await startDictation(services);
 
-  await pressButton('Done');
+  await pressAsyncButton('Done');
   await screen.findByDisplayValue(SAMPLE_TRANSCRIPT);
 
   await waitFor(() => expect(services.audio.files.fileNames.size).toBe(0));
@@ -39,7 +39,7 @@ it('uploads nothing after Cancel', async () => {
   const services = await renderSignedInApp();
   await startDictation(services);
 
-  await pressButton('Cancel');
+  await pressAsyncButton('Cancel');
 
   await waitFor(() => expect(services.audio.recorder.status).toBe('idle'));
   expect(services.http.getRequests(DICTATE)).toEqual([]);
@@ -49,9 +49,9 @@ it('sends the same audio again after a failed upload', async () => {
   const services = await renderSignedInApp();
   services.http.drop(DICTATE, { times: 1 });
   await startDictation(services);
-  await pressButton('Done');
+  await pressAsyncButton('Done');
 
-  await pressButton('Retry');
+  await pressAsyncButton('Retry');
 
   expect(await screen.findByDisplayValue(SAMPLE_TRANSCRIPT)).toBeOnTheScreen();
 });
@@ -60,9 +60,9 @@ it('records again when no speech was heard', async () => {
   const services = await renderSignedInApp();
   services.http.refuse(DICTATE, { status: 422, code: 'no_speech', message: 'No speech.' });
   await startDictation(services);
-  await pressButton('Done');
+  await pressAsyncButton('Done');
 
-  await pressButton('Retry');
+  await pressAsyncButton('Retry');
 
   expect(await screen.findByText('Recording')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -66,7 +66,9 @@ export function DictationButton({ onText, variant, isDisabled }: DictationButton
           </>
         )}
         {(step.name === 'denied' || step.name === 'unavailable') && (
-          <MicrophoneBlocked status={step.name} />
+          <View className="-mb-5">
+            <MicrophoneBlocked status={step.name} />
+          </View>
         )}
         <Button label={t('common:actions.cancel')} variant="secondary" onPress={close} />
       </Sheet>

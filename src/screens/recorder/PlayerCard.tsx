@@ -1,7 +1,5 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -11,7 +9,8 @@ import { IconButton } from '../../components/IconButton';
 import { useLanguage } from '../../contexts/LanguageContext';
 import type { Recording } from '../../domain/recorder/recording';
 import { usePlayback } from '../../hooks/recorder/usePlayback';
-import { SeekBar, SKIP_MS } from './SeekBar';
+import { SeekBar } from './SeekBar';
+import { SkipButton } from './SkipButton';
 
 /** Media controls run left to right in every language. */
 export function PlayerCard({ recording }: { recording: Recording }) {
@@ -20,20 +19,21 @@ export function PlayerCard({ recording }: { recording: Recording }) {
   const { isPlaying, isDisabled, positionMs, speed, toggle, seek, cycleSpeed } =
     usePlayback(recording);
   const speedText = `${speed.toLocaleString(language)}×`;
+  const skip = (offsetMs: number) => seek(positionMs + offsetMs);
 
   return (
     <HeroCard className="px-5 pb-5 pt-2">
       <View className="gap-1" style={{ direction: 'ltr' }}>
         <SeekBar positionMs={positionMs} durationMs={recording.durationSec * 1000} onSeek={seek} />
-        <View className="-mx-2 flex-row items-center justify-between">
+        <View className="-mx-3 flex-row items-center justify-between">
           <Pressable
             role="button"
             aria-label={t('player.speed', { speed: speedText })}
             onPress={cycleSpeed}
-            className="h-touch w-touch justify-center rounded-full border border-heroOverlay active:opacity-70"
+            className="h-touch w-touch justify-center active:opacity-70"
           >
             <AppText
-              variant="captionStrong"
+              variant="bodyStrong"
               maxFontSizeMultiplier={1}
               color="heroText"
               align="center"
@@ -42,12 +42,7 @@ export function PlayerCard({ recording }: { recording: Recording }) {
               {speedText}
             </AppText>
           </Pressable>
-          <IconButton
-            icon={RotateCcw}
-            label={t('player.skipBack')}
-            variant="hero"
-            onPress={() => seek(positionMs - SKIP_MS)}
-          />
+          <SkipButton direction="back" onSkip={skip} />
           <IconButton
             icon={isPlaying ? Pause : Play}
             label={t(isPlaying ? 'player.pause' : 'player.play')}
@@ -56,12 +51,7 @@ export function PlayerCard({ recording }: { recording: Recording }) {
             isDisabled={isDisabled}
             onPress={toggle}
           />
-          <IconButton
-            icon={RotateCw}
-            label={t('player.skipForward')}
-            variant="hero"
-            onPress={() => seek(positionMs + SKIP_MS)}
-          />
+          <SkipButton direction="forward" onSkip={skip} />
           <View className="w-touch" />
         </View>
       </View>

@@ -52,7 +52,13 @@ export function ProcessingChoices({ recording }: { recording: Recording }) {
           {isOnline ? (
             <ListGroup>
               {actions.map(({ label, description, ...rowProps }) => (
-                <ListRow key={label} title={label} subtitle={description} {...rowProps} />
+                <ListRow
+                  key={label}
+                  title={label}
+                  subtitle={description}
+                  hasChevron={false}
+                  {...rowProps}
+                />
               ))}
             </ListGroup>
           ) : (

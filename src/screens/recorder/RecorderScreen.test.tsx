@@ -4,12 +4,18 @@ import type { FakeServices } from '../../../test/createFakeServices';
 import { seedRecording } from '../../../test/factories/recordings';
 import { SAMPLE_KEY_POINTS, SAMPLE_SUMMARY } from '../../../test/fakes/api/recordingHandlers';
 import { renderApp, renderSignedInApp } from '../../../test/renderApp';
-import { enterText, openTab, pressButton, selectOption } from '../../../test/userActions';
+import {
+  enterText,
+  openTab,
+  pressAsyncButton,
+  pressButton,
+  selectOption,
+} from '../../../test/userActions';
 import type { Recording } from '../../domain/recorder/recording';
 
 async function openRecorder() {
   await openTab('More');
-  await pressButton(/^Recorder/);
+  await pressAsyncButton(/^Recorder/);
 }
 
 async function openRecording(changes: Partial<Recording> = {}) {
@@ -22,7 +28,7 @@ async function openRecording(changes: Partial<Recording> = {}) {
 
 async function recordMinute({ audio }: FakeServices) {
   await openRecorder();
-  await pressButton('Start recording');
+  await pressAsyncButton('Start recording');
   await screen.findByRole('button', { name: 'Stop and save' });
   await act(async () => audio.recorder.advance(60_000));
 }
@@ -31,7 +37,7 @@ it('acceptance check 12: an offline recording is summarized once online', async 
   const services = await renderSignedInApp();
   act(() => services.network.setOnline(false));
   await recordMinute(services);
-  await pressButton('Stop and save');
+  await pressAsyncButton('Stop and save');
   await screen.findByRole('button', { name: 'Process when online' });
   expect(screen.getByText('Recorded')).toBeOnTheScreen();
 
@@ -46,7 +52,7 @@ it('offers Settings when the microphone is denied', async () => {
   const { permissions } = await renderSignedInApp();
   permissions.promptAnswer = 'denied';
   await openRecorder();
-  await pressButton('Start recording');
+  await pressAsyncButton('Start recording');
 
   await pressButton('Open Settings');
 

@@ -1,14 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { Card } from '../../components/Card';
 import { FixedScreen } from '../../components/FixedScreen';
 import { ListGroupItem } from '../../components/ListGroupItem';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -28,7 +30,7 @@ import { RecordingMenu } from './RecordingMenu';
 import { RecordingRow } from './RecordingRow';
 
 export function RecorderScreen({ navigation }: RootScreenProps<'Recorder'>) {
-  const { t } = useTranslation('recorder');
+  const { t } = useTranslation(['recorder', 'common']);
   const recorder = useRecorder();
   const showToast = useToast();
   const now = useNow();
@@ -56,12 +58,17 @@ export function RecorderScreen({ navigation }: RootScreenProps<'Recorder'>) {
 
   function renderPlaceholder() {
     if (error) {
-      return <ErrorState message={t('list.error')} onRetry={retry} />;
+      const action = { label: t('common:actions.retry'), onPress: retry };
+      return <Notice icon={CircleAlert} tone="danger" title={t('list.error')} action={action} />;
     }
     if (isLoading) {
       return <SkeletonList rowCount={3} />;
     }
-    return <EmptyState icon={AudioLines} title={t('list.emptyTitle')} message={t('list.empty')} />;
+    return (
+      <Card>
+        <ListRow icon={AudioLines} title={t('list.emptyTitle')} subtitle={t('list.empty')} />
+      </Card>
+    );
   }
 
   return (
@@ -75,7 +82,7 @@ export function RecorderScreen({ navigation }: RootScreenProps<'Recorder'>) {
           <View className="gap-3 pb-3">
             <CaptureCard />
             <OfflineBanner message={t('list.offline')} />
-            {recordings.length > 0 && <SectionLabel>{t('list.title')}</SectionLabel>}
+            <SectionLabel>{t('list.title')}</SectionLabel>
           </View>
         }
         ListEmptyComponent={renderPlaceholder()}

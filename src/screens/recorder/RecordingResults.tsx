@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Footnote } from '../../components/Footnote';
 import { IconButton } from '../../components/IconButton';
-import { NumberBadge } from '../../components/NumberBadge';
+import { NumberedText } from '../../components/NumberedText';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -45,7 +45,6 @@ export function RecordingResults({ recording }: { recording: Recording }) {
   }
   const text = getResultText(recording, mode) ?? '';
   const language = detectTextLanguage(text, appLanguage);
-  const paragraphs = mode === 'keypoints' ? (recording.keyPoints ?? []) : text.split(/\n+/);
 
   function copyText() {
     clipboard.copyText(text);
@@ -87,14 +86,17 @@ export function RecordingResults({ recording }: { recording: Recording }) {
             onPress={shareText}
           />
         </View>
-        {paragraphs.map((paragraph, index) => (
-          <View key={index} className="flex-row items-start gap-3">
-            {mode === 'keypoints' && <NumberBadge value={index + 1} />}
-            <AppText selectable language={language} className="flex-1">
-              {paragraph}
-            </AppText>
-          </View>
-        ))}
+        {mode === 'keypoints'
+          ? recording.keyPoints?.map((point, index) => (
+              <NumberedText key={index} number={index + 1} language={language}>
+                {point}
+              </NumberedText>
+            ))
+          : text.split(/\n+/).map((paragraph, index) => (
+              <AppText key={index} selectable language={language}>
+                {paragraph}
+              </AppText>
+            ))}
       </Card>
       <Footnote>{t('results.notice')}</Footnote>
     </>

@@ -4,8 +4,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { formatDuration } from '../../domain/recorder/duration';
-
-export const SKIP_MS = 15_000;
+import { SKIP_MS } from './SkipButton';
 
 interface SeekBarProps {
   positionMs: number;
