@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { FakeServices } from '../../../test/createFakeServices';
 import { SAMPLE_TRANSCRIPT } from '../../../test/fakes/api/recordingHandlers';
 import { renderSignedInApp } from '../../../test/renderApp';
-import { enterText, pressAsyncButton } from '../../../test/userActions';
+import { enterText, pressAsyncButton, pressButton } from '../../../test/userActions';
 import { getI18n } from '../../i18n/i18n';
 
 const DICTATE = 'POST /recordings/dictate';
@@ -51,7 +51,7 @@ it('sends the same audio again after a failed upload', async () => {
   await startDictation(services);
   await pressAsyncButton('Done');
 
-  await pressAsyncButton('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByDisplayValue(SAMPLE_TRANSCRIPT)).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ it('records again when no speech was heard', async () => {
   await startDictation(services);
   await pressAsyncButton('Done');
 
-  await pressAsyncButton('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Recording')).toBeOnTheScreen();
 });

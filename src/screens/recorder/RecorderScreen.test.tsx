@@ -28,7 +28,7 @@ async function openRecording(changes: Partial<Recording> = {}) {
 
 async function recordMinute({ audio }: FakeServices) {
   await openRecorder();
-  await pressAsyncButton('Start recording');
+  await pressButton('Start recording');
   await screen.findByRole('button', { name: 'Stop and save' });
   await act(async () => audio.recorder.advance(60_000));
 }
@@ -52,7 +52,7 @@ it('offers Settings when the microphone is denied', async () => {
   const { permissions } = await renderSignedInApp();
   permissions.promptAnswer = 'denied';
   await openRecorder();
-  await pressAsyncButton('Start recording');
+  await pressButton('Start recording');
 
   await pressButton('Open Settings');
 

@@ -78,6 +78,14 @@ describe('without the camera', () => {
     expect(screen.getByLabelText('Barcode')).toBeOnTheScreen();
   });
 
+  test('the header opens manual entry', async () => {
+    await openScanner({ camera: 'denied' });
+
+    await pressButton('Type a barcode');
+
+    expect(await screen.findByRole('heading', { name: 'Type a barcode' })).toBeOnTheScreen();
+  });
+
   test('looks up a code typed with spaces and hyphens', async () => {
     await openScanner({ camera: 'denied' });
 

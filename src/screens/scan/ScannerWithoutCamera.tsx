@@ -1,4 +1,5 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
@@ -32,15 +33,23 @@ export function ScannerWithoutCamera({
     ? { label: t('camera.allow'), onPress: onRequestAccess }
     : { label: t('common:actions.openSettings'), onPress: onOpenSettings, variant: 'secondary' };
 
-  const historyButton = (
-    <IconButton
-      icon={History}
-      label={t('history.title')}
-      onPress={() => navigation.navigate('ScanHistory')}
-    />
+  // On a small phone the form is below the visible area, so the header links to it too.
+  const headerButtons = (
+    <>
+      <IconButton
+        icon={Keyboard}
+        label={t('entry.title')}
+        onPress={() => navigation.navigate('BarcodeEntry')}
+      />
+      <IconButton
+        icon={History}
+        label={t('history.title')}
+        onPress={() => navigation.navigate('ScanHistory')}
+      />
+    </>
   );
   return (
-    <Screen hasTabBar header={<TabHeader title={t('title')} actions={historyButton} />}>
+    <Screen hasTabBar header={<TabHeader title={t('title')} actions={headerButtons} />}>
       <EmptyState
         icon={isUndetermined ? ScanBarcode : CameraOff}
         title={t(`camera.${status}.title`)}
