@@ -49,3 +49,8 @@ describe.each(LANGUAGES)('the %s catalogue', language => {
     expect(mismatchedKeys).toEqual([]);
   });
 });
+
+test('French has a no-break space before high punctuation and inside guillemets', () => {
+  const wrongSpacing = /[^\u00a0\u202f][?!;»]|[^\u00a0\u202f]:(\s|$)|«[^\u00a0\u202f]/;
+  expect([...getMessages('fr')].filter(([, message]) => wrongSpacing.test(message))).toEqual([]);
+});

@@ -56,7 +56,7 @@ export function EmailScreen({ navigation }: NativeStackScreenProps<EmailParamLis
             ? describeError(sendCode.error)
             : undefined
         }
-        placeholder="name@example.com"
+        placeholder={t('email.placeholder')}
         autoFocus
         autoCapitalize="none"
         autoComplete="email"

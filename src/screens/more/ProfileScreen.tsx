@@ -55,7 +55,7 @@ export function ProfileScreen({ navigation }: MoreScreenProps<'Profile'>) {
           />
         )}
       </ListGroup>
-      <Footnote icon={Lock}>{t('email.storage')}</Footnote>
+      {!isAnonymous && <Footnote icon={Lock}>{t('email.storage')}</Footnote>}
     </Screen>
   );
 }

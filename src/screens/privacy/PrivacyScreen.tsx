@@ -88,7 +88,6 @@ export function PrivacyScreen({ navigation }: MoreScreenProps<'Privacy'>) {
           onPress={() => navigation.navigate('AssistantData')}
         />
       </ListGroup>
-      <Footnote icon={Mic}>{t('privacy.recordings')}</Footnote>
 
       <SectionLabel>{t('privacy.choicesSection')}</SectionLabel>
       <ListGroup>
@@ -118,6 +117,7 @@ export function PrivacyScreen({ navigation }: MoreScreenProps<'Privacy'>) {
           onPress={() => setIsConfirmingDeletion(true)}
         />
       </ListGroup>
+      <Footnote icon={Mic}>{t('privacy.recordings')}</Footnote>
 
       <DeleteAccountSheet
         isVisible={isConfirmingDeletion}
