@@ -69,7 +69,9 @@ describe('the week', () => {
   test('says that a Reform user is not keeping the second festival day', async () => {
     await openCalendar({ movement: 'reform', now: '2028-04-10T09:00+02:00' });
 
-    expect(getRow(/^Wednesday, 12 April.*Chol HaMoed.*Second festival day off/)).toBeOnTheScreen();
+    expect(
+      getRow(/^Wednesday, 12 April.*Chol HaMoed.*Second festival day not kept/),
+    ).toBeOnTheScreen();
   });
 
   test('suggests asking a rabbi under the midnight sun', async () => {

@@ -9,6 +9,7 @@ import type { CalendarDay } from '../../domain/calendar/calendarDay';
 import type { Calendar } from '../../hooks/calendar/useCalendar';
 import { formatHebrewDayAndMonth, formatParashah } from '../../i18n/calendarNames';
 import { joinPhrases } from '../../i18n/observanceText';
+import { NO_BREAK_SPACE } from '../../i18n/timeFormatter';
 import { listDayBadges } from './dayBadges';
 
 export function DayRow({ day, calendar }: { day: CalendarDay; calendar: Calendar }) {
@@ -19,18 +20,20 @@ export function DayRow({ day, calendar }: { day: CalendarDay; calendar: Calendar
   const hebrewDate = formatHebrewDayAndMonth(day.hebrewDate, language);
   const badges = listDayBadges(day, calendar.formatter);
   const { omerCountTonight, chanukahCandleCountTonight: candleCount } = day;
-  const isSecondDayOff = day.isSecondFestivalDay && !day.isYomTov && !calendar.place.isIsrael;
+  const isSecondDaySkipped = day.isSecondFestivalDay && !day.isYomTov && !calendar.place.isIsrael;
   const notes = joinPhrases([
     day.parashah.length > 0 &&
       t('names.parashah', { name: formatParashah(day.parashah, language) }),
-    isSecondDayOff && t('secondDay.off'),
+    isSecondDaySkipped && t('secondDay.notKeptShort'),
     day.needsEruvTavshilin && t('eruv.title'),
     candleCount !== null && t('chanukah.tonight', { count: candleCount }),
     omerCountTonight !== null && t('omer.tonight', { day: omerCountTonight }),
   ]);
-  const prayerTimes = day.prayers.map(
-    ({ name, start }) => `${t(`prayers.${name}`)} ${formatTime(start)}`,
-  );
+  // The prayer's name implies AM or PM, and without them the three times fit on one line.
+  const prayerTimes = day.prayers.map(({ name, start }) => {
+    const [digits] = formatTime(start).split(NO_BREAK_SPACE);
+    return `${t(`prayers.${name}`)} ${digits}`;
+  });
   const accessibleName = joinPhrases([
     isToday && t('week.today'),
     formatDate(day.date, 'long'),
