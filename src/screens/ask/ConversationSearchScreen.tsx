@@ -14,11 +14,8 @@ import {
   useConversationSearch,
   type ListedConversation,
 } from '../../hooks/chat/useConversations';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ConversationList } from './ConversationList';
-
-const SEARCH_DELAY_MS = 200;
 
 function filterByTitle(conversations: ListedConversation[], query: string): ListedConversation[] {
   const words = normalizeSearchText(query).split(' ');
@@ -32,8 +29,7 @@ function filterByTitle(conversations: ListedConversation[], query: string): List
 export function ConversationSearchScreen() {
   const { t } = useTranslation('ask');
   const isOnline = useIsOnline();
-  const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
+  const [query, setQuery] = useState('');
   const list = useConversations();
   const search = useConversationSearch(query);
   const isServerSearch = isOnline && query !== '';
@@ -41,12 +37,7 @@ export function ConversationSearchScreen() {
   const matches = isServerSearch ? search.data?.items : filterByTitle(list.conversations, query);
 
   const header = (
-    <SearchHeader
-      title={t('search.title')}
-      label={t('search.label')}
-      value={text}
-      onChangeText={setText}
-    />
+    <SearchHeader title={t('search.title')} label={t('search.label')} onSearch={setQuery} />
   );
   return (
     <FixedScreen header={header}>
