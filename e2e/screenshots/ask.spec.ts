@@ -190,7 +190,7 @@ test('stored thread', async ({ phone, page, t, language, captureState }) => {
 
   await serveNewestPage('short', null);
   await phone.pressButton(t('actions.retry'));
-  await phone.findText(t('ask:answer.checkReference')).waitFor();
+  await phone.findText(t('ask:answer.unverifiedTitle')).waitFor();
   await captureState('ask-unverified-reference');
 
   await phone.pressButton(t('actions.back'));

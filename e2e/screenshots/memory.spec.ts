@@ -38,6 +38,7 @@ test('memory', async ({ phone, page, t, language, captureState }) => {
   await phone.pressButton(t('memory:deleteFact', { fact: FACTS[language][0] }));
   await phone.findButton(t('actions.undo')).waitFor();
   await captureState('memory-deleted');
+  await phone.findText(t('memory:deleted')).waitFor({ state: 'hidden' });
 
   await phone.pressButton(t('memory:forget.action'));
   await captureState('memory-forget');

@@ -34,7 +34,7 @@ export function StoredAnswer({ answer, onOpenMenu }: StoredAnswerProps) {
       {answer.notices.includes('unverified_reference') && (
         <Notice
           icon={TriangleAlert}
-          title={t('answer.checkReference')}
+          title={t('answer.unverifiedTitle')}
           message={t('answer.unverifiedReference')}
         />
       )}
