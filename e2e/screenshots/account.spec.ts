@@ -154,6 +154,17 @@ test('recovery', async ({ phone, page, t, captureState }) => {
   await captureState('account-erase');
 });
 
+test('unsaved text in a sheet', async ({ phone, page, t, captureState }) => {
+  await phone.launchSignedIn();
+  await phone.openTab(t('tabs.more'));
+  await phone.pressButton(t('memory:title'));
+  await phone.pressButton(t('memory:add.action'));
+  await page.getByRole('textbox', { name: t('memory:factLabel') }).fill('Miriam');
+  await phone.pressButton(t('actions.close'));
+  await expect(phone.findText(t('discard.title'))).toBeVisible();
+  await captureState('account-discard-text');
+});
+
 test('render error', async ({ phone, page, t, captureState }) => {
   await phone.launchSignedIn();
   await page.evaluate(() => {
