@@ -70,7 +70,7 @@ test('e-mail and account switch', async ({ phone, page, t, captureState }) => {
   await captureState('account-sign-out-email');
 });
 
-test('More', async ({ phone, page, t, captureState }) => {
+test('More', async ({ phone, t, captureState }) => {
   await phone.launchSignedIn({ movement: 'conservative' });
   await phone.openTab(t('tabs.more'));
   await captureState('account-more');
