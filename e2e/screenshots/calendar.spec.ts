@@ -20,6 +20,7 @@ const SCENARIOS: [name: string, place: Place, now: string, movement?: Movement][
   ['tisha-bav', paris, '2029-07-22T23:00+02:00'],
   ['white-night', helsinki, '2027-06-19T12:00+03:00'],
   ['midnight-sun', tromso, '2027-06-18T12:00+02:00'],
+  ['short-day', tromso, '2027-11-26T09:00+01:00'],
   ['polar-night', tromso, '2027-12-18T12:00+01:00'],
 ];
 
@@ -72,8 +73,16 @@ test('calendar: another timezone and the method', async ({ phone, t, captureStat
   await captureState('calendar-method');
 });
 
-test('calendar: the lighting custom', async ({ phone, t, captureState }) => {
+test('calendar: the lighting custom', async ({ phone, page, t, captureState }) => {
   await phone.launchSignedIn({ place: jerusalem, timezone: jerusalem.timezone });
   await expect(phone.findButton(t('calendar:custom.accept', { minutes: 40 }))).toBeVisible();
   await captureState('calendar-lighting-custom');
+
+  await phone.pressButton(t('calendar:custom.accept', { minutes: 40 }));
+  await phone.openTab(t('common:tabs.more'));
+  await phone.pressButton(t('location:title'));
+  await page.getByLabel(t('location:search.label')).fill('Netanya');
+  await phone.pressButton(/^(Netanya|נתניה)/);
+  await expect(phone.findButton(t('calendar:custom.accept', { minutes: 18 }))).toBeVisible();
+  await captureState('calendar-lighting-standard');
 });

@@ -67,6 +67,10 @@ test('reminders: notifications denied', async ({ phone, t, captureState }) => {
   await toggleReminder(phone, t('reminders:kinds.shacharit'));
   await expect(phone.findText(t('reminders:denied.title'))).toBeVisible();
   await captureState('reminders-denied');
+
+  await phone.updateDevice({ notifications: 'undetermined' });
+  await expect(phone.findButton(t('reminders:denied.allow'))).toBeVisible();
+  await captureState('reminders-not-allowed');
 });
 
 test('reminders: inexact alarms and a failure', async ({ phone, t, captureState }) => {

@@ -166,6 +166,16 @@ describe('a day', () => {
     expect(screen.getByText(/^Now · Shema by/)).toBeOnTheScreen();
   });
 
+  test('loses its havdalah when the second festival day is switched off on it', async () => {
+    await openToday('2028-04-12T09:00+02:00');
+    expect(screen.getByText('At nightfall')).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Second festival day' }));
+
+    expect(await screen.findByText(/Your settings don’t/)).toBeOnTheScreen();
+    expect(screen.queryByText('At nightfall')).not.toBeOnTheScreen();
+  });
+
   test('labels a second-night lighting', async () => {
     await openToday('2028-04-11T09:00+02:00');
 

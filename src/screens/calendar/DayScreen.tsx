@@ -17,7 +17,7 @@ import { HighLatitudeNotice } from './HighLatitudeNotice';
 import { MethodRow } from './MethodRow';
 import { ObservanceList } from './ObservanceList';
 import { PrayerWindowList } from './PrayerWindowList';
-import { SecondDayNotice } from './SecondDayNotice';
+import { SecondDayCard } from './SecondDayCard';
 import { ShareTimesButton } from './ShareTimesButton';
 import { SolarTimeList } from './SolarTimeList';
 import { SunCard } from './SunCard';
@@ -59,7 +59,7 @@ export function DayScreen({ route }: RootScreenProps<'Day'>) {
       )}
       <ObservanceList day={day} calendar={calendar} />
       <HighLatitudeNotice days={[day]} />
-      <SecondDayNotice day={day} isIsrael={place.isIsrael} />
+      <SecondDayCard day={day} isIsrael={place.isIsrael} />
       <SectionLabel>{t('day.prayerWindows')}</SectionLabel>
       <PrayerWindowList day={day} calendar={calendar} />
       <SectionLabel>{t('day.otherTimes')}</SectionLabel>

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Stepper } from '../../components/Stepper';
-import { Toggle } from '../../components/Toggle';
 import {
   MAX_LIGHTING_OFFSET_MINUTES,
   MIN_LIGHTING_OFFSET_MINUTES,
 } from '../../domain/calendar/settings';
 import { useCalendarSettings } from '../../hooks/calendar/useCalendarSettings';
 import { useSaveErrorHandler } from '../../hooks/reminders/useSaveErrorHandler';
+import { SecondDayRow } from '../calendar/SecondDayRow';
 
 /** The settings that change the calendar as well as the reminders. */
 export function CustomsList() {
   const { t } = useTranslation('reminders');
-  const { settings, setLightingOffset, setSecondFestivalDay } = useCalendarSettings();
+  const { settings, setLightingOffset } = useCalendarSettings();
   const handleSaveError = useSaveErrorHandler();
 
   return (
@@ -32,17 +32,7 @@ export function CustomsList() {
           />
         }
       />
-      <ListRow
-        title={t('secondDay.title')}
-        subtitle={t('secondDay.subtitle')}
-        control={
-          <Toggle
-            label={t('secondDay.title')}
-            isOn={settings.hasSecondFestivalDay}
-            onChange={isOn => setSecondFestivalDay(isOn).catch(handleSaveError)}
-          />
-        }
-      />
+      <SecondDayRow subtitle={t('secondDay.subtitle')} />
     </ListGroup>
   );
 }
