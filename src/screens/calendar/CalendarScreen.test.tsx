@@ -134,6 +134,15 @@ describe('the week', () => {
     expect(getRow(/^Saturday.*Havdalah Sun 01:22/)).toBeOnTheScreen();
   });
 
+  test('gives the weekday and AM for a Maariv after midnight', async () => {
+    const services = createFakeServices();
+    services.deviceSettings.is24HourClock = false;
+
+    await openCalendar({ place: CITIES.helsinki, now: '2027-05-24T09:00+03:00' }, services);
+
+    expect(getRow(/^Today.*Mincha 2:\d\d · Maariv Tue 12:\d\d\sAM$/)).toBeOnTheScreen();
+  });
+
   test("names the Place in the app's language, not in the one it was saved in", async () => {
     await openCalendar({ place: { ...LABELLED_LONDON, name: 'Londres' } });
 

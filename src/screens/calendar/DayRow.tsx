@@ -9,13 +9,13 @@ import type { CalendarDay } from '../../domain/calendar/calendarDay';
 import type { Calendar } from '../../hooks/calendar/useCalendar';
 import { formatHebrewDayAndMonth, formatParashah } from '../../i18n/calendarNames';
 import { joinPhrases } from '../../i18n/observanceText';
-import { NO_BREAK_SPACE } from '../../i18n/timeFormatter';
 import { listDayBadges } from './dayBadges';
+import { formatPrayerStart } from './timeText';
 
 export function DayRow({ day, calendar }: { day: CalendarDay; calendar: Calendar }) {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
-  const { language, formatDate, formatTime } = calendar.formatter;
+  const { language, formatDate } = calendar.formatter;
   const isToday = day.date === calendar.today;
   const hebrewDate = formatHebrewDayAndMonth(day.hebrewDate, language);
   const badges = listDayBadges(day, calendar.formatter);
@@ -29,11 +29,10 @@ export function DayRow({ day, calendar }: { day: CalendarDay; calendar: Calendar
     candleCount !== null && t('chanukah.tonight', { count: candleCount }),
     omerCountTonight !== null && t('omer.tonight', { day: omerCountTonight }),
   ]);
-  // The prayer's name implies AM or PM, and without them the three times fit on one line.
-  const prayerTimes = day.prayers.map(({ name, start }) => {
-    const [digits] = formatTime(start).split(NO_BREAK_SPACE);
-    return `${t(`prayers.${name}`)} ${digits}`;
-  });
+  const prayerTimes = day.prayers.map(
+    ({ name, start }) =>
+      `${t(`prayers.${name}`)} ${formatPrayerStart(day, start, calendar.formatter)}`,
+  );
   const accessibleName = joinPhrases([
     isToday && t('week.today'),
     formatDate(day.date, 'long'),

@@ -3,7 +3,7 @@ import type { CalendarDay } from '../../domain/calendar/calendarDay';
 import type { PrayerWindow } from '../../domain/calendar/dayTimes';
 import type { Instant } from '../../domain/calendar/instant';
 import { getI18n } from '../../i18n/i18n';
-import type { TimeFormatter } from '../../i18n/timeFormatter';
+import { NO_BREAK_SPACE, type TimeFormatter } from '../../i18n/timeFormatter';
 
 /** "17:36", or "Sun 01:22" when `at` is not on the date of `day`. */
 export function formatTimeOnDay(
@@ -18,6 +18,19 @@ export function formatTimeOnDay(
   return date === day.date
     ? formatTime(at)
     : `${formatDate(date, 'shortWeekday')} ${formatTime(at)}`;
+}
+
+/** Omits AM and PM, which the prayer's name implies unless `start` is on an adjacent date. */
+export function formatPrayerStart(
+  day: CalendarDay,
+  start: Instant | null,
+  formatter: TimeFormatter,
+): string {
+  if (start !== null && formatter.getDate(start) !== day.date) {
+    return formatTimeOnDay(day, start, formatter);
+  }
+  const [digits = ''] = formatter.formatTime(start).split(NO_BREAK_SPACE);
+  return digits;
 }
 
 /** "early on Sunday" or "Friday evening", or null when `at` is on the date of `day`. */
