@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../test/createFakeServices';
+import { createRequest } from '../test/factories/calendar';
 import { renderApp } from '../test/renderApp';
 import { seedAccount } from '../test/seedAccount';
 import { pressButton } from '../test/userActions';
@@ -39,6 +40,16 @@ it('explains data whose key is gone, and then starts over', async () => {
 
   await pressButton('Clear them and continue');
   expect(await screen.findByText('Ask anything about Jewish life')).toBeOnTheScreen();
+});
+
+it('asks for a location when a notification opens the app after the key was lost', async () => {
+  const services = await createOnboardedDevice();
+  services.keychain.items.delete('dataKey');
+  services.notifier.tap(createRequest({ id: 'candles', fireAt: 0, targetDate: '2027-02-05' }));
+  renderApp(services);
+
+  await pressButton('Clear them and continue');
+  expect(await screen.findByLabelText('Search for a city')).toBeOnTheScreen();
 });
 
 it('returns to sign-in when the server rejects the refresh token', async () => {
