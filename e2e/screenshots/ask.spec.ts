@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { VERSE, VERSE_DETAIL } from '../../test/factories/chat';
 import { FakeChat } from '../../test/fakes/api/chatHandlers';
 import { askQuestion, findComposer, sendQuestion } from '../support/ask';
 import { controlNextReply } from '../support/fakeModel';
+import { holdRequests } from '../support/requests';
 import { test } from '../support/screenshotFixtures';
 
 const QUESTIONS = {
@@ -43,16 +42,6 @@ const UNVERIFIED_ANSWERS = {
 };
 
 const SOURCE_ROUTE = '**/api/library/sources/*';
-
-const failRequests = (page: Page, url: string) => page.route(url, route => route.abort());
-
-/** Keeps the requests pending, and returns a function that fails them. */
-async function holdRequests(page: Page, url: string): Promise<() => void> {
-  let failRequest = () => {};
-  const failure = new Promise<void>(resolve => (failRequest = resolve));
-  await page.route(url, route => failure.then(() => route.abort()));
-  return failRequest;
-}
 
 test('Ask tab', async ({ phone, page, t, language, captureState }) => {
   const questions = QUESTIONS[language];
@@ -137,8 +126,10 @@ test('answer and sources', async ({ phone, page, t, language, captureState }) =>
   await captureState('ask-report');
   await phone.pressButton(t('actions.cancel'));
 
-  await failRequests(page, SOURCE_ROUTE);
+  const failRequest = await holdRequests(page, SOURCE_ROUTE);
   await page.getByRole('link').first().click();
+  await captureState('ask-source-loading');
+  failRequest();
   await phone.findButton(t('actions.retry')).waitFor();
   await captureState('ask-source-error');
   await page.unroute(SOURCE_ROUTE);
@@ -179,12 +170,20 @@ test('stored thread', async ({ phone, page, t, language, captureState }) => {
   await page.route('**/api/conversations?*', route =>
     route.fulfill({ json: { items: chat.conversations, nextCursor: null } }),
   );
-  await failRequests(page, '**/api/conversations/*/messages?*');
+  const failRequest = await holdRequests(page, '**/api/conversations/*/messages?*');
   await phone.launchSignedIn();
   await phone.findButton(questions.driving).waitFor();
   await captureState('ask-mixed-directions');
 
+  await phone.updateDevice({ isOnline: false });
   await phone.pressButton(questions.driving);
+  await phone.findText(t('ask:offline.thread')).waitFor();
+  await captureState('ask-thread-not-stored');
+
+  await phone.updateDevice({ isOnline: true });
+  await captureState('ask-thread-loading');
+
+  failRequest();
   await phone.findButton(t('actions.retry')).waitFor();
   await captureState('ask-thread-error');
 

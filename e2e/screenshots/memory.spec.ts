@@ -1,3 +1,4 @@
+import { holdRequests } from '../support/requests';
 import { test } from '../support/screenshotFixtures';
 
 const FACTS = {
@@ -7,15 +8,22 @@ const FACTS = {
 };
 
 test('memory', async ({ phone, page, t, language, captureState }) => {
-  await page.route('**/api/memory', route => route.abort());
+  const failRequest = await holdRequests(page, '**/api/memory');
   await phone.launchSignedIn();
   await phone.openTab(t('tabs.more'));
   await phone.pressButton(t('memory:row.on'));
+  await captureState('memory-loading');
+
+  failRequest();
   await phone.findButton(t('actions.retry')).waitFor();
   await captureState('memory-error');
 
+  await phone.updateDevice({ isOnline: false });
+  await phone.findText(t('memory:offline.list')).waitFor();
+  await captureState('memory-not-stored');
+
   await page.unroute('**/api/memory');
-  await phone.pressButton(t('actions.retry'));
+  await phone.updateDevice({ isOnline: true });
   await phone.findText(t('memory:empty.title')).waitFor();
   await captureState('memory-empty');
 
