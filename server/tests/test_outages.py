@@ -122,6 +122,25 @@ async def test_a_task_is_refused_during_a_redis_outage_and_queued_after_it(redis
     assert await get_redis().llen("celery") == 2
 
 
+async def test_the_first_task_after_a_redis_restart_is_queued(redis):
+    await enqueue_task(purge_email_codes)
+    redis.stop()
+    await redis.start()
+
+    await enqueue_task(purge_email_codes)
+
+    assert await get_redis().llen("celery") == 2
+
+
+async def test_a_second_task_reuses_the_broker_connection(redis):
+    await enqueue_task(purge_email_codes)
+    socket_count = len(redis.writers)
+
+    await enqueue_task(purge_email_codes)
+
+    assert len(redis.writers) == socket_count
+
+
 async def test_the_worker_reconnects_after_a_redis_outage(redis, tmp_path):
     log_path = tmp_path / "worker.log"
     async with start_command("worker", "--concurrency", "1", "--no-beat", log_path=log_path):

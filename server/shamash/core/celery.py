@@ -11,6 +11,8 @@ from shamash.core.redis import REDIS_TIMEOUT_SECONDS
 from shamash.core.settings import get_settings
 
 REDELIVERY_DELAY_SECONDS = 15 * 60
+# The most threads that asyncio.to_thread uses. A pool without a limit keeps no connection.
+MAX_BROKER_CONNECTION_COUNT = 32
 
 # The broker's URL is given on connection, so that importing a task requires no setting.
 celery_app = Celery("shamash")
@@ -36,7 +38,8 @@ def get_broker_pool(url: str) -> ConnectionPool:
         "socket_timeout": REDIS_TIMEOUT_SECONDS,
         "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     }
-    return celery_app.connection_for_write(url, transport_options=transport_options).Pool()
+    connection = celery_app.connection_for_write(url, transport_options=transport_options)
+    return connection.Pool(limit=MAX_BROKER_CONNECTION_COUNT)
 
 
 def publish_task(task: Task, arguments: tuple[str | int, ...]) -> None:
