@@ -12,7 +12,10 @@ _CLOCK_TIME = re.compile(
       | (?<![\d:])(?:[01]?\d|2[0-3]):[0-5]\d\b""",
     re.IGNORECASE | re.VERBOSE,
 )
-_MISHNAH_REFERENCE = re.compile(r"(?:Mishnah|Michna|Mishneh Torah),? [^\d.]{1,40}\d+:\d+")
+# Only capitalized words are a title: "the Mishnah says to light by 18:45" has a time.
+_MISHNAH_REFERENCE = re.compile(
+    r"(?:Mishnah|Michna|Mishneh Torah,?|Hilchot)(?: [A-ZÉ][\w'’]+){1,3}[*_]* \d+:\d+"
+)
 _SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?\]])(?<![apAP]\.[mM]\.)(?=\s)|(?=\n)")
 
 

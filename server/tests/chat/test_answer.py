@@ -61,6 +61,8 @@ async def test_model_can_flag_an_emergency(ask):
         "C’est à 17 h 36.",
         "מדליקים ב-16:20.",
         "**Havdalah** 18:45.",
+        "Selon la Michna, allumez avant 17:36.",
+        "The Mishnah Berurah would have you light at 4:32 pm.",
     ],
 )
 async def test_answer_about_times_loses_its_clock_times(ask, sentence):
@@ -70,10 +72,13 @@ async def test_answer_about_times_loses_its_clock_times(ask, sentence):
     assert answer["action"] == "times"
 
 
-async def test_answer_about_times_keeps_a_reference_to_the_mishnah(ask):
-    answer = await ask("What time is candle lighting?", "See Mishnah Shabbat 2:10.")
+@pytest.mark.parametrize(
+    "reference", ["Mishnah Shabbat 2:10", "Mishneh Torah, Sabbath 5:14", "Daniel 6:11"]
+)
+async def test_answer_about_times_keeps_its_references(ask, reference):
+    answer = await ask("What time is candle lighting?", f"See {reference}.")
 
-    assert answer["text"] == "See Mishnah Shabbat 2:10."
+    assert answer["text"] == f"See {reference}."
 
 
 async def test_times_tag_removes_clock_times_from_the_stored_answer(ask):
