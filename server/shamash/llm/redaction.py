@@ -34,9 +34,10 @@ _EMAIL = re.compile(
 # Most texts contain none of these, and a substring search is much faster than _EMAIL.
 _EMAIL_HINTS = ("@", "＠", "at)", "at]", "robas", "שטרודל", "כרוכית", *_MAIL_PROVIDERS)
 
-_SOCIAL_SITE = r"(?:(?:facebook|instagram|linkedin|tiktok|twitter|x)\.com|t\.me)"
+_SOCIAL_SITE = r"(?:(?:facebook|fb|instagram|linkedin|tiktok|twitter|x)\.com|t\.me)"
+# A Hebrew prefix may be attached to the profile.
 _PROFILE = re.compile(
-    rf"(?<![\w.])(?:(?:https?://)?(?:\w{{1,3}}\.)?{_SOCIAL_SITE}/\S*\w|@[a-z_][\w.]*\w)",
+    rf"(?<![a-z\d_.])(?:(?:https?://)?(?:[a-z]{{1,8}}\.)?{_SOCIAL_SITE}/\S*\w|@[a-z_][\w.]*\w)",
     re.IGNORECASE,
 )
 _PROFILE_HINTS = ("@", ".com/", ".me/")

@@ -64,10 +64,21 @@ def test_redacts_email_addresses(address):
 
 
 @pytest.mark.parametrize(
-    "profile", ["@dina_levy93", "instagram.com/dina", "https://fr.linkedin.com/in/rene-levy"]
+    "profile",
+    [
+        "@dina_levy93",
+        "instagram.com/dina",
+        "mobile.twitter.com/dina",
+        "fb.com/dina.levy",
+        "https://fr.linkedin.com/in/rene-levy",
+    ],
 )
 def test_redacts_social_media_profiles(profile):
     assert redact_text(f"Find me at {profile}.") == "Find me at [profile]."
+
+
+def test_redacts_a_profile_attached_to_a_hebrew_prefix():
+    assert redact_text("כתבו ל@dina_levy") == "כתבו ל[profile]"
 
 
 def test_redacts_a_number_attached_to_a_hebrew_prefix():
