@@ -11,6 +11,10 @@ test.each([
   expect(isUpdateDue(SUMMARY, SUMMARY.checkedAt + hourCount * HOUR_MS)).toBe(expected);
 });
 
+test('a check that ended seconds after `now` was read is not outdated', () => {
+  expect(isOutdated(SUMMARY, SUMMARY.checkedAt - 30_000)).toBe(false);
+});
+
 test.each([
   [30, false],
   [31, true],

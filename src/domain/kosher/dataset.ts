@@ -2,6 +2,8 @@ import { DAY_MS } from '../calendar/instant';
 import type { Authority, KosherProduct } from './product';
 
 const MAX_AGE_DAYS = 30;
+/** Screens read the clock once a minute, so their `now` can precede a check that just ended. */
+const CLOCK_TOLERANCE_MS = 2 * 60_000;
 
 export interface ListDate {
   authority: Authority;
@@ -33,7 +35,7 @@ export interface DatasetSummary {
 /** A negative age means that the phone's clock was set back, so the age is unknown. */
 function isOlderThan(summary: DatasetSummary, now: number, dayCount: number): boolean {
   const ageMs = now - summary.checkedAt;
-  return ageMs < 0 || ageMs > dayCount * DAY_MS;
+  return ageMs < -CLOCK_TOLERANCE_MS || ageMs > dayCount * DAY_MS;
 }
 
 /** The daily check picks up withdrawn certifications; it also refreshes an outdated dataset. */

@@ -45,6 +45,17 @@ test('warns about lists that have not been updated for over 30 days', async () =
   expect(screen.getByText('These lists may be out of date')).toBeOnTheScreen();
 });
 
+test('lists that have just been checked are not called out of date', async () => {
+  const { clock, http } = await openDownloadedScanner();
+  http.kosher.publish([]);
+  clock.setNow(new Date(clock.getNow() + 20_000).toISOString());
+
+  await pressButton('Check for updates');
+
+  await screen.findByText('0 products, available offline');
+  expect(screen.queryByText('These lists may be out of date')).toBeNull();
+});
+
 test('keeps the stored lists when an update fails', async () => {
   const { http } = await openDownloadedScanner();
   http.refuse(ROUTE, { status: 503 });
