@@ -11,7 +11,7 @@ FOOD_IN_STEP = LocalizedText(
 RULE_MESSAGES = {
     Rule.NON_KOSHER: LocalizedText(
         en="{subject} isn’t kosher.",
-        fr="L’ingrédient {subject} n’est pas casher.",
+        fr="L’ingrédient {subject} n’est pas cacher.",
         he="המצרך {subject} אינו כשר.",
     ),
     Rule.MEAT_IN_DAIRY: LocalizedText(
