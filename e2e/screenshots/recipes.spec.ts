@@ -22,8 +22,14 @@ test('builder', async ({ phone, page, t, language, captureState }) => {
   await phone.pressButton(t('recipes:builder.submit'));
   await captureState('recipes-builder-passover');
 
-  await page.route(GENERATE_ROUTE, () => undefined);
+  const avoidField = findField(phone, t('recipes:builder.avoid'));
   await findField(phone, t('recipes:builder.dish')).fill(SHRIMP[language]);
+  await avoidField.fill(Array.from({ length: 21 }, (_, index) => `E${100 + index}`).join(', '));
+  await phone.pressButton(t('recipes:builder.submit'));
+  await captureState('recipes-builder-avoid-too-long', page.getByRole('alert'));
+
+  await avoidField.clear();
+  await page.route(GENERATE_ROUTE, () => undefined);
   await phone.pressButton(t('recipes:builder.submit'));
   await captureState('recipes-generating');
 
@@ -127,4 +133,10 @@ test('list with recipes', async ({ phone, page, t, language, captureState }) => 
 
   await phone.pressButton(t('common:actions.edit'));
   await captureState('recipes-editor-offline');
+
+  await phone.pressButton(t('common:actions.back'));
+  await page.route(LIST_ROUTE, route => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await phone.updateDevice({ isOnline: true });
+  await expect(phone.findText(t('recipes:recipe.deletedMessage'))).toBeVisible();
+  await captureState('recipes-deleted-elsewhere');
 });

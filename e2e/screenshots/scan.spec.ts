@@ -126,6 +126,30 @@ test('history', async ({ phone, page, t, captureState }) => {
   await captureState('scan-history-clear');
 });
 
+test('unreadable history', async ({ phone, t, captureState }) => {
+  await openScanner(phone, t);
+  await expect(phone.findButton(t('scan:dataset.refresh'))).toBeVisible();
+  await phone.updateDevice({ storageStatus: 'slow' });
+  await phone.pressButton(t('scan:history.title'));
+  await captureState('scan-history-loading');
+
+  await phone.updateDevice({ storageStatus: 'failing' });
+  await expect(phone.findButton(t('common:actions.retry'))).toBeVisible();
+  await captureState('scan-history-error');
+});
+
+test('search with too many matches', async ({ phone, page, t, captureState }) => {
+  const products = Array.from({ length: 99 }, (_, index) =>
+    buildProduct({ id: `n${index}`, name: `Green tea no. ${index + 1}` }),
+  );
+  await editDatasetPages(page, { products });
+  await openScanner(phone, t);
+  await phone.pressButton(t('scan:entry.title'));
+  await phone.pressButton(t('scan:search.title'));
+  await page.getByRole('textbox', { name: t('scan:search.label') }).fill('tea');
+  await captureState('scan-search-truncated', phone.findText(t('scan:search.truncated')));
+});
+
 test('first download', async ({ phone, page, t, captureState }) => {
   await page.route(DATASET_ROUTE, route => route.fulfill({ status: 503 }));
   await openScanner(phone, t);
@@ -148,6 +172,10 @@ test('unpublished lists', async ({ phone, page, t, captureState }) => {
   await openScanner(phone, t);
   await expect(phone.findText(t('scan:dataset.unpublished'))).toBeVisible();
   await captureState('scan-dataset-unpublished');
+
+  await phone.pressButton(t('scan:entry.title'));
+  await phone.pressButton(t('scan:search.title'));
+  await captureState('scan-search-no-lists');
 });
 
 test('updates', async ({ phone, page, t, captureState }) => {
@@ -157,6 +185,15 @@ test('updates', async ({ phone, page, t, captureState }) => {
   await phone.pressButton(t('scan:dataset.refresh'));
   await expect(phone.findText(t('scan:dataset.updateFailed'))).toBeVisible();
   await captureState('scan-dataset-update-failed');
+
+  await editDatasetPages(page, {
+    products: [buildProduct()],
+    changeCount: 3,
+    nextCursor: 'pending',
+  });
+  await phone.pressButton(t('scan:dataset.refresh'));
+  await expect(phone.findText(t('scan:dataset.updating'))).toBeVisible();
+  await captureState('scan-dataset-updating');
 });
 
 test('one list, with two products for the same digits', async ({
