@@ -52,8 +52,8 @@ class Keyring:
             )
         except (InvalidTag, ValueError) as error:
             raise DecryptionError(f"Key {key_id} is wrong, or the value is corrupt") from error
-        # The padding is authenticated, so its last byte, which is its length, needs no check.
-        return padded[: -padded[-1]]
+        unpadder = PADDING.unpadder()
+        return unpadder.update(padded) + unpadder.finalize()
 
 
 @cache
