@@ -14,10 +14,10 @@ import { useAccount } from '../../hooks/account/useAccount';
 import { useProfile } from '../../hooks/account/useProfile';
 import { formatLongDate } from '../../i18n/dates';
 import { isolateText } from '../../i18n/isolateText';
-import type { MoreScreenProps } from '../../navigation/MoreStack';
+import { AddEmailRow } from '../email/AddEmailRow';
 import { AccountCard } from '../privacy/AccountCard';
 
-export function ProfileScreen({ navigation }: MoreScreenProps<'Profile'>) {
+export function ProfileScreen() {
   const { t } = useTranslation('account');
   const language = useLanguage();
   const { email, isAnonymous } = useAccount();
@@ -33,12 +33,7 @@ export function ProfileScreen({ navigation }: MoreScreenProps<'Profile'>) {
       />
       <ListGroup>
         {isAnonymous ? (
-          <ListRow
-            icon={Mail}
-            title={t('email.add.title')}
-            subtitle={t('email.add.benefit')}
-            onPress={() => navigation.navigate('Email')}
-          />
+          <AddEmailRow />
         ) : (
           <ListRow
             icon={Mail}

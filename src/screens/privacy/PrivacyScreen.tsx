@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
-import Mail from 'lucide-react-native/icons/mail';
 import Mic from 'lucide-react-native/icons/mic';
 import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -22,6 +21,7 @@ import { useAccount, useRecordCounts } from '../../hooks/account/useAccount';
 import { useExportData } from '../../hooks/account/useAccountMutations';
 import { useDescribeError } from '../../hooks/useDescribeError';
 import type { MoreScreenProps } from '../../navigation/MoreStack';
+import { AddEmailRow } from '../email/AddEmailRow';
 import { MemoryLinkRow } from '../memory/MemoryLinkRow';
 import { AccountCard } from './AccountCard';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -92,14 +92,7 @@ export function PrivacyScreen({ navigation }: MoreScreenProps<'Privacy'>) {
       <SectionLabel>{t('privacy.choicesSection')}</SectionLabel>
       <ListGroup>
         <MemoryLinkRow />
-        {isAnonymous && (
-          <ListRow
-            icon={Mail}
-            title={t('email.add.title')}
-            subtitle={t('email.add.benefit')}
-            onPress={() => navigation.navigate('Email')}
-          />
-        )}
+        {isAnonymous && <AddEmailRow />}
         <ListRow
           icon={Download}
           title={t('export.title')}
