@@ -1,12 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
+import type { EmailParamList } from '../../navigation/OnboardingStack';
 
 export function AddEmailRow() {
   const { t } = useTranslation('account');
-  const navigation = useNavigation();
+  const navigation = useNavigation<NavigationProp<EmailParamList>>();
   return (
     <ListRow
       icon={Mail}
