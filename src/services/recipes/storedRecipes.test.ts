@@ -25,6 +25,17 @@ test('downloads every page', async () => {
   expect(await collection.getAll()).toHaveLength(150);
 });
 
+test('stores the recipes so that the newest loads first', async () => {
+  const { http, collection, download } = await arrangeStoredKugel();
+  const newest = buildSavedRecipe({ id: 'newest', createdAt: '2027-02-03T10:00:00Z' });
+  const older = buildSavedRecipe({ id: 'older', createdAt: '2027-02-02T10:00:00Z' });
+  http.recipes.saved = [newest, older];
+
+  await download();
+
+  expect(await collection.getAll()).toEqual([newest, older]);
+});
+
 test('takes an edit from another phone', async () => {
   const { http, collection, download } = await arrangeStoredKugel();
   http.recipes.saved = [{ ...KUGEL, title: 'Sweet kugel' }];

@@ -30,9 +30,11 @@ export async function downloadRecipes(
   const recipes = await fetchAllRecipes(api, signal);
   const storedJson = new Set(stored.map(recipe => JSON.stringify(recipe)));
   const ids = new Set(recipes.map(recipe => recipe.id));
+  const changedRecipes = recipes.filter(recipe => !storedJson.has(JSON.stringify(recipe)));
 
   await Promise.all([
-    collection.putMany(recipes.filter(recipe => !storedJson.has(JSON.stringify(recipe)))),
+    // The server lists the newest first, and the collection decrypts the last inserted first.
+    collection.putMany(changedRecipes.reverse()),
     collection.removeMany(stored.map(recipe => recipe.id).filter(id => !ids.has(id))),
   ]);
   return recipes.length;
