@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp, renderSignedInApp } from '../../../test/renderApp';
 import { enterText, openTab, pressButton } from '../../../test/userActions';
-import { storedDeckProgress } from '../../services/learning/storedDecks';
+import type { Deck } from '../../domain/learning/deck';
+import { storedDeckProgress, storedGeneratedDecks } from '../../services/learning/storedDecks';
 import { RECORD_STORAGE_NAME } from '../../services/storage/recordStore';
 
 const createText = (text: string) => ({ en: text, fr: text, he: text });
@@ -84,6 +85,49 @@ describe('after a download', () => {
     releaseResponse();
 
     await waitFor(() => expect(screen.queryByText('Published deck')).toBeNull());
+  });
+});
+
+describe('with 100 generated decks', () => {
+  const decks = Array.from({ length: 100 }, (_, index): Deck => ({
+    id: `deck-${index}`,
+    title: `Deck ${index}`,
+    source: 'generated',
+    icon: 'generated',
+    isModelWritten: true,
+    language: 'en',
+    cards: [{ id: '0', hebrew: null, front: 'Front', back: 'Back', reference: null }],
+  }));
+
+  test('only those near the viewport are rendered', async () => {
+    await renderSignedInApp({
+      arrange: ({ store }) => store.getCollection(storedGeneratedDecks).putMany(decks),
+    });
+
+    await openTab('Learn');
+
+    expect(await screen.findByText('Deck 99')).toBeOnTheScreen();
+    expect(screen.queryByText('Deck 0')).toBeNull();
+  });
+
+  test('the newest is listed before the oldest has been read', async () => {
+    await renderSignedInApp({
+      arrange: async ({ store }) => {
+        const collection = store.getCollection(storedGeneratedDecks);
+        await collection.putMany(decks);
+        collection.reset();
+        const read = store.storage.read.bind(store.storage);
+        jest
+          .spyOn(store.storage, 'read')
+          .mockImplementation(keys =>
+            keys.some(key => key.endsWith('/deck-0')) ? new Promise(() => undefined) : read(keys),
+          );
+      },
+    });
+
+    await openTab('Learn');
+
+    expect(await screen.findByText('Deck 99')).toBeOnTheScreen();
   });
 });
 

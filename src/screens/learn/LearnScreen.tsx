@@ -1,55 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ErrorState } from '../../components/ErrorState';
+import { FixedScreen } from '../../components/FixedScreen';
 import { Footnote } from '../../components/Footnote';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
-import { Screen } from '../../components/Screen';
+import { ListGroupItem } from '../../components/ListGroupItem';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SkeletonList } from '../../components/SkeletonList';
 import { TabHeader } from '../../components/TabHeader';
 import type { Deck } from '../../domain/learning/deck';
 import { useEditorialDecks } from '../../hooks/learning/useEditorialDecks';
 import { useStoredRecords } from '../../hooks/storage/useStoredCollection';
+import { useScrollPaddingBottom } from '../../hooks/useBottomInset';
 import { useDescribeError } from '../../hooks/useDescribeError';
 import type { LearnStackParamList } from '../../navigation/LearnStack';
 import type { TabScreenProps } from '../../navigation/routes';
 import { storedDeckProgress, storedGeneratedDecks } from '../../services/learning/storedDecks';
+import { SCREEN_PADDING } from '../../theme/layout';
 import { DeckMenu, type MenuTarget } from './DeckMenu';
 import { DeckRow } from './DeckRow';
 
 export function LearnScreen({ navigation }: TabScreenProps<LearnStackParamList, 'Learn'>) {
   const { t } = useTranslation(['learn', 'common']);
   const describeError = useDescribeError();
+  const paddingBottom = useScrollPaddingBottom({ hasTabBar: true });
   const editorialDecks = useEditorialDecks();
   const generatedDecks = useStoredRecords(storedGeneratedDecks);
   const progressRecords = useStoredRecords(storedDeckProgress);
   const [menuTarget, setMenuTarget] = useState<MenuTarget>();
+  const error = generatedDecks.error ?? progressRecords.error;
+  // The newest decks are listed while older ones are decrypted, but never without their progress.
+  const isLoading =
+    progressRecords.isLoading || (generatedDecks.isLoading && generatedDecks.records.length === 0);
+  const listedDecks = error || isLoading ? [] : generatedDecks.records;
 
-  function renderDecks(label: string, decks: readonly Deck[]) {
+  function renderDeck(deck: Deck) {
+    const progress = progressRecords.records.find(({ deckId }) => deckId === deck.id);
     return (
-      <>
-        <SectionLabel>{label}</SectionLabel>
-        <ListGroup>
-          {decks.map(deck => {
-            const progress = progressRecords.records.find(({ deckId }) => deckId === deck.id);
-            return (
-              <DeckRow
-                key={deck.id}
-                deck={deck}
-                progress={progress?.cards ?? {}}
-                onPress={() => navigation.navigate('Study', { deck, progress })}
-                onOpenMenu={isStarted => setMenuTarget({ deck, isStarted })}
-              />
-            );
-          })}
-        </ListGroup>
-      </>
+      <DeckRow
+        deck={deck}
+        progress={progress?.cards ?? {}}
+        onPress={() => navigation.navigate('Study', { deck, progress })}
+        onOpenMenu={isStarted => setMenuTarget({ deck, isStarted })}
+      />
     );
   }
 
@@ -58,24 +58,27 @@ export function LearnScreen({ navigation }: TabScreenProps<LearnStackParamList, 
     progressRecords.retry();
   }
 
-  function renderContent() {
-    const error = generatedDecks.error ?? progressRecords.error;
+  function renderEditorialDecks() {
     if (error) {
       return <ErrorState message={describeError(error)} onRetry={retryLoading} />;
     }
-    if (generatedDecks.isLoading || progressRecords.isLoading) {
+    if (isLoading) {
       return <SkeletonList rowCount={6} />;
     }
     return (
       <>
-        {generatedDecks.records.length > 0 && renderDecks(t('list.yours'), generatedDecks.records)}
-        {renderDecks(t('list.decks'), editorialDecks)}
+        <SectionLabel>{t('list.decks')}</SectionLabel>
+        <ListGroup>
+          {editorialDecks.map(deck => (
+            <Fragment key={deck.id}>{renderDeck(deck)}</Fragment>
+          ))}
+        </ListGroup>
       </>
     );
   }
 
-  return (
-    <Screen hasTabBar header={<TabHeader title={t('common:tabs.learn')} />}>
+  const listHeader = (
+    <View className="gap-3">
       <Pressable
         role="button"
         onPress={() => navigation.navigate('DeckGenerator')}
@@ -95,9 +98,33 @@ export function LearnScreen({ navigation }: TabScreenProps<LearnStackParamList, 
           </View>
         </HeroCard>
       </Pressable>
-      {renderContent()}
+      {listedDecks.length > 0 && <SectionLabel className="pb-3">{t('list.yours')}</SectionLabel>}
+    </View>
+  );
+  const listFooter = (
+    <View className="gap-3 pt-3">
+      {renderEditorialDecks()}
       <Footnote>{t('list.notice')}</Footnote>
+    </View>
+  );
+
+  // Only the generated decks are virtualized, because only their count grows with use.
+  return (
+    <FixedScreen header={<TabHeader title={t('common:tabs.learn')} />}>
+      <FlashList
+        data={listedDecks}
+        keyExtractor={deck => deck.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={listFooter}
+        renderItem={({ item, index }) => (
+          <ListGroupItem index={index} itemCount={listedDecks.length}>
+            {renderDeck(item)}
+          </ListGroupItem>
+        )}
+      />
       <DeckMenu target={menuTarget} onClose={() => setMenuTarget(undefined)} />
-    </Screen>
+    </FixedScreen>
   );
 }

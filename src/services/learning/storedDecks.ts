@@ -9,5 +9,9 @@ export interface DeckProgress {
   cards: CardProgressById;
 }
 
-export const storedGeneratedDecks = defineCollection<Deck>({ name: 'generatedDecks' });
+/** A deck has about 4 kB. One batch fills the screen. */
+export const storedGeneratedDecks = defineCollection<Deck>({
+  name: 'generatedDecks',
+  loadBatchSize: 10,
+});
 export const storedDeckProgress = defineCollection<DeckProgress>({ name: 'deckProgress' });
