@@ -5,9 +5,9 @@
     fr: Dieu
     he: האמונה באל
   terms:
-    en: [god, one god, monotheism, does god have a body, believe in god, doubt]
-    fr: [dieu, dieu unique, monothéisme, croire en dieu, doute]
-    he: [אלוהים, אחדות האל, אמונה, מציאות ה׳, ספקות באמונה]
+    en: [god, one god, monotheism, does god have a body, believe in god, doubt, atheist, agnostic]
+    fr: [dieu, dieu unique, monothéisme, croire en dieu, doute, athée, agnostique]
+    he: [אלוהים, אחדות האל, אמונה, מציאות ה׳, ספקות באמונה, אתאיסט]
   summary:
     en: Judaism teaches one God, creator of all, without body or form. Maimonides reads the Bible's human descriptions of God as metaphor. Philosophers, mystics and modern thinkers have understood God very differently, and Reconstructionist thought often speaks of a power within nature rather than above it.
     fr: Le judaïsme enseigne un Dieu unique, créateur de tout, sans corps ni forme. Maïmonide lit comme des métaphores les descriptions humaines de Dieu dans la Bible. Philosophes, mystiques et penseurs modernes l’ont compris très diversement, et la pensée reconstructionniste parle souvent d’une puissance au sein de la nature.

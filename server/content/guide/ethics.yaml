@@ -26,8 +26,8 @@
     fr: Honorer ses parents
     he: כיבוד הורים
   terms:
-    en: [honor your father and mother, kibbud av, elderly parents, disobey parents, difficult parent]
-    fr: [honorer ses parents, respect des parents, parents âgés, désobéir à ses parents, kiboud av]
+    en: [honor your father and mother, kibbud av, elderly parents, disobey parents, difficult parent, abusive parent, abusive father, abusive mother]
+    fr: [honorer ses parents, respect des parents, parents âgés, désobéir à ses parents, kiboud av, parent maltraitant]
     he: [כיבוד הורים, כיבוד אב ואם, מורא אב ואם, הורים מבוגרים, הורה פוגע]
   summary:
     en: Honoring parents means seeing to their needs, and revering them means not demeaning or rudely contradicting them. One need not obey a demand to do wrong or give up one's choice of spouse. When caring for a parent becomes unbearable, the care may be entrusted to others.

@@ -97,7 +97,7 @@
     fr: Maladie, grossesse et jeûne
     he: חולים, מעוברות וילדים בצום
   terms:
-    en: [sick on yom kippur, pregnant fasting, nursing, diabetes and fasting, medicine on a fast, children fasting]
+    en: [sick on yom kippur, pregnant fasting, nursing, diabetes and fasting, medicine on a fast, children fasting, medication on yom kippur, antidepressants]
     fr: [malade à kippour, enceinte et jeûne, allaitement, diabète, médicament pendant le jeûne]
     he: [חולה ביום כיפור, הריון בצום, מניקה בצום, אכילה לשיעורים, תרופות בצום, ילדים בצום]
   summary:

@@ -63,9 +63,9 @@
     fr: Couples et mariage de même sexe
     he: זוגיות ונישואים חד־מיניים
   terms:
-    en: [gay marriage, same-sex marriage, two men marry, two women marry, homosexuality, lgbt, lesbian, gay rabbi, queer, bisexual]
-    fr: [mariage homosexuel, homosexualité, lgbt, couple de même sexe, lesbienne, bisexuel, queer]
-    he: [נישואים חד מיניים, להט״ב, הומוסקסואליות, זוגיות גאה, לסביות, הומואים, יציאה מהארון]
+    en: [gay marriage, same-sex marriage, two men marry, two women marry, homosexuality, lgbt, lesbian, gay rabbi, queer, bisexual, gay, gay son, gay daughter]
+    fr: [mariage homosexuel, homosexualité, lgbt, couple de même sexe, lesbienne, bisexuel, queer, gay, homosexuel]
+    he: [נישואים חד מיניים, להט״ב, הומוסקסואליות, זוגיות גאה, לסביות, הומואים, יציאה מהארון, הומו]
   summary:
     en: Leviticus forbids intercourse between men, and the classical codes know only marriage between a man and a woman. The movements differ deeply on how these texts apply today. All teach that every person is made in God's image and is owed dignity.
     fr: Le Lévitique interdit les rapports entre hommes, et les codes classiques ne connaissent que le mariage d’un homme et d’une femme. Les courants divergent profondément sur la portée actuelle de ces textes. Tous enseignent que chaque personne est à l’image de Dieu et a droit à la dignité.
@@ -111,7 +111,7 @@
     fr: Le divorce et le guett
     he: גירושין וגט
   terms:
-    en: [get, jewish divorce, agunah, remarry, prenup, civil divorce]
+    en: [get, jewish divorce, agunah, remarry, prenup, civil divorce, gett, get refusal]
     fr: [guett, guet, divorce religieux, agouna, se remarier]
     he: [גט, גירושין, עגונה, מסורבת גט, הסכם קדם נישואין]
   summary:

@@ -5,9 +5,9 @@
     fr: La fin de vie
     he: סוף החיים
   terms:
-    en: [end of life, dying, deathbed, vidui, euthanasia, life support, hospice, assisted suicide, palliative care, terminal illness, intensive care, sedation, feeding tube]
-    fr: [fin de vie, agonie, vidouï, euthanasie, soins palliatifs, suicide assisté, soins intensifs, sédation, débrancher]
-    he: [סוף החיים, גוסס, וידוי שכיב מרע, המתת חסד, הארכת חיים, טיפול פליאטיבי, חולה סופני, טיפול נמרץ, לנתק ממכונות]
+    en: [end of life, dying, deathbed, vidui, euthanasia, life support, hospice, assisted suicide, palliative care, terminal illness, intensive care, sedation, feeding tube, do not resuscitate, DNR, ventilator]
+    fr: [fin de vie, agonie, vidouï, euthanasie, soins palliatifs, suicide assisté, soins intensifs, sédation, débrancher, acharnement thérapeutique, respirateur]
+    he: [סוף החיים, גוסס, וידוי שכיב מרע, המתת חסד, הארכת חיים, טיפול פליאטיבי, חולה סופני, טיפול נמרץ, לנתק ממכונות, מכונת הנשמה]
   summary:
     en: A dying person is alive in every respect, is not left alone, and may be helped to say the confession and the Shema. The codes forbid hastening death but allow removing what merely delays it. Relieving pain is a duty, and decisions about treatment are made case by case with doctors and family.
     fr: 'Le mourant est un vivant à tous égards : on ne le laisse pas seul et on peut l’aider à dire la confession et le Chema. Les codes interdisent de hâter la mort, mais permettent d’ôter ce qui ne fait que la retarder. Soulager la douleur est un devoir, et les décisions de soins se prennent au cas par cas avec médecins et famille.'
