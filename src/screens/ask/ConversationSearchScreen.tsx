@@ -18,6 +18,9 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { ConversationList } from './ConversationList';
 
 function filterByTitle(conversations: ListedConversation[], query: string): ListedConversation[] {
+  if (query === '') {
+    return conversations;
+  }
   const words = normalizeSearchText(query).split(' ');
   return conversations.filter(({ title }) => {
     const normalizedTitle = normalizeSearchText(title);
