@@ -1,6 +1,5 @@
-import { createStandardNotice, type Notice } from './notice';
+import { createStandardNotice, META_COPYRIGHT, type Notice } from './notice';
 
-const META = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
 const AOSP = 'Copyright The Android Open Source Project';
 
 const OPEN_SOURCE_LIBRARIES: [name: string, license: string, copyright: string][] = [
@@ -9,20 +8,20 @@ const OPEN_SOURCE_LIBRARIES: [name: string, license: string, copyright: string][
   ['double-conversion', 'BSD-3-Clause', 'Copyright 2006-2011, the V8 project authors.'],
   ['EventBus', 'Apache-2.0', 'Copyright (C) Markus Junginger, greenrobot'],
   ['fast_float', 'MIT', 'Copyright (c) 2021 The fast_float authors'],
-  ['fbjni', 'Apache-2.0', META],
+  ['fbjni', 'Apache-2.0', META_COPYRIGHT],
   ['fmt', 'MIT', 'Copyright (c) 2012 - present, Victor Zverovich and {fmt} contributors'],
-  ['Folly', 'Apache-2.0', META],
-  ['Fresco', 'MIT', META],
+  ['Folly', 'Apache-2.0', META_COPYRIGHT],
+  ['Fresco', 'MIT', META_COPYRIGHT],
   ['glog', 'BSD-3-Clause', 'Copyright (c) Google Inc.'],
   ['Guava', 'Apache-2.0', 'Copyright The Guava Authors'],
-  ['Hermes', 'MIT', META],
+  ['Hermes', 'MIT', META_COPYRIGHT],
   ['javax.inject', 'Apache-2.0', 'Copyright The JSR-330 Expert Group'],
   ['Kotlin', 'Apache-2.0', 'Copyright JetBrains s.r.o. and contributors'],
   ['Material Components', 'Apache-2.0', AOSP],
   ['OkHttp', 'Apache-2.0', 'Copyright Square, Inc.'],
   ['Okio', 'Apache-2.0', 'Copyright Square, Inc.'],
   ['SocketRocket', 'BSD-3-Clause', 'Copyright (c) 2016-present, Facebook, Inc.'],
-  ['SoLoader', 'Apache-2.0', META],
+  ['SoLoader', 'Apache-2.0', META_COPYRIGHT],
 ];
 
 /** The libraries that the npm packages' podspecs and Gradle files add to the native builds. */

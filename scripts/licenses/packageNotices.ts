@@ -2,12 +2,11 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createStandardNotice, getStandardText, type Notice } from './notice';
+import { createStandardNotice, getStandardText, META_COPYRIGHT, type Notice } from './notice';
 
 const PACKAGE_DIRECTORY = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const LICENSE_FILE_NAME = /^(licen[cs]e|copying|notice)\b/i;
 
-const META = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
 const MARGELO = 'Copyright (c) Marc Rousavy @ Margelo';
 const HEBCAL = `Copyright (c) 1994-2020 Danny Sadinoff
 
@@ -29,13 +28,13 @@ const SUPPLEMENTS: Record<string, Supplement> = {
   '@react-native-async-storage/async-storage': {
     copyright: 'Copyright (c) Facebook, Inc. and its affiliates.',
   },
-  '@react-native/assets-registry': { copyright: META },
-  '@react-native/js-polyfills': { copyright: META },
-  '@react-native/normalize-colors': { copyright: META },
-  '@react-native/virtualized-lists': { copyright: META },
+  '@react-native/assets-registry': { copyright: META_COPYRIGHT },
+  '@react-native/js-polyfills': { copyright: META_COPYRIGHT },
+  '@react-native/normalize-colors': { copyright: META_COPYRIGHT },
+  '@react-native/virtualized-lists': { copyright: META_COPYRIGHT },
   'base-64': { license: 'MIT' },
   'fast-base64-decode': { copyright: 'Copyright (c) Linus Unnebäck' },
-  'metro-runtime': { copyright: META },
+  'metro-runtime': { copyright: META_COPYRIGHT },
   'react-native-nitro-image': { copyright: MARGELO },
   'react-native-vision-camera': { copyright: MARGELO },
   'react-native-vision-camera-barcode-scanner': { copyright: MARGELO },

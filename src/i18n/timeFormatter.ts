@@ -3,11 +3,11 @@ import moment from 'moment';
 import { addDays, type CivilDate } from '../domain/calendar/civilDate';
 import type { Instant } from '../domain/calendar/instant';
 import { getDateInTimezone, getUtcOffsetMinutes } from '../domain/calendar/timezone';
+import { NO_BREAK_SPACE } from '../domain/characters';
 import type { Language } from '../domain/language';
 import { formatMoment, type DateStyle } from './dates';
 import { getI18n } from './i18n';
 
-export const NO_BREAK_SPACE = '\u00a0';
 const MISSING_TIME = '—';
 
 /** Formats instants on the clocks of one timezone, whatever the device's timezone is. */

@@ -1,7 +1,7 @@
+import { NO_BREAK_SPACE } from '../characters';
 import { isRightToLeft, type Language } from '../language';
 import { detectTextLanguage } from './textLanguage';
 
-const NO_BREAK_SPACE = '\u00a0';
 const ISOLATE_START = { ltr: '\u2066', rtl: '\u2067' };
 const ISOLATE_END = '\u2069';
 

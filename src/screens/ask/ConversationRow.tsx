@@ -8,6 +8,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { formatTitle } from '../../domain/chat/displayText';
 import type { ListedConversation } from '../../hooks/chat/useConversations';
 import { formatPastDate } from '../../i18n/dates';
+import { joinPhrases } from '../../i18n/observanceText';
 import type { AskStackParamList } from '../../navigation/AskStack';
 
 interface ConversationRowProps {
@@ -30,23 +31,19 @@ export const ConversationRow = memo(function MemoizedConversationRow({
   const navigation = useNavigation<NavigationProp<AskStackParamList>>();
   const language = useLanguage();
   const { id, title, updatedAt, sourceCount, isUnsent } = conversation;
-
-  function describeConversation(): string {
-    const date = formatPastDate(updatedAt, now, language);
-    if (isUnsent) {
-      return `${date} · ${t('conversations.unsent')}`;
-    }
-    return sourceCount > 0
-      ? `${date} · ${t('conversations.sources', { count: sourceCount })}`
-      : date;
-  }
+  const subtitle = joinPhrases([
+    formatPastDate(updatedAt, now, language),
+    isUnsent
+      ? t('conversations.unsent')
+      : sourceCount > 0 && t('conversations.sources', { count: sourceCount }),
+  ]);
 
   return (
     <ListGroupItem index={index} itemCount={itemCount}>
       <ListRow
         title={formatTitle(title, language)}
         titleLineCount={2}
-        subtitle={describeConversation()}
+        subtitle={subtitle}
         onPress={() => navigation.navigate('Thread', { id, title })}
         onLongPress={() => onOpenMenu(conversation)}
       />

@@ -11,6 +11,7 @@ import {
   listRestPeriodTimes,
   type RestPeriodTime,
 } from '../../domain/calendar/overview';
+import { NO_BREAK_SPACE } from '../../domain/characters';
 import type { Calendar } from '../../hooks/calendar/useCalendar';
 import { formatRestPeriodName } from '../../i18n/calendarNames';
 import {
@@ -18,7 +19,6 @@ import {
   getObservanceDate,
   listLightingPreparations,
 } from '../../i18n/observanceText';
-import { NO_BREAK_SPACE } from '../../i18n/timeFormatter';
 
 /** The remaining candle lightings and the havdalah of the current or next Shabbat or festival. */
 export function RestPeriodCard({ calendar }: { calendar: Calendar }) {

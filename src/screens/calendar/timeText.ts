@@ -2,8 +2,9 @@
 import type { CalendarDay } from '../../domain/calendar/calendarDay';
 import type { PrayerWindow } from '../../domain/calendar/dayTimes';
 import type { Instant } from '../../domain/calendar/instant';
+import { NO_BREAK_SPACE } from '../../domain/characters';
 import { getI18n } from '../../i18n/i18n';
-import { NO_BREAK_SPACE, type TimeFormatter } from '../../i18n/timeFormatter';
+import type { TimeFormatter } from '../../i18n/timeFormatter';
 
 /** "17:36", or "Sun 01:22" when `at` is not on the date of `day`. */
 export function formatTimeOnDay(

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { NO_BREAK_SPACE } from '../../domain/characters';
 import { getEmergencyNumbers } from '../../domain/chat/emergencyNumbers';
 import { usePlace } from '../../hooks/places/usePlace';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 const HELPLINE_DIRECTORY_URL = 'https://findahelpline.com';
-const NO_BREAK_SPACE = '\u00a0';
 
 /** The phone picks the numbers, because the server does not know the user's country. */
 export function EmergencyHelp() {
